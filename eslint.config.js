@@ -1,0 +1,84 @@
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+
+const RULES = ['lib', 'schemas', 'constants'];
+const MAY_IMPORT = {
+	constants: [],
+	schemas: ['constants'],
+	lib: ['schemas', 'constants'],
+	storage: RULES,
+	device: RULES,
+	api: RULES,
+	server: RULES,
+	hooks: ['storage', 'device', 'api', ...RULES],
+	components: ['hooks', ...RULES],
+	app: ['components', 'hooks', 'lib', 'constants'],
+};
+const LAYERS = Object.keys(MAY_IMPORT);
+
+const zones = LAYERS.map((layer) => ({
+	target: layer,
+	from: [...LAYERS, 'testing', 'e2e', 'bench'].filter(
+		(other) => other !== layer && !MAY_IMPORT[layer].includes(other),
+	),
+}));
+zones.push(
+	{ target: 'components/ui', from: ['hooks', 'schemas'] },
+	{ target: 'components/ui', from: 'components', except: ['./ui'] },
+);
+
+const TESTS = ['**/__tests__/**', 'testing/**'];
+const missingOnHermes = (names, object) =>
+	names.map((property) => ({ object, property, message: 'Hermes does not have this.' }));
+
+export default defineConfig([
+	globalIgnores(['dist', '.build', '.expo', 'ios', 'android', 'test-results']),
+	expo,
+	{
+		settings: {
+			'import/resolver': {
+				alias: { map: [['@', import.meta.dirname]], extensions: ['.js', '.jsx', '.json'] },
+			},
+		},
+		rules: {
+			eqeqeq: 'error',
+			'no-undef': 'error',
+			'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+			'import/named': 'error',
+			'import/no-cycle': ['error', { ignoreExternal: true }],
+		},
+	},
+	{
+		files: LAYERS.map((layer) => `${layer}/**`),
+		ignores: TESTS,
+		rules: {
+			'import/no-restricted-paths': ['error', { zones }],
+			'no-restricted-properties': [
+				'error',
+				...missingOnHermes(['toSorted', 'toReversed', 'toSpliced']),
+				...missingOnHermes(
+					['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'Segmenter'],
+					'Intl',
+				),
+				...missingOnHermes(['groupBy'], 'Object'),
+				...missingOnHermes(['groupBy'], 'Map'),
+			],
+		},
+	},
+	{
+		files: [...RULES, 'server'].map((layer) => `${layer}/**`),
+		ignores: TESTS,
+		rules: {
+			'no-restricted-imports': [
+				'error',
+				{ patterns: [{ regex: '^(@/|react|expo(-|$))', message: 'This loads in plain Node.' }] },
+			],
+		},
+	},
+	{
+		files: ['*.{js,cjs}', '{server,bin,scripts,plugins,e2e,bench}/**', ...TESTS],
+		languageOptions: { globals: globals.node },
+	},
+	{ files: TESTS, languageOptions: { globals: globals.jest } },
+]);
