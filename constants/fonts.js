@@ -1,0 +1,1 @@
+export const FONTS = { regular: 'Inter_400Regular', strong: 'Inter_600SemiBold' };

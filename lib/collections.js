@@ -1,0 +1,14 @@
+/** A Map from each key to the items that have it, in the order first seen. */
+export function groupBy(items, keyOf) {
+	const groups = new Map();
+	for (const item of items) {
+		const key = keyOf(item);
+		if (groups.has(key)) groups.get(key).push(item);
+		else groups.set(key, [item]);
+	}
+	return groups;
+}
+
+export const unique = (items) => [...new Set(items)];
+
+export const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);

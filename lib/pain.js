@@ -1,0 +1,23 @@
+export const GOOD_DAY_MAX_PAIN = 3;
+export const BAD_DAY_MIN_PAIN = 7;
+
+export const isSymptom = (entry) => entry.category === 'symptom';
+
+/** The worst rated symptom among a day's entries, or null when none is rated. */
+export function highestPain(entries) {
+	const rated = entries.filter((entry) => isSymptom(entry) && entry.intensity !== null);
+	return rated.length ? Math.max(...rated.map((entry) => entry.intensity)) : null;
+}
+
+/** A day's pain for the chart and the analysis: 0 on a logged day with no symptom, null if unknown. */
+export function dayPain(entries) {
+	if (entries.some(isSymptom)) return highestPain(entries);
+	return entries.length ? 0 : null;
+}
+
+/** 'good', 'bad', or null for a day in between or with no pain value. */
+export function dayVerdict(pain) {
+	if (pain === null) return null;
+	if (pain <= GOOD_DAY_MAX_PAIN) return 'good';
+	return pain >= BAD_DAY_MIN_PAIN ? 'bad' : null;
+}

@@ -1,0 +1,57 @@
+import * as z from 'zod';
+import { CATEGORY_FIELDS, CATEGORY_KEYS, hasField } from '../constants/categories.js';
+import { LIMITS } from '../constants/limits.js';
+import { HOUR } from '../constants/time.js';
+import { textUpTo, utcTime, wholeNumber } from './fields.js';
+
+/** Why a sleep between two instants cannot be saved, or null when it can. */
+export function sleepSpanProblem(start, end) {
+	if (!(end > start)) return 'Wake time must be after bedtime';
+	if (end - start > LIMITS.sleepHours * HOUR) {
+		return `A sleep can last at most ${LIMITS.sleepHours} hours`;
+	}
+	return null;
+}
+
+function checkCategoryRules(entry, context) {
+	const refuse = (field, message) => context.addIssue({ code: 'custom', path: [field], message });
+
+	for (const field of CATEGORY_FIELDS) {
+		if (entry[field] !== null && !hasField(entry.category, field)) {
+			refuse(field, `Must be empty in a ${entry.category} entry`);
+		}
+	}
+	if (hasField(entry.category, 'name') && !entry.name?.trim()) refuse('name', 'Enter a name');
+	if (entry.category !== 'sleep') return;
+
+	const end = Date.parse(entry.sleepEnd);
+	const problem = sleepSpanProblem(Date.parse(entry.sleepStart), end);
+	if (entry.sleepEnd === null) refuse('sleepEnd', 'Choose the wake time');
+	else if (problem) refuse('sleepEnd', problem);
+	else if (Date.parse(entry.occurredAt) !== end) refuse('occurredAt', 'Must equal the wake time');
+}
+
+/** An entry's own fields with its times read by `time`, and any `extra` fields beside them. */
+export const entryFieldsSchema = (time, extra = {}) =>
+	z
+		.object({
+			category: z.enum(CATEGORY_KEYS),
+			occurredAt: time,
+			name: textUpTo(LIMITS.nameLength).nullable(),
+			amount: textUpTo(LIMITS.amountLength).nullable(),
+			intensity: wholeNumber(0, LIMITS.intensity).nullable(),
+			durationMin: wholeNumber(0, LIMITS.durationMin).nullable(),
+			bodyArea: textUpTo(LIMITS.bodyAreaLength).nullable(),
+			sleepStart: time.nullable(),
+			sleepEnd: time.nullable(),
+			sleepQuality: wholeNumber(1, LIMITS.sleepQuality).nullable(),
+			note: textUpTo(LIMITS.noteLength).nullable(),
+			...extra,
+		})
+		.superRefine(checkCategoryRules);
+
+export const entrySchema = entryFieldsSchema(utcTime, {
+	id: z.uuid(),
+	createdAt: utcTime,
+	updatedAt: utcTime,
+});
