@@ -1,0 +1,67 @@
+import { CATEGORY_FIELDS, CATEGORY_KEYS } from '@/constants/categories';
+import { toIso } from '@/lib/days';
+import { inTimeOrder, revised } from '@/lib/entries';
+import { entrySchema } from '@/schemas/entry';
+import { newId } from './ids';
+import { labelsIn, listShelfKeys, readShelves } from './shelves';
+import { swapRows } from './undoable';
+
+const NUMBER_FIELDS = ['intensity', 'durationMin', 'sleepQuality'];
+const FIELD_TYPES = [...CATEGORY_FIELDS, 'note'].map((field) => [
+	field,
+	NUMBER_FIELDS.includes(field) ? 'number' : 'string',
+]);
+const isTime = (value) => typeof value === 'string' && !isNaN(Date.parse(value));
+
+// One shelf per UTC day, so a change of time zone rewrites nothing.
+export const ENTRIES = {
+	name: 'entries',
+	labelOf: (entry) => entry.occurredAt.slice(0, 10),
+	idOf: (entry) => entry.id,
+	// The full schema ran at the write. It is too slow for reads, which only check the shape.
+	isRow: (row) =>
+		typeof row.id === 'string' &&
+		CATEGORY_KEYS.includes(row.category) &&
+		isTime(row.occurredAt) &&
+		FIELD_TYPES.every(([field, type]) => row[field] === null || typeof row[field] === type) &&
+		(row.category !== 'sleep' || (isTime(row.sleepStart) && isTime(row.sleepEnd))),
+};
+
+function checked(entry) {
+	entrySchema.parse(entry);
+	return entry;
+}
+
+/**
+ * Saves entries, all or none. With `existing`, the first set of fields replaces its own; every
+ * other set becomes a new entry. Resolves to `{ entries, undo }`; `undo` is null if nothing changed.
+ */
+export async function saveEntries(fieldSets, existing = null) {
+	const now = Date.now();
+	const swaps = fieldSets.map((fields, index) =>
+		existing && index === 0
+			? { before: existing, after: revised(existing, fields, now) }
+			: {
+					before: null,
+					after: { id: newId(), ...fields, createdAt: toIso(now), updatedAt: toIso(now) },
+				},
+	);
+	const entries = swaps.map(({ after }) => checked(after));
+	const changes = swaps.filter(({ before, after }) => before !== after);
+	return { entries, undo: changes.length ? await swapRows(ENTRIES, changes) : null };
+}
+
+/** Resolves to the function that undoes it. */
+export const deleteEntry = (entry) => swapRows(ENTRIES, [{ before: entry, after: null }]);
+
+export async function findEntry(id, utcDay) {
+	const [{ rows }] = await readShelves([[ENTRIES, utcDay]]);
+	return rows.find((entry) => entry.id === id) ?? null;
+}
+
+/** The entries of the last `dayCount` UTC days that have any, however long ago, oldest first. */
+export async function readLatestEntries(dayCount) {
+	const labels = labelsIn(await listShelfKeys(), ENTRIES).slice(-dayCount);
+	const shelves = await readShelves(labels.map((label) => [ENTRIES, label]));
+	return shelves.flatMap(({ rows }) => rows).sort(inTimeOrder);
+}

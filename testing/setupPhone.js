@@ -1,0 +1,1 @@
+jest.mock('react-native-mmkv-storage', () => require('./fakes/mmkv'));
