@@ -1,0 +1,5 @@
+import { HttpError } from './errors.js';
+
+export const analyse = () => () => {
+	throw new HttpError(501, 'This server computes no findings');
+};
