@@ -1,3 +1,4 @@
+const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
@@ -7,6 +8,16 @@ const config = getDefaultConfig(__dirname);
 config.transformer.getTransformOptions = async () => ({
 	transform: { experimentalImportSupport: true, inlineRequires: true },
 });
+
+// Made-up steps must never reach a real diary, so only a web test build can resolve them.
+if (process.env.TEST_HEALTH_STORE === '1') {
+	const webHealth = path.join(__dirname, 'device/health.js');
+	const localHealth = path.join(__dirname, 'testing/localHealth.js');
+	config.resolver.resolveRequest = (context, name, platform) => {
+		const found = context.resolveRequest(context, name, platform);
+		return found.filePath === webHealth ? { ...found, filePath: localHealth } : found;
+	};
+}
 
 module.exports = withNativeWind(config, {
 	input: './global.css',

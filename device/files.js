@@ -1,0 +1,37 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+
+// Every copy of the diary outside the store is in this folder, so that one delete removes them all.
+const copies = () => new Directory(Paths.cache, 'diary-files');
+
+function fileAmongCopies(name) {
+	const folder = copies();
+	folder.create({ idempotent: true });
+	return new File(folder, name);
+}
+
+/** Opens the share sheet. It resolves the same whether the user shares or cancels. */
+export async function shareTextFile({ name, mimeType, text }) {
+	const file = fileAmongCopies(name);
+	// As bytes, so that no string conversion on the way can drop a byte-order mark.
+	await file.write(new TextEncoder().encode(text));
+	await shareAsync(file.uri, { mimeType, dialogTitle: name });
+}
+
+/** Resolves to `{size, text()}` with the size in bytes and nothing read yet, or null on cancel. */
+export async function pickFile() {
+	// No filter by type: apps that a backup passes through often label it as something else.
+	const { canceled, result: file } = await File.pickFileAsync({ mimeTypes: ['*/*'] });
+	if (canceled) return null;
+
+	// iOS hands over a copy of its own making. Android hands over the user's file, which must stay.
+	if (Platform.OS === 'ios') await file.move(fileAmongCopies('picked'), { overwrite: true });
+	return { size: file.size, text: () => file.text() };
+}
+
+/** Call it at launch, not after sharing: the receiving app may read its file later. */
+export async function clearCachedFiles() {
+	const folder = copies();
+	if (folder.exists) folder.delete();
+}

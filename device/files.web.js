@@ -1,0 +1,26 @@
+// Each address holds its file in memory until it is revoked, and a download may still be reading.
+const downloads = [];
+
+export async function shareTextFile({ name, mimeType, text }) {
+	const href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+	downloads.push(href);
+	Object.assign(document.createElement('a'), { href, download: name }).click();
+}
+
+/** Browsers open the picker only while a tap is being handled, so await nothing before this. */
+export function pickFile() {
+	const input = Object.assign(document.createElement('input'), { type: 'file', hidden: true });
+	// Safari sends no events to an input that is outside the page.
+	document.body.append(input);
+	return new Promise((resolve) => {
+		input.onchange = input.oncancel = () => {
+			input.remove();
+			resolve(input.files[0] ?? null);
+		};
+		input.click();
+	});
+}
+
+export async function clearCachedFiles() {
+	for (const href of downloads.splice(0)) URL.revokeObjectURL(href);
+}
