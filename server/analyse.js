@@ -1,5 +1,25 @@
-import { HttpError } from './errors.js';
+import { unique } from '../lib/collections.js';
+import { analysisReplySchema } from '../schemas/analysisReply.js';
+import { candidatesIn } from './findings/candidates.js';
+import { dayRows } from './findings/dayRows.js';
+import { computeFindings } from './findings/findings.js';
+import { askModel } from './model/askModel.js';
+import { checkedWording } from './model/checkedWording.js';
 
-export const analyse = () => () => {
-	throw new HttpError(501, 'This server computes no findings');
+async function replyTo({ entries, includeNotes }, model, abortSignal) {
+	const rows = dayRows(entries);
+	const findings = computeFindings(rows);
+	if (!model) return { observations: findings, plainWording: true };
+
+	const drafts = await askModel(model, { findings, rows, includeNotes }, abortSignal);
+	const suspects = unique(candidatesIn(rows).map(({ subject }) => subject));
+	return { observations: checkedWording(findings, drafts, suspects) };
+}
+
+/** The handler for a valid request. A client that leaves cancels its model call. */
+export const analyse = (model) => async (request, response) => {
+	const leaving = new AbortController();
+	response.on('close', () => leaving.abort());
+	// Parsing keeps only the keys that the app is promised.
+	response.json(analysisReplySchema.parse(await replyTo(request.body, model, leaving.signal)));
 };
