@@ -1,0 +1,75 @@
+import { COLORS } from './constants/palette.js';
+import { withHealthKitFix } from './plugins/withHealthKitFix.js';
+import { withNotifee } from './plugins/withNotifee.js';
+import { withoutDeviceTransfer } from './plugins/withoutDeviceTransfer.js';
+import { withPickerAccent } from './plugins/withPickerAccent.js';
+import { withPrivacyScreen } from './plugins/withPrivacyScreen.js';
+
+const APP_ID = 'app.symptomtriggerlog.diary';
+
+// Asked for by Expo's template or by a library's own manifest, for features that we do not use.
+const UNUSED_PERMISSIONS = [
+	'ACCESS_NOTIFICATION_POLICY',
+	'ACCESS_WIFI_STATE',
+	'BROADCAST_CLOSE_SYSTEM_DIALOGS',
+	'FOREGROUND_SERVICE',
+	'READ_EXTERNAL_STORAGE',
+	'SCHEDULE_EXACT_ALARM',
+	'SYSTEM_ALERT_WINDOW',
+	'WRITE_EXTERNAL_STORAGE',
+];
+
+// Expo takes the version from package.json.
+export default {
+	name: 'Symptom Trigger Log',
+	slug: 'symptom-trigger-log',
+	scheme: 'symptomlog',
+	orientation: 'portrait',
+	userInterfaceStyle: 'dark',
+	backgroundColor: COLORS.page,
+	primaryColor: COLORS.accent,
+	icon: './assets/icon.png',
+	ios: {
+		bundleIdentifier: APP_ID,
+		infoPlist: { disableMMKVBackup: true },
+	},
+	android: {
+		package: APP_ID,
+		allowBackup: false,
+		permissions: ['android.permission.health.READ_STEPS'],
+		blockedPermissions: UNUSED_PERMISSIONS.map((name) => `android.permission.${name}`),
+		adaptiveIcon: {
+			backgroundColor: COLORS.page,
+			foregroundImage: './assets/adaptive-icon.png',
+			monochromeImage: './assets/monochrome-icon.png',
+		},
+	},
+	web: { output: 'single', favicon: './assets/favicon.png', themeColor: COLORS.page },
+	plugins: [
+		['expo-router', { sitemap: false }],
+		'expo-localization',
+		[
+			'expo-splash-screen',
+			{ image: './assets/splash-icon.png', imageWidth: 180, backgroundColor: COLORS.page },
+		],
+		// Health Connect's client library needs Android 8.
+		['expo-build-properties', { android: { minSdkVersion: 26 } }],
+		[
+			'react-native-health',
+			{
+				healthSharePermission:
+					'Your daily step counts are added to your diary, beside your symptoms. Nothing else is read.',
+				// Apple requires this text of any app that links HealthKit's writing calls.
+				healthUpdatePermission: 'This app never writes to Apple Health.',
+			},
+		],
+		withHealthKitFix,
+		// Plugins change the manifest from last to first, and this one edits the next one's entries.
+		withPrivacyScreen,
+		'react-native-health-connect',
+		[withNotifee, { icon: './assets/notification-icon.png' }],
+		withoutDeviceTransfer,
+		withPickerAccent,
+	],
+	experiments: { reactCompiler: true },
+};
