@@ -18,7 +18,8 @@ export const requestHealthAccess = getHealthAccess;
 export async function openHealthSettings() {}
 
 /**
- * `[{date, count}]` for the local days that have steps, both ends included, or 'denied'. It never
- * prompts. It rejects when the store fails, and has no time limit of its own.
+ * Takes `fromDate` and `toDate`, both included, and resolves to `[{date, count}]` for the local days
+ * that have steps, or to 'denied'. It never prompts, rejects when the store fails, and has no time
+ * limit of its own.
  */
-export const getDailySteps = async (fromDate, toDate) => [];
+export const getDailySteps = async () => [];
