@@ -9,4 +9,5 @@ export const LIMITS = {
 	sleepHours: 24,
 	futureHours: 1,
 	steps: 200_000,
+	backupMegabytes: 100,
 };

@@ -12,3 +12,6 @@ export function groupBy(items, keyOf) {
 export const unique = (items) => [...new Set(items)];
 
 export const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
+
+export const toggled = (items, item) =>
+	items.includes(item) ? items.filter((other) => other !== item) : [...items, item];

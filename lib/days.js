@@ -2,6 +2,12 @@
 // "instant" is anything `new Date` accepts. Days and clocks are in the device's current zone.
 import { DAY, HOUR, MINUTE } from '../constants/time.js';
 
+export const EARLIEST_DAY = '1900-01-01';
+export const LATEST_DAY = '9998-12-31';
+
+/** What the diary holds for a day on which nothing was logged. */
+export const emptyDay = (day) => ({ day, entries: [], steps: null, damaged: false });
+
 const twoDigits = (number) => (number < 10 ? `0${number}` : `${number}`);
 
 export const toIso = (instant) => new Date(instant).toISOString();
@@ -41,6 +47,8 @@ export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / D
 
 export const dayRange = (from, to) =>
 	Array.from({ length: daysBetween(from, to) + 1 }, (_, index) => shiftDay(from, index));
+
+export const monthEnd = (month) => shiftDay(`${shiftDay(`${month}-01`, 31).slice(0, 7)}-01`, -1);
 
 export const isDay = (text) =>
 	/^(19|[2-9]\d)\d\d-\d\d-\d\d$/.test(text) && !isNaN(Date.parse(text)) && utcDayOf(text) === text;

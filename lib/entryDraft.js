@@ -1,0 +1,118 @@
+// What the editor holds while an entry is being written. Text and numbers are kept as typed, `when`
+// is a moment draft, `sleep` is a sleep draft, and `others` are more names to save at the same time.
+import * as z from 'zod';
+import { CATEGORIES, hasField } from '../constants/categories.js';
+import { entryFieldsSchema } from '../schemas/entry.js';
+import { utcTime } from '../schemas/fields.js';
+import { dayOf, toIso } from './days.js';
+import { entryFields, isTooFarAhead } from './entries.js';
+import { momentAt } from './momentDraft.js';
+import { nameKey, repeatOf } from './names.js';
+import { isSleep, spanOf } from './sleep.js';
+import { draftSpan, sleepDraft } from './sleepDraft.js';
+import { typedText, typedWholeNumber } from './typed.js';
+
+const ITEM_FIELDS = ['name', 'amount', 'bodyArea', 'durationMin'];
+
+const pickAsText = (source, fields) =>
+	Object.fromEntries(fields.map((field) => [field, String(source[field] ?? '')]));
+
+/** An entry as one of the items that a draft saves: its name and the detail that repeats. */
+const itemOf = (entry) => ({
+	...pickAsText(repeatOf(entry, 0), ITEM_FIELDS),
+	category: entry.category,
+});
+
+export const newDraft = (category, when, sleep = null) => ({
+	...pickAsText({ name: CATEGORIES[category].defaultName }, [...ITEM_FIELDS, 'note']),
+	category,
+	intensity: null,
+	sleepQuality: null,
+	when,
+	sleep,
+	others: [],
+	nameIsPicked: false,
+});
+
+/** A new draft that logs these entries again. */
+export function repeatDraft(entries, when) {
+	const [first, ...others] = entries.map(itemOf);
+	return { ...newDraft(first.category, when), ...first, others, nameIsPicked: true };
+}
+
+export const draftOf = (entry) => ({
+	...newDraft(entry.category, momentAt(Date.parse(entry.occurredAt))),
+	...pickAsText(entry, [...ITEM_FIELDS, 'note']),
+	intensity: entry.intensity,
+	sleepQuality: entry.sleepQuality,
+	sleep: isSleep(entry) ? sleepDraft(spanOf(entry), { wakeDay: dayOf(entry.sleepEnd) }) : null,
+});
+
+const hasName = (item, entry) => nameKey(item.name) === nameKey(entry.name);
+
+export const isPicked = (draft, entry) =>
+	(draft.nameIsPicked && hasName(draft, entry)) ||
+	draft.others.some((item) => hasName(item, entry));
+
+/** The changes that add an earlier entry's name to those being saved, or take it out again. */
+export function toggleName(draft, entry) {
+	const { defaultName = '', repeats } = CATEGORIES[draft.category];
+	if (!isPicked(draft, entry)) {
+		const item = itemOf(entry);
+		return draft.nameIsPicked
+			? { others: [...draft.others, item] }
+			: { name: item.name, [repeats]: item[repeats], nameIsPicked: true };
+	}
+	if (!hasName(draft, entry))
+		return { others: draft.others.filter((item) => !hasName(item, entry)) };
+
+	const [next, ...others] = draft.others;
+	return next ? { ...next, others } : { name: defaultName, [repeats]: '', nameIsPicked: false };
+}
+
+function timesOf({ when, sleep }) {
+	if (!sleep) return { occurredAt: when.instant };
+	const { start, end } = draftSpan(sleep);
+	return { occurredAt: end ?? start, sleepStart: toIso(start), sleepEnd: end && toIso(end) };
+}
+
+/** The fields of each entry that the draft would save, not yet checked. */
+export const fieldSetsOf = (draft) =>
+	[draft, ...draft.others].map((item) =>
+		entryFields({
+			...timesOf(draft),
+			category: item.category,
+			name: typedText(item.name),
+			amount: typedText(item.amount),
+			bodyArea: typedText(item.bodyArea),
+			durationMin: typedWholeNumber(item.durationMin),
+			intensity: draft.intensity,
+			sleepQuality: draft.sleepQuality,
+			note: typedText(draft.note),
+		}),
+	);
+
+/** The fields that are filled in but foreign to the draft's category, after a change of category. */
+export const droppedFields = (draft) =>
+	[...ITEM_FIELDS, 'intensity'].filter(
+		(field) => String(draft[field] ?? '').trim() && !hasField(draft.category, field),
+	);
+
+const fieldsSchema = entryFieldsSchema(utcTime);
+
+/**
+ * Reads a draft as `{ entries }`. A stored time that was left alone is not held to the future rule,
+ * so a clock set back does not stop other corrections.
+ */
+export function draftSchema(existing) {
+	const timeIsAllowed = ({ occurredAt }) =>
+		occurredAt === existing?.occurredAt || !isTooFarAhead(Date.parse(occurredAt), Date.now());
+	const entry = fieldsSchema.refine(timeIsAllowed, {
+		path: ['occurredAt'],
+		error: "Time can't be in the future",
+	});
+	return z.preprocess(
+		(draft) => ({ entries: fieldSetsOf(draft) }),
+		z.object({ entries: z.array(entry) }),
+	);
+}

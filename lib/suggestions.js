@@ -1,0 +1,145 @@
+// What this person is most likely to log now, worked out from their latest entries alone.
+import { DAY, HOUR, MINUTE } from '../constants/time.js';
+import { groupBy, sum, unique } from './collections.js';
+import { dayOf, minuteOfDay, minutesApart } from './days.js';
+import { itemKey, nameKey } from './names.js';
+import { isSymptom } from './pain.js';
+
+const REPEAT_CHIPS = 6;
+const SYMPTOM_CHIPS = 2;
+const HALF_LIFE = 21 * DAY;
+const NEAR_MINUTES = 90;
+const AT_ANY_HOUR = 0.03;
+const JUST_LOGGED = 2 * HOUR;
+const JUST_LOGGED_DEMOTION = 0.1;
+const SITTING_GAP = 5 * MINUTE;
+const LARGEST_SET = 6;
+const FEWEST_SET_SITTINGS = 2;
+// A set must account for this share of the weight of each of its members.
+const SET_SHARE = 0.6;
+
+const setKey = (keys) => [...keys].sort().join('\n');
+const weightOf = (uses) => sum(uses.map((use) => use.weight));
+const strongest = (candidates, count) =>
+	candidates.sort((a, b) => b.score - a.score).slice(0, count);
+
+/** Each named entry with its weight as evidence for now, and the sitting in which it was logged. */
+function weigh(entries, now) {
+	const keys = new Map();
+	const minuteNow = minuteOfDay(now);
+	const newest = Date.parse(entries.at(-1)?.occurredAt);
+	let previous = { time: -Infinity, sitting: 0 };
+
+	return entries.map((entry) => {
+		const time = Date.parse(entry.occurredAt);
+		const spelling = `${entry.category}:${entry.name}`;
+		if (!keys.has(spelling)) keys.set(spelling, itemKey(entry));
+		const minutesAway = minutesApart(minuteOfDay(time), minuteNow);
+		const closeness = AT_ANY_HOUR + Math.exp(-0.5 * (minutesAway / NEAR_MINUTES) ** 2);
+		previous = {
+			entry,
+			time,
+			minutesAway,
+			key: keys.get(spelling),
+			weight: closeness * 0.5 ** ((newest - time) / HALF_LIFE),
+			sitting: previous.sitting + Number(time - previous.time > SITTING_GAP),
+		};
+		return previous;
+	});
+}
+
+// Morning and evening doses can differ, but a changed dose must not be undone by an old habit.
+function entryToRepeat(uses) {
+	const latest = uses.at(-1);
+	const atThisHour = uses.findLast((use) => use.minutesAway <= 2 * NEAR_MINUTES);
+	return (atThisHour && latest.time - atThisHour.time < 1.5 * DAY ? atThisHour : latest).entry;
+}
+
+/** The groups of items that were logged at one sitting: all of it, and each category within it. */
+function candidateSets(uses) {
+	const sittings = [...groupBy(uses, (use) => use.sitting).values()];
+	const groups = sittings.flatMap((all) => [
+		all,
+		...groupBy(all, (use) => use.entry.category).values(),
+	]);
+	const sets = groups
+		.map((group) => unique(group.map((use) => use.key)))
+		.filter((keys) => keys.length > 1 && keys.length <= LARGEST_SET);
+	const distinct = new Map(sets.map((keys) => [setKey(keys), keys]));
+	return [...distinct.values()].sort((a, b) => b.length - a.length);
+}
+
+function rankRepeats(uses, now) {
+	const usesOf = groupBy(uses, (use) => use.key);
+	const wasJustLogged = (key) =>
+		usesOf.get(key).some(({ time }) => Math.abs(now - time) < JUST_LOGGED);
+	const chip = (keys, evidence) => ({
+		key: setKey(keys),
+		entries: keys.map((key) => entryToRepeat(usesOf.get(key))),
+		score: weightOf(evidence) * (wasJustLogged(keys[0]) ? JUST_LOGGED_DEMOTION : 1),
+	});
+
+	const chips = [];
+	const unclaimed = new Map(usesOf);
+	for (const keys of candidateSets(uses)) {
+		const members = keys.map((key) => unclaimed.get(key));
+		const shared = members
+			.map((own) => new Set(own.map((use) => use.sitting)))
+			.reduce((a, b) => new Set([...a].filter((sitting) => b.has(sitting))));
+		if (shared.size < FEWEST_SET_SITTINGS) continue;
+
+		const together = members.map((own) => own.filter((use) => shared.has(use.sitting)));
+		const isUsual = keys.every(
+			(key, index) => weightOf(together[index]) >= SET_SHARE * weightOf(usesOf.get(key)),
+		);
+		// Once part of a set is logged, the rest must be reachable without logging that part twice.
+		if (!isUsual || unique(keys.map(wasJustLogged)).length > 1) continue;
+
+		chips.push(chip(keys, together[0]));
+		keys.forEach((key, index) =>
+			unclaimed.set(
+				key,
+				members[index].filter((use) => !shared.has(use.sitting)),
+			),
+		);
+	}
+	for (const [key, own] of unclaimed) {
+		if (own.length) chips.push(chip([key], own));
+	}
+	return strongest(chips, REPEAT_CHIPS);
+}
+
+function rankSymptoms(uses) {
+	const chips = [...groupBy(uses, (use) => use.key)].map(([key, own]) => {
+		const areas = [...groupBy(own, ({ entry }) => nameKey(entry.bodyArea ?? '')).values()];
+		const usual = areas.reduce((best, area) => (area.length >= best.length ? area : best));
+		const entry = { ...own.at(-1).entry, bodyArea: usual.at(-1).entry.bodyArea };
+		return { key, entries: [entry], score: weightOf(own) };
+	});
+	return strongest(chips, SYMPTOM_CHIPS);
+}
+
+/** Chips of `{ key, entries }`, likeliest first. `history` runs oldest first. */
+export function suggest(history, now) {
+	const named = history.filter((entry) => entry.name !== null);
+	return {
+		symptoms: rankSymptoms(weigh(named.filter(isSymptom), now)),
+		repeats: rankRepeats(
+			weigh(
+				named.filter((entry) => !isSymptom(entry)),
+				now,
+			),
+			now,
+		),
+	};
+}
+
+/** The latest dose on `day` of each medicine among a chip's entries. */
+export function dosesOn(day, chipEntries, history) {
+	const doses = history.filter(
+		(entry) => entry.category === 'medication' && dayOf(entry.occurredAt) === day,
+	);
+	return chipEntries
+		.map((item) => doses.findLast((dose) => itemKey(dose) === itemKey(item)))
+		.filter(Boolean);
+}
