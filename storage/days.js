@@ -1,27 +1,35 @@
 // Reads the diary as local days: `{ day, entries, steps, damaged }`, where entries run in time
 // order, `steps` is a row or null, and `damaged` says that something stored there is unreadable.
-import { breathe } from '@/lib/breathe';
+import { breathe } from '@/lib/slices';
 import { unique } from '@/lib/collections';
-import { dayOf, dayRange, dayStart, isDay, shiftDay, utcDayOf } from '@/lib/days';
+import {
+	dayOf,
+	dayRange,
+	dayStart,
+	EARLIEST_DAY,
+	emptyDay,
+	isDay,
+	LATEST_DAY,
+	monthEnd,
+	shiftDay,
+	utcDayOf,
+} from '@/lib/days';
 import { inTimeOrder } from '@/lib/entries';
 import { DAY } from '@/constants/time';
 import { ENTRIES } from './entries';
-import { labelsIn, listShelfKeys, readShelves } from './shelves';
+import { labelsIn, listShelfKeys, readShelves, shelfKey } from './shelves';
 import { DAILY_STEPS } from './steps';
 
 const FIRST_SLICE = 6;
 const LARGEST_SLICE = 48;
-
-export const emptyDay = (day) => ({ day, entries: [], steps: null, damaged: false });
 
 /** The first and last local day on which a stored key can hold something, or null for other keys. */
 export function daysUnder(key) {
 	const [utcDay] = labelsIn([key], ENTRIES);
 	if (isDay(utcDay)) return [dayOf(Date.parse(utcDay)), dayOf(Date.parse(utcDay) + DAY - 1)];
 
-	const first = `${labelsIn([key], DAILY_STEPS)[0]}-01`;
-	if (!isDay(first)) return null;
-	return [first, shiftDay(`${shiftDay(first, 31).slice(0, 7)}-01`, -1)];
+	const [month] = labelsIn([key], DAILY_STEPS);
+	return isDay(`${month}-01`) ? [`${month}-01`, monthEnd(month)] : null;
 }
 
 const listStored = async () => {
@@ -48,7 +56,7 @@ async function readFrom({ utcDays, months }, from, to) {
 			else dayAt(row.date).steps = row;
 		}
 		if (unreadable.length === 0) return;
-		for (const day of dayRange(...daysUnder(`${kind.name}:${label}`))) dayAt(day).damaged = true;
+		for (const day of dayRange(...daysUnder(shelfKey(kind, label)))) dayAt(day).damaged = true;
 	});
 
 	const found = between([...days.keys()], from, to)
@@ -66,9 +74,6 @@ export async function readDays(from, to) {
 	return readFrom({ utcDays: dayRange(...utcBounds(from, to)), months }, from, to);
 }
 
-export const EARLIEST_DAY = '1900-01-01';
-export const LATEST_DAY = '9998-12-31';
-
 /**
  * Walks an inclusive range in slices, newest first unless `oldestFirst`, and lets the screen draw
  * between them. Each slice is `{ from, to, days, progress }`: `days` are in walking order, the
@@ -78,6 +83,7 @@ export async function* walkDays({
 	from = EARLIEST_DAY,
 	to = LATEST_DAY,
 	oldestFirst = false,
+	signal,
 } = {}) {
 	const stored = await listStored();
 	const stops = between(
@@ -99,5 +105,6 @@ export async function* walkDays({
 		if (isLast) return;
 		edge = shiftDay(stop, oldestFirst ? 1 : -1);
 		await breathe();
+		if (signal?.aborted) throw new Error('The walk was cancelled');
 	}
 }

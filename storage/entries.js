@@ -1,4 +1,5 @@
 import { CATEGORY_FIELDS, CATEGORY_KEYS } from '@/constants/categories';
+import { unique } from '@/lib/collections';
 import { toIso } from '@/lib/days';
 import { inTimeOrder, revised } from '@/lib/entries';
 import { entrySchema } from '@/schemas/entry';
@@ -65,3 +66,6 @@ export async function readLatestEntries(dayCount) {
 	const shelves = await readShelves(labels.map((label) => [ENTRIES, label]));
 	return shelves.flatMap(({ rows }) => rows).sort(inTimeOrder);
 }
+
+export const readLoggedYears = async () =>
+	unique(labelsIn(await listShelfKeys(), ENTRIES).map((label) => Number(label.slice(0, 4))));

@@ -9,11 +9,12 @@ const META = 'meta';
 
 export const shelfKey = (kind, label) => `${kind.name}:${label}`;
 
+export const isShelfOf = (kind) => (key) => key.startsWith(shelfKey(kind, ''));
+
 /** The sorted labels of one kind of shelf among `keys`. */
 export function labelsIn(keys, kind) {
-	const prefix = shelfKey(kind, '');
-	const own = keys.filter((key) => key.startsWith(prefix));
-	return own.map((key) => key.slice(prefix.length)).sort();
+	const own = keys.filter(isShelfOf(kind));
+	return own.map((key) => key.slice(kind.name.length + 1)).sort();
 }
 
 function parseOrNull(text) {

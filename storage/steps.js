@@ -1,5 +1,8 @@
-import { isDay } from '@/lib/days';
+import { unique } from '@/lib/collections';
+import { isDay, toIso } from '@/lib/days';
 import { dailyStepsSchema } from '@/schemas/dailySteps';
+import { SETTINGS_PLACE, settingsOn } from './settings';
+import { editShelves } from './shelves';
 import { swapRows } from './undoable';
 
 // One shelf per month keeps the keys few.
@@ -17,3 +20,31 @@ export const saveManualSteps = (date, count) =>
 	]);
 
 export const deleteSteps = (row) => swapRows(DAILY_STEPS, [{ before: row, after: null }]);
+
+const imported = ({ date, count }) =>
+	dailyStepsSchema.parse({ date, count, source: 'health', syncedAt: toIso(Date.now()) });
+
+/** Replaces a manual row with the health store's count, in one write. Resolves to Undo. */
+export const preferImportedSteps = (row, count) =>
+	swapRows(DAILY_STEPS, [{ before: row, after: imported({ date: row.date, count }) }]);
+
+/**
+ * Stores the health store's `[{date, count}]` and what it said about permission. Whether import is
+ * still on, and whether a day has a manual count, are checked inside the write itself.
+ */
+export function importSteps(counts, healthPermission) {
+	const months = unique(counts.map(DAILY_STEPS.labelOf));
+	const places = [SETTINGS_PLACE, ...months.map((month) => [DAILY_STEPS, month])];
+	return editShelves(places, ([settingsShelf, ...shelves]) => {
+		const settings = settingsOn(settingsShelf);
+		if (!settings.stepImportEnabled) return;
+		settingsShelf.rows = [{ ...settings, healthPermission }];
+
+		for (const total of counts) {
+			const shelf = shelves[months.indexOf(DAILY_STEPS.labelOf(total))];
+			const stored = shelf.rows.find((row) => row.date === total.date);
+			if (stored?.source === 'manual' || stored?.count === total.count) continue;
+			shelf.rows = [...shelf.rows.filter((row) => row !== stored), imported(total)];
+		}
+	});
+}
