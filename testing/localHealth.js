@@ -48,3 +48,5 @@ export async function getDailySteps(fromDate, toDate) {
 	}));
 	return dailyTotals(buckets, fromDate, toDate);
 }
+
+export const HAS_HEALTH_STORE = true;

@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
-import { chanceFrom, simulateDiary } from '../../bench/simulatedDiary.js';
+import { chanceFrom } from '../../testing/chance.js';
+import { simulateTriggerDiary } from '../../testing/triggerDiary.js';
 import { setZone, UNUSUAL_ZONES } from '../../testing/zone.js';
 import { candidatesIn } from '../findings/candidates.js';
 import { dayRows } from '../findings/dayRows.js';
@@ -182,7 +183,10 @@ test.each([
 test('any diary gets sound figures, whatever the order of its items', () => {
 	fc.assert(
 		fc.property(fc.nat(), fc.integer({ min: 1, max: 90 }), (seed, days) => {
-			const { request } = simulateDiary(chanceFrom(seed), { days, triggerKind: 'dayBefore' });
+			const { request } = simulateTriggerDiary(chanceFrom(seed), {
+				days,
+				triggerKind: 'dayBefore',
+			});
 			const findings = findingsOf(request);
 			expect(JSON.stringify(findings)).not.toMatch(/NaN|undefined|Infinity|null/);
 			expect(findingsOf({ entries: request.entries.toReversed() })).toEqual(findings);

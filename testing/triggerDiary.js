@@ -1,8 +1,5 @@
 // Diaries with the traps of real ones: pain that carries over, weekends that change both habits
 // and pain, remedies taken because of pain, and days left unlogged.
-import { normal } from 'jstat';
-import { uniformFloat64 } from 'pure-rand/distribution/uniformFloat64';
-import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
 import { STEPS } from '../constants/categories.js';
 import { LIMITS } from '../constants/limits.js';
 import { HOUR, MINUTE } from '../constants/time.js';
@@ -24,19 +21,6 @@ const REMEDIES = [
 ];
 
 export const TRIGGER_KINDS = ['sameDay', 'dayBefore', 'shortSleep'];
-
-/** Seeded random draws. */
-export function chanceFrom(seed) {
-	const generator = xoroshiro128plus(seed);
-	// The first draws of neighbouring seeds are alike.
-	generator.jump();
-	const between = (low, high) => low + (high - low) * uniformFloat64(generator);
-	return {
-		between,
-		happens: (probability) => between(0, 1) < probability,
-		around: (centre, spread) => normal.inv(between(1e-9, 1), centre, spread),
-	};
-}
 
 const clamp = (value, low, high) => Math.min(high, Math.max(low, value));
 
@@ -112,7 +96,10 @@ function loggedEntries({ between, happens }, { day, slept, done, peakHour }, pai
  * An analysis `request` for one made-up person. With a `triggerKind`, `subject` names the one thing
  * that really adds `effect` points of pain. `busyness` scales how much is logged each day.
  */
-export function simulateDiary(chance, { days = 90, triggerKind, effect = 3, busyness = 1 } = {}) {
+export function simulateTriggerDiary(
+	chance,
+	{ days = 90, triggerKind, effect = 3, busyness = 1 } = {},
+) {
 	const person = makePerson(chance, triggerKind, busyness);
 	const rangeStart = shiftDay(LAST_DAY, 1 - days);
 	const entries = [];
