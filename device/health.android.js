@@ -64,3 +64,5 @@ export async function getDailySteps(fromDate, toDate) {
 	const buckets = days.map((day) => ({ start: day.startTime, steps: day.result.COUNT_TOTAL }));
 	return dailyTotals(buckets, fromDate, toDate);
 }
+
+export const HAS_HEALTH_STORE = true;

@@ -36,3 +36,5 @@ export async function getDailySteps(fromDate, toDate) {
 	const buckets = samples.map(({ startDate, value }) => ({ start: startDate, steps: value }));
 	return dailyTotals(buckets, fromDate, toDate);
 }
+
+export const HAS_HEALTH_STORE = true;

@@ -23,3 +23,6 @@ export async function openHealthSettings() {}
  * limit of its own.
  */
 export const getDailySteps = async () => [];
+
+/** False where import can be ruled out without asking the health store anything. */
+export const HAS_HEALTH_STORE = false;

@@ -1,0 +1,6 @@
+let lastInputWasPointer = false;
+window.addEventListener('click', (event) => (lastInputWasPointer = event.detail > 0), true);
+window.addEventListener('keydown', () => (lastInputWasPointer = false), true);
+
+/** A page cannot see a screen reader, but its clicks, like a keyboard's, come with no pointer. */
+export const needsTimeToReach = async () => !lastInputWasPointer;

@@ -1,0 +1,64 @@
+import { feelSaved } from '@/device/haptics';
+import { dayOf } from '@/lib/days';
+import { figureOf, titleOf } from '@/lib/describe';
+import { formatDay, listOf } from '@/lib/format';
+import { repeatOf } from '@/lib/names';
+import { isSleep } from '@/lib/sleep';
+import { deleteEntry, saveEntries } from '@/storage/entries';
+import { readSettings, updateSettings } from '@/storage/settings';
+import { unique } from '@/lib/collections';
+import { notify, reportingFailure } from './notices';
+
+function savedText(entries, existing, expectedDay) {
+	const label = (entry) => [titleOf(entry), figureOf(entry)].filter(Boolean).join(' ');
+	const names = listOf(unique(entries.map(label)));
+	const day = dayOf(entries[0].occurredAt);
+	if (day === expectedDay) return `Saved ${names}`;
+	return `${existing ? 'Moved' : 'Saved'} ${names} to ${formatDay(day, dayOf(Date.now()))}`;
+}
+
+/** Forgets "Going to bed" once a new sleep accounts for it. Resolves to the way to bring it back. */
+async function settleBedtime(sleep) {
+	const { wentToBedAt } = await readSettings();
+	if (!wentToBedAt || sleep.sleepEnd <= wentToBedAt) return null;
+	await updateSettings({ wentToBedAt: null });
+	return async () => {
+		if (!(await readSettings()).wentToBedAt) await updateSettings({ wentToBedAt });
+	};
+}
+
+/**
+ * Saves entries and resolves to the `{ text, undo }` to show for it, or null if nothing changed.
+ * The text names the day when that is not `expectedDay`.
+ */
+export async function recordEntries(fieldSets, { existing, expectedDay }) {
+	const { entries, undo } = await saveEntries(fieldSets, existing);
+	if (!undo) return null;
+	feelSaved();
+	// The sleep is saved by now. Failing here would invite a second Save, and so a second sleep.
+	const restoreBedtime =
+		!existing && isSleep(entries[0]) ? await settleBedtime(entries[0]).catch(() => null) : null;
+	return {
+		text: savedText(entries, existing, expectedDay),
+		async undo() {
+			await undo();
+			await restoreBedtime?.();
+		},
+	};
+}
+
+export function recordRepeats(entries, intensity = null) {
+	const now = Date.now();
+	const fieldSets = entries.map((entry) => ({ ...repeatOf(entry, now), intensity }));
+	return recordEntries(fieldSets, { expectedDay: dayOf(now) });
+}
+
+export const logAgainNow = reportingFailure(async (entries, intensity) => {
+	const { text, undo } = await recordRepeats(entries, intensity);
+	await notify(text, { undo });
+});
+
+export const removeEntry = async (entry) => ({
+	text: `Deleted ${titleOf(entry)}`,
+	undo: await deleteEntry(entry),
+});

@@ -1,0 +1,1 @@
+export { feelTap } from '@/device/haptics';

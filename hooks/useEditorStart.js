@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { CATEGORY_KEYS } from '@/constants/categories';
+import { dayOf, isDay, shiftDay } from '@/lib/days';
+import { draftOf, newDraft, repeatDraft } from '@/lib/entryDraft';
+import { momentOn } from '@/lib/momentDraft';
+import { newSleepDraft } from '@/lib/sleepDefaults';
+import { parseReferences } from './navigation';
+import { useDays } from './useDays';
+import { useEntriesToEdit, useRecentEntries } from './useHistory';
+import { useSettings } from './useSettings';
+
+/**
+ * What the editor opens with for a link's parameters. `start` is `{ existing, initial, day }` once
+ * everything that it needs has been read, where `day` is the one the user was looking at.
+ */
+export function useEditorStart(params) {
+	const [now] = useState(Date.now);
+	const day = isDay(params.day) ? params.day : dayOf(now);
+	const sources = useEntriesToEdit(parseReferences(params.edit ?? params.again));
+	const [source] = sources.data ?? [];
+	const asked = CATEGORY_KEYS.includes(params.category) ? params.category : CATEGORY_KEYS[0];
+	const category = params.edit || params.again ? source?.category : asked;
+
+	const isNewSleep = !params.edit && category === 'sleep';
+	const recent = useRecentEntries();
+	const nearby = useDays(shiftDay(day, -1), shiftDay(day, 1), { enabled: isNewSleep });
+	const settings = useSettings();
+	const needed = isNewSleep ? [sources, recent, nearby, settings] : [sources];
+
+	const isMissing = sources.data?.some((entry) => !entry || (params.again && !entry.name));
+	const failed = needed.find((query) => query.isError);
+	if (isMissing || !needed.every((query) => query.data)) return { category, isMissing, failed };
+
+	if (params.edit) {
+		return {
+			category,
+			start: { existing: source, initial: draftOf(source), day: dayOf(source.occurredAt) },
+		};
+	}
+	const when = momentOn(day, now);
+	if (source) return { category, start: { initial: repeatDraft(sources.data, when), day } };
+
+	const sleep = isNewSleep
+		? newSleepDraft({
+				day,
+				now,
+				history: recent.data,
+				nearby: nearby.data.flatMap(({ entries }) => entries),
+				wentToBedAt: settings.data.wentToBedAt,
+			})
+		: null;
+	return { category, start: { initial: newDraft(category, when, sleep), day } };
+}
