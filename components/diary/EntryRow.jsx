@@ -1,0 +1,62 @@
+import { View } from 'react-native';
+import { Tappable } from '@/components/ui/Tappable';
+import { TABULAR, Text } from '@/components/ui/Text';
+import { CATEGORIES } from '@/constants/categories';
+import { openEntry } from '@/hooks/navigation';
+import { useUses24Hours } from '@/hooks/useClock';
+import { classNames } from '@/lib/classNames';
+import { detailsOf, figureOf, titleOf } from '@/lib/describe';
+import { formatTime } from '@/lib/format';
+import { dayVerdict } from '@/lib/pain';
+import { CategoryIcon } from './CategoryIcon';
+
+export function EntryRow({ entry, className }) {
+	const uses24Hours = useUses24Hours();
+	const time = formatTime(entry.occurredAt, uses24Hours);
+	const details = detailsOf(entry, uses24Hours);
+	const figure = figureOf(entry);
+	const kind = entry.name && CATEGORIES[entry.category].label;
+
+	return (
+		<Tappable
+			aria-label={[time, titleOf(entry), figure, details, kind].filter(Boolean).join(', ')}
+			className={classNames(
+				'min-h-14 flex-row flex-wrap content-center items-center gap-x-2 py-2',
+				className,
+			)}
+			onPress={() => openEntry(entry)}
+		>
+			<Text
+				variant="secondary"
+				style={TABULAR}
+				className={uses24Hours ? 'min-w-[2.6rem]' : 'min-w-[4.1rem]'}
+			>
+				{time}
+			</Text>
+			<View className="grow basis-[170px] flex-row items-center gap-2.5">
+				<CategoryIcon category={entry.category} />
+				<View className="flex-1">
+					<View className="flex-row items-baseline gap-2">
+						<Text variant="strong" numberOfLines={2} className="flex-1">
+							{titleOf(entry)}
+						</Text>
+						{figure && (
+							<Text
+								variant="strong"
+								style={TABULAR}
+								className={dayVerdict(entry.intensity) === 'bad' && 'text-danger'}
+							>
+								{figure}
+							</Text>
+						)}
+					</View>
+					{details !== '' && (
+						<Text variant="secondary" numberOfLines={2}>
+							{details}
+						</Text>
+					)}
+				</View>
+			</View>
+		</Tappable>
+	);
+}

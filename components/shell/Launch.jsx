@@ -1,0 +1,33 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { useFonts } from 'expo-font';
+import { Platform } from 'react-native';
+import { Onboarding } from '@/components/onboarding/Onboarding';
+import { ReadError } from '@/components/ui/EmptyState';
+import { ICON_FONT } from '@/components/ui/Icon';
+import { FONTS } from '@/constants/fonts';
+import { useSettings } from '@/hooks/useSettings';
+import { BackgroundWork } from './BackgroundWork';
+
+const FONT_FILES = {
+	[FONTS.regular]: Inter_400Regular,
+	[FONTS.strong]: Inter_600SemiBold,
+	...ICON_FONT,
+};
+
+/** Shows the diary once it has opened and onboarding is done. */
+export function Launch({ children }) {
+	const settings = useSettings();
+	const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+	// A browser swaps a font in when it arrives; a phone would keep the fallback.
+	if (Platform.OS !== 'web' && !fontsLoaded && !fontError) return null;
+
+	if (!settings.data) return settings.isError ? <ReadError query={settings} /> : null;
+	if (!settings.data.onboarded) return <Onboarding />;
+	return (
+		<>
+			{children}
+			<BackgroundWork />
+		</>
+	);
+}

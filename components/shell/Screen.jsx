@@ -1,0 +1,27 @@
+import { useIsFocused } from 'expo-router';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useZone } from '@/hooks/useClock';
+import { classNames } from '@/lib/classNames';
+
+/** A browser leaves a covered screen in the page. Hiding it this way keeps its scroll position. */
+export function HiddenWhenCovered({ className, ...props }) {
+	const isFocused = useIsFocused();
+	return (
+		<View
+			className={classNames('flex-1 bg-page', !isFocused && 'web:invisible', className)}
+			{...props}
+		/>
+	);
+}
+
+/** The frame of a tab's screen. A new time zone draws its contents afresh. */
+export function Screen({ children }) {
+	const { top } = useSafeAreaInsets();
+	const zone = useZone();
+	return (
+		<HiddenWhenCovered key={zone} style={{ paddingTop: top }}>
+			{children}
+		</HiddenWhenCovered>
+	);
+}

@@ -1,0 +1,86 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useState } from 'react';
+import { Modal, Platform, View } from 'react-native';
+import { atClock, clockOf, dayOf } from '@/lib/days';
+import { formatClock, formatDayAs } from '@/lib/format';
+import { Button } from './Button';
+import { Tappable } from './Tappable';
+import { TABULAR, Text } from './Text';
+
+// The pickers deal in instants. No zone changes its clocks on this day, so every time exists.
+const PLAIN_DAY = '2001-01-17';
+
+const MODES = {
+	date: {
+		toDate: (day) => (day ? new Date(atClock(day, '12:00')) : new Date()),
+		fromDate: dayOf,
+		show: (day) => formatDayAs(day, 'EEE d MMM yyyy'),
+		iosDisplay: 'inline',
+	},
+	time: {
+		toDate: (clock) => new Date(atClock(PLAIN_DAY, clock ?? '08:00')),
+		fromDate: clockOf,
+		show: formatClock,
+		iosDisplay: 'spinner',
+	},
+};
+
+/** Picks a local day (`mode="date"`) or a clock time (`mode="time"`). `value` may be null. */
+export function DateTimeInput({ mode, label, value, uses24Hours, onChange }) {
+	const { toDate, fromDate, show, iosDisplay } = MODES[mode];
+	const [spinning, setSpinning] = useState(null);
+	const text = value ? show(value, uses24Hours) : 'Choose';
+
+	function open() {
+		if (Platform.OS === 'ios') return setSpinning(toDate(value));
+		DateTimePickerAndroid.open({
+			mode,
+			value: toDate(value),
+			is24Hour: uses24Hours,
+			onValueChange: (_event, date) => onChange(fromDate(date)),
+		});
+	}
+
+	function confirm() {
+		setSpinning(null);
+		onChange(fromDate(spinning));
+	}
+
+	return (
+		<>
+			<Tappable
+				aria-label={label}
+				aria-valuetext={text}
+				className="grow justify-center rounded-card border border-line bg-card px-3 py-2"
+				onPress={open}
+			>
+				<Text style={TABULAR}>{text}</Text>
+			</Tappable>
+			{spinning && (
+				<Modal transparent onRequestClose={() => setSpinning(null)}>
+					<View className="flex-1 justify-end bg-black/60">
+						<View className="rounded-t-card bg-card p-2 pb-10">
+							<DateTimePicker
+								mode={mode}
+								display={iosDisplay}
+								themeVariant="dark"
+								value={spinning}
+								style={{ alignSelf: 'center' }}
+								onValueChange={(_event, date) => setSpinning(date)}
+							/>
+							<View className="flex-row gap-2 px-3">
+								<Button
+									label="Cancel"
+									variant="plain"
+									className="flex-1"
+									onPress={() => setSpinning(null)}
+								/>
+								<Button label="Done" className="flex-1" onPress={confirm} />
+							</View>
+						</View>
+					</View>
+				</Modal>
+			)}
+		</>
+	);
+}

@@ -1,0 +1,28 @@
+import { useState } from 'react';
+import { EARLIEST_DAY, isDay, LATEST_DAY } from '@/lib/days';
+
+const DATE_BOUNDS = { min: EARLIEST_DAY, max: LATEST_DAY };
+
+/** The browser's own date or time input. DateTimeInput.jsx states the contract. */
+export function DateTimeInput({ mode, label, value, onChange }) {
+	// While its parts are typed one by one, an input passes through values such as the year 0002.
+	const [unfinished, setUnfinished] = useState(null);
+
+	function change({ target }) {
+		const isFinished = mode === 'date' ? isDay(target.value) : target.value !== '';
+		setUnfinished(isFinished ? null : target.value);
+		if (isFinished) onChange(target.value);
+	}
+
+	return (
+		<input
+			type={mode}
+			aria-label={label}
+			{...(mode === 'date' && DATE_BOUNDS)}
+			value={unfinished ?? value ?? ''}
+			onChange={change}
+			onBlur={() => setUnfinished(null)}
+			className="min-h-11 min-w-0 max-w-full grow rounded-card border border-line bg-card px-1.5 py-2 font-regular text-[min(1rem,9vw)] tabular-nums text-ink min-[360px]:px-3"
+		/>
+	);
+}

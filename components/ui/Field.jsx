@@ -1,0 +1,47 @@
+import { TextInput, View } from 'react-native';
+import { COLORS } from '@/constants/palette';
+import { classNames } from '@/lib/classNames';
+import { ErrorText } from './Announcement';
+import { useRevealedOnError } from './FormScroll';
+import { Text } from './Text';
+
+/** A label above its controls, with their error beneath. `below` follows the error. */
+export function Field({ label, error, below, className, children }) {
+	const ref = useRevealedOnError(Boolean(error));
+	return (
+		<View className={classNames('gap-2', className)}>
+			<View ref={ref} collapsable={false} className="gap-1.5">
+				{label && <Text variant="label">{label}</Text>}
+				{children}
+				<ErrorText>{error}</ErrorText>
+			</View>
+			{below}
+		</View>
+	);
+}
+
+export function Input({ label, isInvalid, className, ...props }) {
+	return (
+		<TextInput
+			aria-label={label}
+			aria-invalid={isInvalid}
+			autoComplete="off"
+			keyboardAppearance="dark"
+			placeholderTextColor={COLORS.muted}
+			className={classNames(
+				'min-h-11 rounded-card border bg-card px-3 py-2 font-regular text-[1rem] text-ink',
+				isInvalid ? 'border-danger' : 'border-line',
+				className,
+			)}
+			{...props}
+		/>
+	);
+}
+
+export function TextField({ label, error, below, ...props }) {
+	return (
+		<Field label={label} error={error} below={below}>
+			<Input label={label} isInvalid={Boolean(error)} {...props} />
+		</Field>
+	);
+}

@@ -1,0 +1,28 @@
+import { cva } from 'class-variance-authority';
+import { Text as NativeText } from 'react-native';
+import { classNames } from '@/lib/classNames';
+
+const textClasses = cva('text-left font-regular text-ink', {
+	variants: {
+		variant: {
+			figure: 'font-strong text-2xl',
+			title: 'font-strong text-lg',
+			strong: 'font-strong text-base',
+			body: 'text-base',
+			secondary: 'text-sm text-muted',
+			caption: 'text-xs text-muted',
+			label: 'font-strong text-sm text-muted',
+		},
+	},
+	defaultVariants: { variant: 'body' },
+});
+
+export const TABULAR = { fontVariant: ['tabular-nums'] };
+
+export function Text({ variant, className, ...props }) {
+	return <NativeText className={classNames(textClasses({ variant }), className)} {...props} />;
+}
+
+export function Heading({ level = 2, ...props }) {
+	return <Text role="heading" aria-level={level} variant="title" {...props} />;
+}

@@ -1,0 +1,2 @@
+/** On a phone the dialog primitive holds the screen reader by itself. */
+export const useDialogFocus = () => ({});
