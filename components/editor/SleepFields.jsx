@@ -1,0 +1,60 @@
+import { Chip, ChipStrip } from '@/components/ui/Chip';
+import { Field } from '@/components/ui/Field';
+import { useToday } from '@/hooks/useClock';
+import { dayOf } from '@/lib/days';
+import { formatMinutes } from '@/lib/format';
+import { napDraft } from '@/lib/sleepDefaults';
+import { nudged, withBedClock, withBedDate, withWakeClock, withWakeDate } from '@/lib/sleepDraft';
+import { QualityField } from './QualityField';
+import { SleepEnd } from './SleepEnd';
+import { SleepLength } from './SleepLength';
+
+const NAP_MINUTES = [20, 30, 45, 60, 90, 120];
+
+export function SleepFields({ draft, errors, existing, onChange }) {
+	const { sleep } = draft;
+	const isForToday = dayOf(draft.when.instant) === useToday();
+	const set = (next) => onChange({ sleep: next });
+
+	return (
+		<>
+			<SleepLength sleep={sleep} ownId={existing?.id} />
+			<SleepEnd
+				label="Bedtime"
+				dateLabel="Bedtime date"
+				moment={sleep.bed}
+				onDay={(day) => set(withBedDate(sleep, day))}
+				onClock={(clock) => set(withBedClock(sleep, clock))}
+				onNudge={(minutes) => set(nudged(sleep, 'bed', minutes))}
+			/>
+			<SleepEnd
+				label="Wake time"
+				dateLabel="Wake date"
+				moment={sleep.wake}
+				day={sleep.wakeDay}
+				error={(errors.sleepEnd ?? errors.occurredAt)?.message}
+				onDay={(day) => set(withWakeDate(sleep, day))}
+				onClock={(clock) => set(withWakeClock(sleep, clock, Date.now()))}
+				onNudge={(minutes) => set(nudged(sleep, 'wake', minutes))}
+			/>
+			<QualityField
+				value={draft.sleepQuality}
+				onChange={(sleepQuality) => onChange({ sleepQuality })}
+			/>
+			{!existing && isForToday && (
+				<Field label="Or a nap that just ended">
+					<ChipStrip label="Nap that just ended">
+						{NAP_MINUTES.map((minutes) => (
+							<Chip
+								key={minutes}
+								label={formatMinutes(minutes)}
+								aria-label={`Nap of ${formatMinutes(minutes)}`}
+								onPress={() => set(napDraft(Date.now(), minutes))}
+							/>
+						))}
+					</ChipStrip>
+				</Field>
+			)}
+		</>
+	);
+}

@@ -1,0 +1,84 @@
+import { useLocalSearchParams } from 'expo-router';
+import { Button } from '@/components/ui/Button';
+import { DateTimeInput } from '@/components/ui/DateTimeInput';
+import { ReadError } from '@/components/ui/EmptyState';
+import { Field, TextField } from '@/components/ui/Field';
+import { Sheet } from '@/components/ui/Sheet';
+import { recordSteps, removeSteps, switchToPhoneCount } from '@/hooks/stepsActions';
+import { useToday } from '@/hooks/useClock';
+import { useDays } from '@/hooks/useDays';
+import { useDraftForm } from '@/hooks/useDraftForm';
+import { closeSheet, useSheetExit } from '@/hooks/useSheetExit';
+import { usePhoneCount } from '@/hooks/useStepImport';
+import { isDay } from '@/lib/days';
+import { countOf, formatDay } from '@/lib/format';
+import { stepsDraftSchema } from '@/lib/stepsDraft';
+import { EditorFrame } from './EditorFrame';
+
+export function StepsEditor() {
+	const { day } = useLocalSearchParams();
+	const today = useToday();
+	const { draft, errors, submitCount, change, handleSubmit } = useDraftForm(
+		{ date: isDay(day) ? day : today, count: null },
+		stepsDraftSchema,
+	);
+	const query = useDays(draft.date, draft.date);
+	const stored = query.data?.[0]?.steps ?? null;
+	const isManual = stored?.source === 'manual';
+	const phoneCount = usePhoneCount(isManual ? draft.date : null);
+	const storedText = String(stored?.count ?? '');
+	const exit = useSheetExit(draft.count !== null && draft.count !== storedText);
+
+	function save() {
+		// With no count stored, an untouched field is an empty one.
+		if (!stored && draft.count === null) change({ count: '' });
+		handleSubmit(({ date, count }) =>
+			exit.writeAndLeave(async () =>
+				count === null || count === stored?.count ? null : recordSteps(date, count),
+			),
+		)();
+	}
+
+	const deletion = isManual && {
+		subject: countOf(stored.count, 'step'),
+		detail: formatDay(stored.date, today),
+		write: () => removeSteps(stored),
+	};
+
+	return (
+		<Sheet title="Daily steps" onClose={closeSheet}>
+			<EditorFrame exit={exit} attempt={submitCount} deletion={deletion} onSave={save}>
+				<Field label={formatDay(draft.date, today)} error={errors.date?.message}>
+					<DateTimeInput
+						mode="date"
+						label="Date"
+						value={draft.date}
+						onChange={(date) => change({ date })}
+					/>
+				</Field>
+				{query.isError && <ReadError query={query} />}
+				{query.data && (
+					<TextField
+						label="Steps"
+						inputMode="numeric"
+						autoFocus={!stored && draft.date === day}
+						selectTextOnFocus
+						value={draft.count ?? storedText}
+						error={errors.count?.message}
+						onChangeText={(count) => change({ count })}
+						onSubmitEditing={save}
+					/>
+				)}
+				{phoneCount && (
+					<Field label={`Your phone counted ${countOf(phoneCount, 'step')}`}>
+						<Button
+							label="Use the phone's count"
+							variant="secondary"
+							onPress={() => exit.writeAndLeave(() => switchToPhoneCount(stored, phoneCount))}
+						/>
+					</Field>
+				)}
+			</EditorFrame>
+		</Sheet>
+	);
+}

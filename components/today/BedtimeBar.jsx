@@ -1,0 +1,49 @@
+import { View } from 'react-native';
+import { Button, IconButton } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { feelTap } from '@/hooks/feedback';
+import { openNewEntry } from '@/hooks/navigation';
+import { useToday, useUses24Hours } from '@/hooks/useClock';
+import { changeSettings, useSettings } from '@/hooks/useSettings';
+import { shieldFromSecondTap } from '@/hooks/useTapShield';
+import { dayOf, toIso } from '@/lib/days';
+import { formatDate, formatTime } from '@/lib/format';
+
+function remember(wentToBedAt) {
+	feelTap();
+	shieldFromSecondTap();
+	changeSettings({ wentToBedAt });
+}
+
+export function BedtimeBar() {
+	const today = useToday();
+	const uses24Hours = useUses24Hours();
+	const since = useSettings().data?.wentToBedAt;
+
+	if (!since) {
+		return (
+			<Button
+				label="Going to bed"
+				icon="bed-outline"
+				variant="plain"
+				className="min-h-11 rounded-none border-t border-line"
+				onPress={() => remember(toIso(Date.now()))}
+			/>
+		);
+	}
+	const date = dayOf(since) === today ? '' : `${formatDate(dayOf(since), today)}, `;
+	return (
+		<View className="flex-row flex-wrap items-center justify-end border-t border-line py-1 pl-3">
+			<Text variant="secondary" className="grow basis-[7rem]">
+				{`In bed since ${date}${formatTime(since, uses24Hours)}`}
+			</Text>
+			<Button label="I'm up" className="min-h-11" onPress={() => openNewEntry('sleep')} />
+			<IconButton
+				label="Cancel going to bed"
+				icon="close"
+				tint="muted"
+				onPress={() => remember(null)}
+			/>
+		</View>
+	);
+}

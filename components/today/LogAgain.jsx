@@ -1,0 +1,73 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
+import { ScrollView, useWindowDimensions } from 'react-native';
+import { logAgainNow } from '@/hooks/entryActions';
+import { openRepeat } from '@/hooks/navigation';
+import { dismissNotice } from '@/hooks/notices';
+import { useBackCloses } from '@/hooks/useBackCloses';
+import { useToday } from '@/hooks/useClock';
+import { useLogAgain } from '@/hooks/useLogAgain';
+import { shieldFromSecondTap, useSecondTap } from '@/hooks/useTapShield';
+import { isSymptom } from '@/lib/pain';
+import { dosesOn } from '@/lib/suggestions';
+import { IntensityScale } from './IntensityScale';
+import { RepeatChip } from './RepeatChip';
+
+const SHARE_OF_SCREEN = 0.31;
+
+export function LogAgain({ otherDay }) {
+	const today = useToday();
+	const { chips, history, hold } = useLogAgain();
+	const maxHeight = useWindowDimensions().height * SHARE_OF_SCREEN;
+	const isSecondTap = useSecondTap();
+	const [rating, setRating] = useState(null);
+	const stopRating = useCallback(() => setRating(null), []);
+	useFocusEffect(useCallback(() => stopRating, [stopRating]));
+	useBackCloses(rating !== null, stopRating);
+
+	const all = chips ? [...chips.symptoms, ...chips.repeats] : [];
+	if (all.length === 0) return null;
+
+	function tap(chip) {
+		if (isSecondTap(chip.key)) return;
+		const isRated = !otherDay && isSymptom(chip.entries[0]);
+		setRating(isRated && rating?.key !== chip.key ? chip : null);
+		if (otherDay) openRepeat(chip.entries, otherDay);
+		else if (isRated) dismissNotice();
+		else logAgainNow(chip.entries);
+	}
+
+	function rate(symptom, intensity) {
+		hold();
+		stopRating();
+		shieldFromSecondTap();
+		logAgainNow([symptom], intensity);
+	}
+
+	return (
+		<>
+			{rating && !otherDay && (
+				<IntensityScale symptom={rating.entries[0]} onRate={rate} onCancel={stopRating} />
+			)}
+			<ScrollView
+				role="group"
+				aria-label="Log again"
+				style={{ maxHeight }}
+				className="grow-0"
+				contentContainerClassName="flex-row flex-wrap gap-1.5 px-3 pt-2"
+			>
+				{all.map((chip) => (
+					<RepeatChip
+						key={chip.key}
+						sources={chip.entries}
+						doses={otherDay ? null : dosesOn(today, chip.entries, history)}
+						isOpen={rating?.key === chip.key}
+						onTouch={hold}
+						onTap={() => tap(chip)}
+						onEdit={() => openRepeat(chip.entries, otherDay)}
+					/>
+				))}
+			</ScrollView>
+		</>
+	);
+}
