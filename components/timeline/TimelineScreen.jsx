@@ -1,0 +1,64 @@
+import { useDeferredValue, useState } from 'react';
+import { View } from 'react-native';
+import { DiaryCalendar } from '@/components/diary/DiaryCalendar';
+import { Screen } from '@/components/shell/Screen';
+import { IconButton } from '@/components/ui/Button';
+import { TitleBar } from '@/components/ui/TitleBar';
+import { useBackCloses } from '@/hooks/useBackCloses';
+import { useToday } from '@/hooks/useClock';
+import { classNames } from '@/lib/classNames';
+import { TimelineFilter } from './TimelineFilter';
+import { TimelineResults } from './TimelineResults';
+
+const NO_FILTER = { categories: [], search: '' };
+
+export function TimelineScreen() {
+	const today = useToday();
+	const [filter, setFilter] = useState(NO_FILTER);
+	const [jump, setJump] = useState(null);
+	const [isPicking, setIsPicking] = useState(false);
+	const shownFilter = useDeferredValue(filter);
+	useBackCloses(isPicking, () => setIsPicking(false));
+
+	function jumpTo(day) {
+		setIsPicking(false);
+		// The count makes a second jump to the same day scroll back to it.
+		setJump({ day: day === today ? null : day, count: (jump?.count ?? 0) + 1 });
+	}
+
+	function changeFilter(next) {
+		// A new search starts from the newest entry, wherever the list had jumped to.
+		if (next.search !== filter.search) setJump(null);
+		setFilter(next);
+	}
+
+	return (
+		<Screen>
+			<TitleBar
+				title="Timeline"
+				right={
+					<IconButton
+						label="Jump to a date"
+						icon={isPicking ? 'close' : 'calendar-outline'}
+						aria-expanded={isPicking}
+						onPress={() => setIsPicking(!isPicking)}
+					/>
+				}
+			/>
+			<View className="flex-1">
+				<View
+					aria-hidden={isPicking}
+					className={classNames('flex-1', isPicking && 'web:invisible')}
+				>
+					<TimelineFilter filter={filter} onChange={changeFilter} />
+					<TimelineResults
+						jump={jump}
+						filter={shownFilter}
+						onClearFilter={() => changeFilter(NO_FILTER)}
+					/>
+				</View>
+				{isPicking && <DiaryCalendar selected={jump?.day ?? today} onPick={jumpTo} />}
+			</View>
+		</Screen>
+	);
+}
