@@ -1,0 +1,1 @@
+export { StepsEditor as default } from '@/components/editor/StepsEditor';

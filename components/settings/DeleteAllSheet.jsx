@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { Button } from '@/components/ui/Button';
+import { TextField } from '@/components/ui/Field';
+import { FormScroll } from '@/components/ui/FormScroll';
+import { Sheet, SheetFooter } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { ErrorText } from '@/components/ui/Announcement';
+import { eraseEverything } from '@/hooks/eraseEverything';
+import { closeSheet, useSheetExit } from '@/hooks/useSheetExit';
+
+const WORD = 'DELETE';
+
+export function DeleteAllSheet() {
+	const exit = useSheetExit(false);
+	const [typed, setTyped] = useState('');
+	const [attempt, setAttempt] = useState(0);
+	const isConfirmed = typed.trim() === WORD;
+
+	function erase() {
+		setAttempt(attempt + 1);
+		if (isConfirmed) exit.writeAndLeave(eraseEverything);
+	}
+
+	return (
+		<Sheet title="Delete all data" onClose={closeSheet}>
+			<FormScroll attempt={attempt}>
+				<Text>
+					This erases every entry, step count and analysis on this device, and resets the settings.
+					It cannot be undone. Files that you have already saved or shared are not touched.
+				</Text>
+				<TextField
+					label={`Type ${WORD} to confirm`}
+					autoCapitalize="characters"
+					autoCorrect={false}
+					value={typed}
+					error={attempt > 0 && !isConfirmed && `Type ${WORD}, in capitals, to go on`}
+					onChangeText={setTyped}
+				/>
+			</FormScroll>
+			<SheetFooter>
+				<ErrorText>{exit.failure}</ErrorText>
+				<Button label="Delete everything" variant="destructive" onPress={erase} />
+			</SheetFooter>
+		</Sheet>
+	);
+}
