@@ -2,11 +2,11 @@ import { useQuery } from '@tanstack/react-query';
 import { groupBy } from '@/lib/collections';
 import { inTimeOrder } from '@/lib/entries';
 import { latestByText } from '@/lib/names';
+import { RECENT_LOGGED_DAYS } from '@/lib/suggestions';
 import { walkDays } from '@/storage/days';
 import { ENTRIES, findEntry, readLatestEntries, readLoggedYears } from '@/storage/entries';
 import { isShelfOf } from '@/storage/shelves';
 
-const RECENT_LOGGED_DAYS = 45;
 const meta = { dependsOn: isShelfOf(ENTRIES) };
 
 /** The latest entries, oldest first, from which suggestions and defaults are learnt. */

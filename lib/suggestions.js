@@ -5,6 +5,9 @@ import { dayOf, minuteOfDay, minutesApart } from './days.js';
 import { itemKey, nameKey } from './names.js';
 import { isSymptom } from './pain.js';
 
+/** How many of the latest days with entries the app learns from. */
+export const RECENT_LOGGED_DAYS = 45;
+
 const REPEAT_CHIPS = 6;
 const SYMPTOM_CHIPS = 2;
 const HALF_LIFE = 21 * DAY;
