@@ -1,0 +1,79 @@
+import { fieldsAt, sleepFields, stored } from '@/testing/entries';
+import { backupFile, readBackupFile } from '../backupFile';
+
+const TEA = stored(fieldsAt('2099-01-05T08:00Z', 'drink', { name: 'Thé ☕' }));
+const SLEEP = stored(sleepFields('2027-01-04T23:00Z', '2027-01-05T06:30Z'));
+const STEPS = { date: '2027-01-05', count: 0, source: 'manual', syncedAt: null };
+const TABLES = { entries: [TEA, SLEEP], dailySteps: [STEPS], analyses: [] };
+
+const { text: TEXT } = backupFile(TABLES, Date.parse('2027-01-06T10:00Z'));
+const read = (text) => readBackupFile({ size: text.length, text: async () => text });
+const changed = (changes) => JSON.stringify({ ...JSON.parse(TEXT), ...changes });
+
+test('a backup is the documented JSON and nothing more', () => {
+	expect(JSON.parse(TEXT)).toEqual({
+		app: 'symptom-trigger-log',
+		version: 1,
+		exportedAt: '2027-01-06T10:00:00.000Z',
+		...TABLES,
+	});
+});
+
+const reversedKeys = (_key, value) =>
+	value?.constructor === Object ? Object.fromEntries(Object.entries(value).reverse()) : value;
+
+test.each([
+	['as written, with a time in the future', TEXT],
+	['with a byte-order mark', `\ufeff${TEXT}`],
+	[
+		'indented, with CRLF',
+		`\r\n${JSON.stringify(JSON.parse(TEXT), null, 2).replaceAll('\n', '\r\n')}`,
+	],
+	['with its keys reordered', JSON.stringify(JSON.parse(TEXT), reversedKeys)],
+])('it is read %s', async (_how, text) => expect(await read(text)).toEqual(TABLES));
+
+test.each([
+	['empty', '', /empty/],
+	['a CSV', 'date,time\r\n', /not a Symptom Trigger Log backup/],
+	['a list', '[]', /not a Symptom Trigger Log backup/],
+	['from another app', changed({ app: 'other' }), /not a Symptom Trigger Log backup/],
+	['cut off', TEXT.slice(0, -20), /cut off/],
+	['UTF-16', Buffer.from(TEXT, 'utf16le').toString(), /UTF-8/],
+	['newer', changed({ version: 2 }), /newer version/],
+	['without a version', changed({ version: undefined }), /version/],
+	['without a table', changed({ dailySteps: null }), /dailySteps/],
+])('a file that is %s is refused with the cause', async (_fault, text, cause) => {
+	await expect(read(text)).rejects.toThrow(cause);
+});
+
+test.each([
+	['entries', null],
+	['entries', { ...TEA, id: '7' }],
+	['entries', { ...TEA, name: null }],
+	['entries', { ...TEA, name: 'x'.repeat(81) }],
+	['entries', { ...TEA, intensity: 3 }],
+	['entries', { ...TEA, category: 'constructor' }],
+	['entries', { ...TEA, occurredAt: '2027-02-30T08:00:00Z' }],
+	['entries', { ...TEA, occurredAt: '2027-01-05T08:00:00' }],
+	['entries', { ...TEA, occurredAt: '0001-01-01T00:00:00Z' }],
+	['entries', { ...SLEEP, sleepStart: null }],
+	['entries', { ...SLEEP, sleepStart: '2027-01-04T06:29:00Z' }],
+	['entries', { ...SLEEP, occurredAt: SLEEP.sleepStart }],
+	['entries', { ...SLEEP, sleepQuality: 0 }],
+	['dailySteps', { ...STEPS, count: 200_001 }],
+	['dailySteps', { ...STEPS, source: 'watch' }],
+	['dailySteps', { ...STEPS, date: '1899-12-31' }],
+	['analyses', { id: TEA.id }],
+])('invalid row %# in %s is named', async (table, row) => {
+	const rows = [...TABLES[table], row];
+	await expect(read(changed({ [table]: rows }))).rejects.toThrow(
+		`Row ${rows.length} of "${table}"`,
+	);
+});
+
+test('a file over 100 MB is refused without being read', async () => {
+	const text = jest.fn(async () => TEXT);
+	await expect(readBackupFile({ size: 100_000_001, text })).rejects.toThrow('100 MB');
+	expect(text).not.toHaveBeenCalled();
+	expect(await readBackupFile({ size: 100_000_000, text })).toEqual(TABLES);
+});

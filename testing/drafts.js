@@ -1,0 +1,26 @@
+// Drives the editor's rules as its screens do, with times such as '2027-01-05T08:00' in the current zone.
+import { dayOf } from '../lib/days.js';
+import { draftSchema, newDraft } from '../lib/entryDraft.js';
+import { momentAt } from '../lib/momentDraft.js';
+import { newSleepDraft } from '../lib/sleepDefaults.js';
+
+export const at = (time) => +new Date(time);
+
+export const iso = (time) => new Date(time).toISOString();
+
+export const setNow = (time) => jest.useFakeTimers({ now: at(time) });
+
+/** What Save does with a draft: `{ entries }`, or `{ errors }` with each message by its field. */
+export function save(draft, existing) {
+	const { data, error } = draftSchema(existing).safeParse(draft);
+	if (data) return data;
+	return {
+		errors: Object.fromEntries(error.issues.map(({ path, message }) => [path[2], message])),
+	};
+}
+
+export const saveSleep = (sleep) => save(newDraft('sleep', momentAt(Date.now()), sleep));
+
+/** The sleep that the editor opens with now. */
+export const offeredSleep = (options) =>
+	newSleepDraft({ day: dayOf(Date.now()), now: Date.now(), history: [], nearby: [], ...options });
