@@ -18,3 +18,12 @@ export const stored = (fields) => ({
 	createdAt: fields.occurredAt,
 	updatedAt: fields.occurredAt,
 });
+
+export const manualSteps = (date, count) => ({ date, count, source: 'manual', syncedAt: null });
+
+export const importedSteps = (date, count, syncedAt = expect.any(String)) => ({
+	date,
+	count,
+	source: 'health',
+	syncedAt,
+});

@@ -1,4 +1,6 @@
+import { sleepHours } from '@/lib/sleep';
 import { fieldsAt, sleepFields } from '@/testing/entries';
+import { emptyStore, putRaw } from '@/testing/storedDiary';
 import { setZone } from '@/testing/zone';
 import { readDays } from '../days';
 import { deleteEntry, findEntry, readLatestEntries, saveEntries } from '../entries';
@@ -17,12 +19,8 @@ const namesByDay = async () =>
 			entries.map((entry) => entry.name),
 		]),
 	);
-const putRaw = (key, value) => store.update([], () => ({ [key]: value }));
 
-beforeEach(async () => {
-	setZone('Europe/Berlin');
-	await store.replaceAll({});
-});
+beforeEach(emptyStore);
 
 test('the first write records the format version', async () => {
 	await saveOne(coffee('2027-01-05T08:00'));
@@ -52,6 +50,17 @@ test('an edit moves the entry once, keeps its id and advances updatedAt', async 
 	expect(await namesByDay()).toEqual({ '2026-12-01': ['Coffee'] });
 	expect(moved).toMatchObject({ id: entry.id, createdAt: entry.createdAt });
 	expect(moved.updatedAt > entry.updatedAt).toBe(true);
+});
+
+test('a sleep whose wake date is edited is listed once, and both totals follow', async () => {
+	await saveOne(sleepFields('2027-01-05T14:00', '2027-01-05T15:00'));
+	const { entry } = await saveOne(sleepFields('2027-01-04T23:00', '2027-01-05T06:30'));
+	await saveOne(sleepFields('2027-01-02T23:00', '2027-01-03T06:30'), entry);
+	const days = await readDays('2027-01-01', '2027-01-06');
+	expect(days.map(({ day, entries }) => [day, entries.length, sleepHours(entries)])).toEqual([
+		['2027-01-03', 1, 7.5],
+		['2027-01-05', 1, 1],
+	]);
 });
 
 test('saving with nothing changed leaves updatedAt alone', async () => {
@@ -104,7 +113,7 @@ describe('a store that is not as we left it', () => {
 	test.each(['[{"id":"cut off', '{"not":"a list"}', '[{"id":7}]', '[null]'])(
 		'%s is reported, and survives a save on the same day',
 		async (text) => {
-			await putRaw('entries:2027-01-05', text);
+			await putRaw({ 'entries:2027-01-05': text });
 			await saveOne(coffee('2027-01-05T08:00'));
 			const [day] = await readDays('2027-01-05', '2027-01-05');
 			expect(day).toMatchObject({ damaged: true, entries: [{ name: 'Coffee' }] });
@@ -115,13 +124,13 @@ describe('a store that is not as we left it', () => {
 
 	test('fields from another version are carried over', async () => {
 		const { entry } = await saveOne(coffee('2027-01-05T08:00'));
-		await putRaw('entries:2027-01-05', JSON.stringify([{ ...entry, mood: 3 }]));
+		await putRaw({ 'entries:2027-01-05': JSON.stringify([{ ...entry, mood: 3 }]) });
 		await saveOne(coffee('2027-01-05T09:00'));
 		expect((await findEntry(entry.id, '2027-01-05')).mood).toBe(3);
 	});
 
 	test('a newer format is neither read, written nor erased', async () => {
-		await putRaw('meta', '{"version":2}');
+		await putRaw({ meta: '{"version":2}' });
 		await expect(namesByDay()).rejects.toThrow('newer version');
 		await expect(saveOne(coffee('2027-01-05T08:00'))).rejects.toThrow('newer version');
 		await expect(eraseDiary()).rejects.toThrow('newer version');

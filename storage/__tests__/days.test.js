@@ -1,0 +1,81 @@
+import { EARLIEST_DAY, HOUR, LATEST_DAY } from '@/constants/time';
+import { dayOf, shiftDay } from '@/lib/days';
+import { fieldsAt, manualSteps, stored } from '@/testing/entries';
+import { emptyStore, putRaw, restoreRows } from '@/testing/storedDiary';
+import { setZone, UNUSUAL_ZONES } from '@/testing/zone';
+import { readDays, walkDays } from '../days';
+
+const note = (time) => stored(fieldsAt(time, 'note'));
+// Seven hours apart, so that every hour of the day and both March and April clock changes are met.
+const ENTRIES = Array.from({ length: 200 }, (_, index) =>
+	note(Date.UTC(2026, 2, 1) + index * 7 * HOUR),
+);
+
+async function walk(options) {
+	const slices = [];
+	for await (const slice of walkDays(options)) slices.push(slice);
+	return slices;
+}
+const daysOf = (slices) => slices.flatMap((slice) => slice.days);
+
+beforeEach(emptyStore);
+
+test('an empty diary is one slice with no days', async () => {
+	expect(await walk()).toEqual([{ from: EARLIEST_DAY, to: LATEST_DAY, days: [], progress: 1 }]);
+});
+
+test('unlogged years cost nothing, and a day with only steps appears', async () => {
+	await restoreRows({
+		entries: [note('2017-01-05T12:00'), note('2027-01-05T12:00')],
+		dailySteps: [manualSteps('2022-06-01', 0), manualSteps('2022-06-30', 1)],
+	});
+	const slices = await walk();
+	expect(slices).toHaveLength(1);
+	expect(daysOf(slices).map(({ day }) => day)).toEqual([
+		'2027-01-05',
+		'2022-06-30',
+		'2022-06-01',
+		'2017-01-05',
+	]);
+});
+
+test('a damaged day is reported, never shown as empty', async () => {
+	await putRaw({ 'entries:2027-01-05': '[{"cut' });
+	expect(daysOf(await walk())).toContainEqual(
+		expect.objectContaining({ day: '2027-01-05', damaged: true }),
+	);
+});
+
+describe('two months of entries', () => {
+	beforeEach(() => restoreRows({ entries: ENTRIES }));
+
+	test.each(UNUSUAL_ZONES)('are each met once, on their own day, in %s', async (zone) => {
+		setZone(zone);
+		const forwards = daysOf(await walk({ oldestFirst: true }));
+		expect(forwards.flatMap(({ day, entries }) => entries.map(({ id }) => [day, id]))).toEqual(
+			ENTRIES.map(({ occurredAt, id }) => [dayOf(occurredAt), id]),
+		);
+		expect(daysOf(await walk()).reverse()).toEqual(forwards);
+	});
+
+	test('come in slices that join up to an inclusive range', async () => {
+		const [from, to] = ['2026-03-10', '2026-04-20'];
+		const slices = await walk({ from, to, oldestFirst: true });
+		expect(slices.length).toBeGreaterThan(1);
+		expect([...slices.map((slice) => slice.from), shiftDay(to, 1)]).toEqual([
+			from,
+			...slices.map((slice) => shiftDay(slice.to, 1)),
+		]);
+		expect(slices.at(-1).progress).toBe(1);
+		expect(daysOf(slices)).toEqual(await readDays(from, to));
+		expect(daysOf(slices)).toHaveLength(42);
+	});
+
+	test('are not read on once the walk is cancelled', async () => {
+		const controller = new AbortController();
+		const walking = walkDays({ signal: controller.signal });
+		await walking.next();
+		controller.abort();
+		await expect(walking.next()).rejects.toThrow('cancelled');
+	});
+});
