@@ -8,4 +8,25 @@ Object.defineProperties(require('react-native').NativeModules, {
 	HealthConnect: { value: require('./fakes/healthConnect').HealthConnect },
 	NotifeeApiModule: { value: require('./fakes/notifee').NotifeeApiModule },
 	RNCNetInfo: { value: require('./fakes/netInfo').RNCNetInfo },
+	RNCDatePicker: { value: require('./fakes/pickers').RNCDatePicker },
+	RNCTimePicker: { value: require('./fakes/pickers').RNCTimePicker },
+	RNCMaterialDatePicker: { value: {} },
+	RNCMaterialTimePicker: { value: {} },
 });
+
+// Metro compiles the stylesheet, and these need a UI thread or a layout pass.
+jest.mock('../global.css', () => ({}));
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+	...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+	measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 700 }),
+	measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 700 }),
+	measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 56 }),
+}));
+
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.fn() }));
+jest.mock('expo-localization', () => ({
+	getCalendars: () => [
+		{ timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone, uses24hourClock: true },
+	],
+}));

@@ -1,0 +1,70 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+import { CATEGORIES } from '@/constants/categories';
+import { simulateDiary } from '@/testing/diary';
+import { finished, launch, resetPhone, tap, type } from '@/testing/phoneApp';
+import { restoreRows } from '@/testing/storedDiary';
+
+beforeEach(() => resetPhone());
+
+describe('an empty diary', () => {
+	test.each([
+		['/', 'Nothing logged today'],
+		['/timeline', 'Your history will appear here.'],
+		['/insights', /Needs at least 7 days with entries/],
+		['/settings', 'Save backup'],
+		['/settings/export', 'Export CSV'],
+		['/settings/about', 'Not medical advice'],
+		['/steps', 'Daily steps'],
+		['/delete-all', 'Type DELETE to confirm'],
+		['/nowhere', 'There is no such page'],
+		...Object.entries(CATEGORIES).map(([key, { label }]) => [
+			`/entry?category=${key}`,
+			`New ${label}`,
+		]),
+	])('%s shows %s', async (url, text) => {
+		await launch(url);
+		expect(screen.getByText(text)).toBeOnTheScreen();
+	});
+});
+
+describe('a diary of ten days', () => {
+	beforeEach(() => finished(restoreRows(simulateDiary({ count: 130, seed: 1 }))));
+
+	test('Today logs a usual item with one tap, and undoes it with another', async () => {
+		await launch();
+		const rows = () => screen.queryAllByRole('button', { name: /^10:00, / });
+		await tap(/^Log again: Coffee/);
+		expect(rows()).toHaveLength(1);
+		await tap('Undo');
+		expect(rows()).toHaveLength(0);
+	});
+
+	test('Today jumps to a day picked in the calendar', async () => {
+		await launch();
+		await tap(/Jump to a date/);
+		await tap(/^Saturday 2 January 2027/);
+		expect(screen.getByText('Sat 2 Jan')).toBeOnTheScreen();
+	});
+
+	test('the Timeline lists days and searches them', async () => {
+		await launch('/timeline');
+		expect(screen.getAllByText('Today, Wed 6 Jan')).not.toHaveLength(0);
+		await type('Search', 'amitriptyline');
+		expect(screen.getAllByText('Amitriptyline')).not.toHaveLength(0);
+		expect(screen.queryByText('Coffee')).toBeNull();
+	});
+
+	test('Insights draws its chart, and a touch selects a day', async () => {
+		await launch('/insights');
+		const chart = screen.getByLabelText(/^Highest pain and sleep for the last 7 days/);
+		fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 340 } } });
+		fireEvent(chart, 'responderRelease', { nativeEvent: { locationX: 30 } });
+		expect(screen.getByText('Thu 31 Dec 2026')).toBeOnTheScreen();
+	});
+
+	test('with no server address the analysis is disabled and says why', async () => {
+		await launch('/insights');
+		expect(screen.getByRole('button', { name: 'Analyse with AI' })).toBeDisabled();
+		expect(screen.getByText(/no analysis server set up/)).toBeOnTheScreen();
+	});
+});
