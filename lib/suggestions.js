@@ -17,9 +17,9 @@ const JUST_LOGGED = 2 * HOUR;
 const JUST_LOGGED_DEMOTION = 0.1;
 const SITTING_GAP = 5 * MINUTE;
 const LARGEST_SET = 6;
+// A set is usual if it was whole at two of each member's last three sittings at its time of day.
 const FEWEST_SET_SITTINGS = 2;
-// A set must account for this share of the weight of each of its members.
-const SET_SHARE = 0.6;
+const JUDGED_SITTINGS = 3;
 
 const setKey = (keys) => [...keys].sort().join('\n');
 const weightOf = (uses) => sum(uses.map((use) => use.weight));
@@ -37,11 +37,13 @@ function weigh(entries, now) {
 		const time = Date.parse(entry.occurredAt);
 		const spelling = `${entry.category}:${entry.name}`;
 		if (!keys.has(spelling)) keys.set(spelling, itemKey(entry));
-		const minutesAway = minutesApart(minuteOfDay(time), minuteNow);
+		const minute = minuteOfDay(time);
+		const minutesAway = minutesApart(minute, minuteNow);
 		const closeness = AT_ANY_HOUR + Math.exp(-0.5 * (minutesAway / NEAR_MINUTES) ** 2);
 		previous = {
 			entry,
 			time,
+			minute,
 			minutesAway,
 			key: keys.get(spelling),
 			weight: closeness * 0.5 ** ((newest - time) / HALF_LIFE),
@@ -72,6 +74,16 @@ function candidateSets(uses) {
 	return [...distinct.values()].sort((a, b) => b.length - a.length);
 }
 
+/** Whether an item's latest uses still go with a set, so that a stopped medicine soon leaves it. */
+function stillBelongs(uses, latestOfSet, setSittings) {
+	const atSetTime = uses.filter(
+		(use) =>
+			minutesApart(use.minute, latestOfSet.minute) <= NEAR_MINUTES || setSittings.has(use.sitting),
+	);
+	const judged = unique(atSetTime.map((use) => use.sitting)).slice(-JUDGED_SITTINGS);
+	return judged.filter((sitting) => setSittings.has(sitting)).length >= FEWEST_SET_SITTINGS;
+}
+
 function rankRepeats(uses, now) {
 	const usesOf = groupBy(uses, (use) => use.key);
 	const wasJustLogged = (key) =>
@@ -91,14 +103,12 @@ function rankRepeats(uses, now) {
 			.reduce((a, b) => new Set([...a].filter((sitting) => b.has(sitting))));
 		if (shared.size < FEWEST_SET_SITTINGS) continue;
 
-		const together = members.map((own) => own.filter((use) => shared.has(use.sitting)));
-		const isUsual = keys.every(
-			(key, index) => weightOf(together[index]) >= SET_SHARE * weightOf(usesOf.get(key)),
-		);
+		const together = members[0].filter((use) => shared.has(use.sitting));
+		const isUsual = keys.every((key) => stillBelongs(usesOf.get(key), together.at(-1), shared));
 		// Once part of a set is logged, the rest must be reachable without logging that part twice.
 		if (!isUsual || unique(keys.map(wasJustLogged)).length > 1) continue;
 
-		chips.push(chip(keys, together[0]));
+		chips.push(chip(keys, together));
 		keys.forEach((key, index) =>
 			unclaimed.set(
 				key,
