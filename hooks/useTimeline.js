@@ -1,7 +1,8 @@
 import { keepPreviousData, useInfiniteQuery, useQueries } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
+import { EARLIEST_DAY, LATEST_DAY } from '@/constants/time';
 import { unique } from '@/lib/collections';
-import { EARLIEST_DAY, LATEST_DAY, shiftDay } from '@/lib/days';
+import { shiftDay } from '@/lib/days';
 import { currentDays, dayFilter } from '@/lib/timeline';
 import { onStoreChange } from '@/storage/changes';
 import { daysUnder, walkDays } from '@/storage/days';

@@ -1,9 +1,6 @@
 // A "day" is a calendar date written YYYY-MM-DD, a "clock" is a wall time written HH:mm, and an
 // "instant" is anything `new Date` accepts. Days and clocks are in the device's current zone.
-import { DAY, HOUR, MINUTE } from '../constants/time.js';
-
-export const EARLIEST_DAY = '1900-01-01';
-export const LATEST_DAY = '9998-12-31';
+import { DAY, EARLIEST_DAY, HOUR, LATEST_DAY, MINUTE } from '../constants/time.js';
 
 /** What the diary holds for a day on which nothing was logged. */
 export const emptyDay = (day) => ({ day, entries: [], steps: null, damaged: false });
@@ -51,7 +48,11 @@ export const dayRange = (from, to) =>
 export const monthEnd = (month) => shiftDay(`${shiftDay(`${month}-01`, 31).slice(0, 7)}-01`, -1);
 
 export const isDay = (text) =>
-	/^(19|[2-9]\d)\d\d-\d\d-\d\d$/.test(text) && !isNaN(Date.parse(text)) && utcDayOf(text) === text;
+	/^\d{4}-\d\d-\d\d$/.test(text) &&
+	text >= EARLIEST_DAY &&
+	text <= LATEST_DAY &&
+	!isNaN(Date.parse(text)) &&
+	utcDayOf(text) === text;
 
 /** How far the clocks went forward (positive) or back between two instants, in milliseconds. */
 export const clockShift = (from, to) =>

@@ -2,7 +2,7 @@
 // is a moment draft, `sleep` is a sleep draft, and `others` are more names to save at the same time.
 import * as z from 'zod';
 import { CATEGORIES, hasField } from '../constants/categories.js';
-import { entryFieldsSchema } from '../schemas/entry.js';
+import { ALONGSIDE_FIELD_ERRORS, entryFieldsSchema } from '../schemas/entry.js';
 import { utcTime } from '../schemas/fields.js';
 import { dayOf, toIso } from './days.js';
 import { entryFields, isTooFarAhead } from './entries.js';
@@ -108,6 +108,7 @@ export function draftSchema(existing) {
 	const timeIsAllowed = ({ occurredAt }) =>
 		occurredAt === existing?.occurredAt || !isTooFarAhead(Date.parse(occurredAt), Date.now());
 	const entry = fieldsSchema.refine(timeIsAllowed, {
+		...ALONGSIDE_FIELD_ERRORS,
 		path: ['occurredAt'],
 		error: "Time can't be in the future",
 	});

@@ -13,6 +13,11 @@ export function sleepSpanProblem(start, end) {
 	return null;
 }
 
+/** Left alone, zod skips a rule about the whole entry once any field has the wrong type. */
+export const ALONGSIDE_FIELD_ERRORS = {
+	when: ({ value }) => CATEGORY_KEYS.includes(value?.category),
+};
+
 function checkCategoryRules(entry, context) {
 	const refuse = (field, message) => context.addIssue({ code: 'custom', path: [field], message });
 
@@ -21,7 +26,8 @@ function checkCategoryRules(entry, context) {
 			refuse(field, `Must be empty in a ${entry.category} entry`);
 		}
 	}
-	if (hasField(entry.category, 'name') && !entry.name?.trim()) refuse('name', 'Enter a name');
+	if (hasField(entry.category, 'name') && !String(entry.name ?? '').trim())
+		refuse('name', 'Enter a name');
 	if (entry.category !== 'sleep') return;
 
 	const end = Date.parse(entry.sleepEnd);
@@ -48,7 +54,7 @@ export const entryFieldsSchema = (time, extra = {}) =>
 			note: textUpTo(LIMITS.noteLength).nullable(),
 			...extra,
 		})
-		.superRefine(checkCategoryRules);
+		.superRefine(checkCategoryRules, ALONGSIDE_FIELD_ERRORS);
 
 export const entrySchema = entryFieldsSchema(utcTime, {
 	id: z.uuid(),

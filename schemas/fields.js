@@ -1,21 +1,34 @@
 import * as z from 'zod';
+import { EARLIEST_DAY, LATEST_DAY } from '../constants/time.js';
 
-const grouped = (number) => number.toLocaleString('en-US');
+// Messages are built only when needed, as the first use of a number format is slow.
+const upTo = (words, limit, unit = '') => ({
+	error: () => `${words} ${limit.toLocaleString('en-US')}${unit}`,
+});
 
 // An emoji or an accented letter counts once, however the keyboard encoded it.
 const fits = (text, limit) => text.length <= limit || [...text.normalize()].length <= limit;
 
 export const textUpTo = (limit) =>
-	z.string().refine((text) => fits(text, limit), `Use at most ${grouped(limit)} characters`);
+	z.string().refine((text) => fits(text, limit), upTo('Use at most', limit, ' characters'));
 
 export function wholeNumber(min, max) {
-	const range = `Enter a number from ${min} to ${grouped(max)}`;
+	const range = upTo(`Enter a number from ${min} to`, max);
 	return z.int('Enter a whole number').min(min, range).max(max, range);
 }
 
-export const localDate = z.iso.date('Enter a date as YYYY-MM-DD');
+// The two end days are left out, so that a time stays inside the span in every zone.
+const inDiarySpan = (schema) =>
+	schema.refine(
+		(text) => text.slice(0, 10) > EARLIEST_DAY && text < LATEST_DAY,
+		`Enter a date after ${EARLIEST_DAY} and before ${LATEST_DAY}`,
+	);
 
-export const zonedTime = z.iso.datetime({ offset: true, error: 'Enter a date and time' });
+export const localDate = inDiarySpan(z.iso.date('Enter a date as YYYY-MM-DD'));
+
+export const zonedTime = inDiarySpan(
+	z.iso.datetime({ offset: true, error: 'Enter a date and time' }),
+);
 
 /** Accepts any offset and gives UTC, the form in which times are stored. */
 export const utcTime = zonedTime.transform((time) => new Date(time).toISOString());

@@ -1,3 +1,4 @@
+import { DAY, EARLIEST_DAY, LATEST_DAY } from '@/constants/time';
 // Reads the diary as local days: `{ day, entries, steps, damaged }`, where entries run in time
 // order, `steps` is a row or null, and `damaged` says that something stored there is unreadable.
 import { breathe } from '@/lib/slices';
@@ -6,16 +7,14 @@ import {
 	dayOf,
 	dayRange,
 	dayStart,
-	EARLIEST_DAY,
 	emptyDay,
 	isDay,
-	LATEST_DAY,
 	monthEnd,
 	shiftDay,
 	utcDayOf,
 } from '@/lib/days';
 import { inTimeOrder } from '@/lib/entries';
-import { DAY } from '@/constants/time';
+
 import { ENTRIES } from './entries';
 import { labelsIn, listShelfKeys, readShelves, shelfKey } from './shelves';
 import { DAILY_STEPS } from './steps';

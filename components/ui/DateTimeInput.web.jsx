@@ -1,5 +1,6 @@
 import { useState } from 'react';
-import { EARLIEST_DAY, isDay, LATEST_DAY } from '@/lib/days';
+import { EARLIEST_DAY, LATEST_DAY } from '@/constants/time';
+import { isDay } from '@/lib/days';
 
 const DATE_BOUNDS = { min: EARLIEST_DAY, max: LATEST_DAY };
 
