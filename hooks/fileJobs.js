@@ -47,7 +47,7 @@ export const saveBackupJob = {
 		const { file, entryCount, damagedDays, hasDamagedAnalyses } = await buildBackup(onProgress);
 		await shareTextFile(file);
 		return {
-			text: `${file.name} holds ${countOf(entryCount, 'entry', 'entries')}. Keep it somewhere other than this device.`,
+			text: `Backed up ${countOf(entryCount, 'entry', 'entries')} to ${file.name}. Keep it somewhere other than this device.`,
 			warning: damageWarning(damagedDays, hasDamagedAnalyses),
 		};
 	},

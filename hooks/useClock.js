@@ -4,21 +4,30 @@ import { adoptNewZone, readClockSettings } from '@/device/clock';
 import { onForeground } from '@/device/foreground';
 import { dayOf } from '@/lib/days';
 import { refreshQueries } from './queryClient';
+import { hasUnsavedWork } from './unsavedWork';
 
 const listeners = new Set();
 let clock = null;
+let startingZone;
 let timer;
 let stopWatchingForeground;
 
-const current = () => (clock ??= { now: Date.now(), ...readClockSettings() });
+function current() {
+	clock ??= { now: Date.now(), ...readClockSettings() };
+	startingZone ??= clock.zone;
+	return clock;
+}
+
+// Restarting would lose an open form's input, so that waits for a later tick.
+function leaveOldZone() {
+	if (current().zone !== startingZone && !hasUnsavedWork()) adoptNewZone();
+}
 
 function tick() {
 	const { zone } = current();
 	clock = null;
-	if (current().zone !== zone) {
-		adoptNewZone();
-		refreshQueries(null);
-	}
+	if (current().zone !== zone) refreshQueries(null);
+	leaveOldZone();
 	listeners.forEach((listener) => listener());
 	scheduleTick();
 }
@@ -30,6 +39,7 @@ function scheduleTick() {
 
 function subscribe(listener) {
 	if (listeners.size === 0) {
+		leaveOldZone();
 		stopWatchingForeground = onForeground(tick);
 		scheduleTick();
 	}

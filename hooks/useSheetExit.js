@@ -3,6 +3,7 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useRef, useState } from 'react';
 import { explain } from '@/lib/errors';
 import { dismissNotice, notify, WRITE_FAILED } from './notices';
+import { useUnsavedWork } from './unsavedWork';
 import { shieldFromSecondTap } from './useTapShield';
 
 export const closeSheet = () => (router.canGoBack() ? router.back() : router.replace('/'));
@@ -21,6 +22,7 @@ export function useSheetExit(hasChanges) {
 	useEffect(() => {
 		dismissNotice();
 	}, []);
+	useUnsavedWork(hasChanges);
 	usePreventRemove(hasChanges, ({ data }) =>
 		isLeaving.current ? navigation.dispatch(data.action) : setBlockedAction(data.action),
 	);

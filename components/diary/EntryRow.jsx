@@ -33,11 +33,11 @@ export function EntryRow({ entry, className }) {
 			>
 				{time}
 			</Text>
-			<View className="grow basis-[170px] flex-row items-center gap-2.5">
+			<View className="shrink grow basis-[10.6rem] flex-row items-center gap-2.5">
 				<CategoryIcon category={entry.category} />
 				<View className="flex-1">
-					<View className="flex-row items-baseline gap-2">
-						<Text variant="strong" numberOfLines={2} className="flex-1">
+					<View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
+						<Text variant="strong" className="max-w-full">
 							{titleOf(entry)}
 						</Text>
 						{figure && (
@@ -51,7 +51,7 @@ export function EntryRow({ entry, className }) {
 						)}
 					</View>
 					{details !== '' && (
-						<Text variant="secondary" numberOfLines={2}>
+						<Text variant="secondary" numberOfLines={entry.note ? 3 : undefined}>
 							{details}
 						</Text>
 					)}

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { EmptyState, ReadError } from '@/components/ui/EmptyState';
+import { EmptyScreen, ReadError } from '@/components/ui/EmptyState';
 import { Sheet } from '@/components/ui/Sheet';
 import { CATEGORIES } from '@/constants/categories';
 import { useEditorStart } from '@/hooks/useEditorStart';
@@ -15,7 +15,7 @@ function EditorSheet({ params }) {
 			{start && <EntryForm {...start} />}
 			{!start && failed && <ReadError query={failed} />}
 			{isMissing && (
-				<EmptyState
+				<EmptyScreen
 					title="This entry is not in your diary"
 					detail="It may have been moved or deleted."
 				/>

@@ -3,6 +3,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { DarkTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { View } from 'react-native';
+import { AboveModals } from '@/components/ui/AboveModals';
 import { COLORS } from '@/constants/palette';
 import { queryClient } from '@/hooks/queryClient';
 import { useTapShield } from '@/hooks/useTapShield';
@@ -20,7 +21,12 @@ const THEME = {
 };
 
 function TapShield() {
-	return useTapShield() ? <View collapsable={false} className="absolute inset-0" /> : null;
+	if (!useTapShield()) return null;
+	return (
+		<AboveModals>
+			<View collapsable={false} className="absolute inset-0" />
+		</AboveModals>
+	);
 }
 
 /** What every screen sits in: the providers, and a phone-width column in a wide window. */

@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { EmptyScreen } from '@/components/ui/EmptyState';
 
-function WayBack({ title, detail, onPress }) {
+function WayBack({ role, title, detail, onPress }) {
 	return (
-		<View className="flex-1 bg-page">
-			<EmptyState icon="alert-circle-outline" title={title} detail={detail}>
+		<View role={role} className="flex-1 bg-page">
+			<EmptyScreen icon="alert-circle-outline" level={1} title={title} detail={detail}>
 				<Button label="Back to Today" className="mt-2" onPress={onPress} />
-			</EmptyState>
+			</EmptyScreen>
 		</View>
 	);
 }
@@ -20,6 +20,7 @@ export function CrashScreen({ retry }) {
 	}
 	return (
 		<WayBack
+			role="main"
 			title="Something went wrong"
 			detail="Everything you saved is still in your diary."
 			onPress={goHome}

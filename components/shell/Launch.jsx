@@ -22,7 +22,7 @@ export function Launch({ children }) {
 	// A browser swaps a font in when it arrives; a phone would keep the fallback.
 	if (Platform.OS !== 'web' && !fontsLoaded && !fontError) return null;
 
-	if (!settings.data) return settings.isError ? <ReadError query={settings} /> : null;
+	if (!settings.data) return settings.isError ? <ReadError query={settings} level={1} /> : null;
 	if (!settings.data.onboarded) return <Onboarding />;
 	return (
 		<>

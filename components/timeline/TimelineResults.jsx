@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { Button } from '@/components/ui/Button';
-import { EmptyState, ReadError } from '@/components/ui/EmptyState';
+import { EmptyScreen, ReadError } from '@/components/ui/EmptyState';
 import { useTimeline } from '@/hooks/useTimeline';
 import { isFiltered } from '@/lib/timeline';
 import { DayList } from './DayList';
@@ -20,10 +20,10 @@ export function TimelineResults({ jump, filter, onClearFilter }) {
 	if (failed) return <ReadError query={failed} />;
 	if (days?.length)
 		return <DayList key={view} days={days} loadOlder={loadOlder} loadNewer={loadNewer} />;
-	if (isLoading || hasMore) return isFiltered(filter) ? <EmptyState title="Searching…" /> : null;
+	if (isLoading || hasMore) return isFiltered(filter) ? <EmptyScreen title="Searching…" /> : null;
 	if (!isFiltered(filter)) {
 		return (
-			<EmptyState
+			<EmptyScreen
 				icon="list-outline"
 				title="Your history will appear here."
 				detail="Log your first entry on Today."
@@ -31,12 +31,12 @@ export function TimelineResults({ jump, filter, onClearFilter }) {
 		);
 	}
 	return (
-		<EmptyState
+		<EmptyScreen
 			icon="search-outline"
 			title="No entries match"
 			detail="Try other words or categories."
 		>
 			<Button label="Show everything" variant="plain" onPress={onClearFilter} />
-		</EmptyState>
+		</EmptyScreen>
 	);
 }

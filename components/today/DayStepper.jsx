@@ -3,7 +3,7 @@ import { IconButton } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
-import { TitleBar } from '@/components/ui/TitleBar';
+import { BAR_TITLE, TitleBar } from '@/components/ui/TitleBar';
 import { useToday } from '@/hooks/useClock';
 import { shiftDay } from '@/lib/days';
 import { formatDay } from '@/lib/format';
@@ -36,7 +36,7 @@ export function DayStepper({ day, isPicking, onPick, onShow }) {
 					className="flex-row items-center gap-1"
 					onPress={onPick}
 				>
-					<Text variant="title" className="shrink text-center">
+					<Text variant="title" {...BAR_TITLE}>
 						{title}
 					</Text>
 					<Icon name={isPicking ? 'chevron-up' : 'chevron-down'} size={16} />

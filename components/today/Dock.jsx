@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { View } from 'react-native';
 import { CategoryIcon } from '@/components/diary/CategoryIcon';
 import { Tappable } from '@/components/ui/Tappable';
@@ -10,6 +11,8 @@ import { LogAgain } from './LogAgain';
 
 /** What is tapped most, under the thumb. `otherDay` is the day on screen, or null for today. */
 export function Dock({ otherDay }) {
+	useEffect(() => () => setDockHeight(0), []);
+
 	function add(category) {
 		feelTap();
 		openNewEntry(category, otherDay);

@@ -13,7 +13,7 @@ export function IntensityScale({ symptom, onRate, onCancel }) {
 	useAnnouncement(question);
 	return (
 		<View role="group" aria-label={question} className="gap-1 border-b border-line px-2.5 py-2">
-			<Text variant="label" numberOfLines={1} className="px-1">
+			<Text variant="label" className="px-1">
 				{question}
 			</Text>
 			<View className="flex-row flex-wrap">

@@ -65,7 +65,7 @@ export function RepeatChip({ sources, doses, isOpen, onTouch, onTap, onEdit }) {
 		>
 			<CategoryIcon category={first.category} size={18} />
 			<View className={classNames('shrink', status && 'min-w-[5.75rem]')}>
-				<Text variant="strong" numberOfLines={isSet ? 3 : 1} className="text-sm leading-[1.125rem]">
+				<Text variant="strong" className="text-sm leading-[1.125rem]">
 					{title}
 				</Text>
 				{detail !== '' && (

@@ -21,9 +21,7 @@ export function Chip({ label, icon, tint, selected, className, ...props }) {
 			{...props}
 		>
 			{icon && <Icon name={icon} tint={selected ? 'ink' : tint} size={16} />}
-			<Text className="shrink text-sm" numberOfLines={2}>
-				{label}
-			</Text>
+			<Text className="shrink text-sm">{label}</Text>
 		</Tappable>
 	);
 }

@@ -1,15 +1,13 @@
 import * as AlertDialog from '@rn-primitives/alert-dialog';
-import { Fragment } from 'react';
-import { Platform, ScrollView, View } from 'react-native';
+
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { FullWindowOverlay } from 'react-native-screens';
+import { AboveModals } from './AboveModals';
 import { Button } from './Button';
-import { Text } from './Text';
+import { Heading, Text } from './Text';
 import { useDialogFocus } from './useDialogFocus';
 
 const MARGIN = 10;
-// On iOS a modal screen is drawn above the app's root, where the portal lives.
-const AboveModals = Platform.OS === 'ios' ? FullWindowOverlay : Fragment;
 
 /** Asks before an action. Render it only while the question is open. */
 export function ConfirmDialog({
@@ -32,17 +30,22 @@ export function ConfirmDialog({
 						style={{ paddingTop: top + MARGIN, paddingBottom: bottom + MARGIN }}
 					>
 						<AlertDialog.Content {...focusHandlers} asChild>
-							<View className="max-h-full w-full max-w-[448px] gap-2 self-center rounded-card border border-line bg-page p-5 web:outline-none">
-								<ScrollView tabIndex={0} className="grow-0" contentContainerClassName="gap-2 pb-3">
+							<View className="max-h-full w-full max-w-[448px] self-center overflow-hidden rounded-card border border-line bg-page web:outline-none">
+								<ScrollView className="grow-0" contentContainerClassName="gap-2 p-5">
 									<AlertDialog.Title asChild>
-										<Text variant="title">{title}</Text>
+										<Heading level={1}>{title}</Heading>
 									</AlertDialog.Title>
 									<AlertDialog.Description asChild>
 										<Text className="text-muted">{message}</Text>
 									</AlertDialog.Description>
+									<Button
+										label={confirmLabel}
+										variant={variant}
+										className="mt-3"
+										onPress={onConfirm}
+									/>
+									<Button label={cancelLabel} variant="secondary" onPress={onCancel} />
 								</ScrollView>
-								<Button label={confirmLabel} variant={variant} onPress={onConfirm} />
-								<Button label={cancelLabel} variant="secondary" onPress={onCancel} />
 							</View>
 						</AlertDialog.Content>
 					</View>

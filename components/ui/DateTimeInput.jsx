@@ -1,14 +1,19 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { Modal, Platform, View } from 'react-native';
-import { atClock, clockOf, dayOf } from '@/lib/days';
+import { DAY } from '@/constants/time';
+import { atClock, clockOf, clockShift, dayOf } from '@/lib/days';
 import { formatClock, formatDayAs } from '@/lib/format';
 import { Button } from './Button';
 import { Tappable } from './Tappable';
 import { TABULAR, Text } from './Text';
 
-// The pickers deal in instants. No zone changes its clocks on this day, so every time exists.
-const PLAIN_DAY = '2001-01-17';
+// The pickers deal in instants, so a time needs a day to ride on: one with no clock change, and a
+// recent one, because Hermes applies today's rules to the past and the pickers do not.
+function plainDay() {
+	const now = Date.now();
+	return dayOf(clockShift(now - 2 * DAY, now + 2 * DAY) === 0 ? now : now - 5 * DAY);
+}
 
 const MODES = {
 	date: {
@@ -18,7 +23,7 @@ const MODES = {
 		iosDisplay: 'inline',
 	},
 	time: {
-		toDate: (clock) => new Date(atClock(PLAIN_DAY, clock ?? '08:00')),
+		toDate: (clock) => new Date(atClock(plainDay(), clock ?? '08:00')),
 		fromDate: clockOf,
 		show: formatClock,
 		iosDisplay: 'spinner',

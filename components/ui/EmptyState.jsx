@@ -1,17 +1,18 @@
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { explain } from '@/lib/errors';
 import { ErrorText } from './Announcement';
 import { Button } from './Button';
 import { Icon } from './Icon';
-import { Text } from './Text';
+import { Heading, Text } from './Text';
 
-export function EmptyState({ icon, title, detail, children }) {
+/** A centred message inside something that scrolls. `level` 1 is for one that is the whole page. */
+export function EmptyState({ icon, title, detail, level, children }) {
 	return (
 		<View className="grow items-center justify-center gap-2 p-6">
 			{icon && <Icon name={icon} tint="muted" size={32} />}
-			<Text variant="strong" className="text-center">
+			<Heading level={level} variant="strong" className="text-center">
 				{title}
-			</Text>
+			</Heading>
 			{detail && (
 				<Text variant="secondary" className="text-center">
 					{detail}
@@ -22,14 +23,23 @@ export function EmptyState({ icon, title, detail, children }) {
 	);
 }
 
-/** Stands in for whatever a failed query would have shown. */
-export function ReadError({ query }) {
+/** The same message in place of a screen's contents, where large text must be able to scroll. */
+export function EmptyScreen(props) {
 	return (
-		<EmptyState icon="alert-circle-outline" title="Couldn't read your diary">
+		<ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerClassName="grow">
+			<EmptyState {...props} />
+		</ScrollView>
+	);
+}
+
+/** Stands in for whatever a failed query would have shown. */
+export function ReadError({ query, level }) {
+	return (
+		<EmptyScreen icon="alert-circle-outline" title="Couldn't read your diary" level={level}>
 			<ErrorText className="text-center">
 				{explain(query.error, 'Nothing has been changed.')}
 			</ErrorText>
 			<Button label="Retry" className="mt-2 px-8" onPress={() => query.refetch()} />
-		</EmptyState>
+		</EmptyScreen>
 	);
 }

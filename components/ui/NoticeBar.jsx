@@ -11,7 +11,7 @@ export function NoticeBar({ text, isFailure, onUndo, className }) {
 	return (
 		<View
 			className={classNames(
-				'min-h-12 flex-row items-center gap-2 rounded-card border border-muted/50 bg-card pl-3',
+				'min-h-12 flex-row flex-wrap content-center items-center justify-end gap-x-2 rounded-card border border-muted/50 bg-card pl-3',
 				className,
 			)}
 		>
@@ -19,9 +19,7 @@ export function NoticeBar({ text, isFailure, onUndo, className }) {
 				name={isFailure ? 'alert-circle-outline' : 'checkmark-circle-outline'}
 				tint={isFailure ? 'danger' : 'good'}
 			/>
-			<Text className="flex-1 py-2 pr-2 text-sm" numberOfLines={isFailure ? undefined : 3}>
-				{text}
-			</Text>
+			<Text className="min-w-0 shrink grow basis-[6.5rem] py-2 pr-2 text-sm">{text}</Text>
 			{onUndo && <Button label="Undo" variant="plain" onPress={onUndo} />}
 		</View>
 	);
