@@ -34,7 +34,8 @@ export const exportCsvJob = (choice) => ({
 		if (!file) return { error: 'No entries in this range', warning };
 
 		await shareTextFile(file);
-		await updateSettings({ lastExportAt: toIso(Date.now()) });
+		// The file is out, and someone whose disk is full must not be told otherwise.
+		await updateSettings({ lastExportAt: toIso(Date.now()) }).catch(() => {});
 		return { text: `Exported ${countOf(rowCount, 'row')} to ${file.name}`, warning };
 	},
 });

@@ -6,14 +6,11 @@ const SEPARATOR = '_';
 // A link names an entry by its id and the UTC day that it is stored under, never by its contents.
 const referenceTo = (entry) => `${utcDayOf(entry.occurredAt)}${SEPARATOR}${entry.id}`;
 
-export const parseReferences = (text = '') =>
-	String(text)
-		.split(',')
-		.filter(Boolean)
-		.map((reference) => {
-			const [utcDay, id] = reference.split(SEPARATOR);
-			return { utcDay, id };
-		});
+export const parseReferences = (text) =>
+	(text ? String(text).split(',') : []).map((reference) => {
+		const [utcDay, id] = reference.split(SEPARATOR);
+		return { utcDay, id };
+	});
 
 // `navigate` reuses an editor that is already opening, so a double tap does not stack two.
 const openEditor = (params) => router.navigate({ pathname: '/entry', params });

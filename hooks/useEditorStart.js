@@ -16,7 +16,7 @@ import { useSettings } from './useSettings';
 export function useEditorStart(params) {
 	const [now] = useState(Date.now);
 	const day = isDay(params.day) ? params.day : dayOf(now);
-	const sources = useEntriesToEdit(parseReferences(params.edit ?? params.again));
+	const sources = useEntriesToEdit(parseReferences(params.edit || params.again));
 	const [source] = sources.data ?? [];
 	const asked = CATEGORY_KEYS.includes(params.category) ? params.category : CATEGORY_KEYS[0];
 	const category = params.edit || params.again ? source?.category : asked;

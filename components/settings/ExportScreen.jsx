@@ -71,7 +71,7 @@ export function ExportScreen() {
 			</FormScroll>
 			<SheetFooter>
 				<JobStatus job={job} />
-				<Button label="Export CSV" disabled={job.isRunning} onPress={exportCsv} />
+				<Button label="Export CSV" aria-busy={job.isRunning} onPress={exportCsv} />
 			</SheetFooter>
 		</SettingsPage>
 	);

@@ -35,13 +35,11 @@ export function SettingsScreen() {
 					<SettingsRow
 						label="Save backup"
 						icon="save-outline"
-						disabled={disabled}
 						onPress={() => job.run(saveBackupJob)}
 					/>
 					<SettingsRow
 						label="Restore backup"
 						icon="folder-open-outline"
-						disabled={disabled}
 						onPress={() => job.run(restoreBackupJob)}
 					/>
 					{(disabled || job.text || job.error) && (
