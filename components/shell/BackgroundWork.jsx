@@ -1,3 +1,5 @@
+import { useEffect } from 'react';
+import { warmUpEditor } from '@/components/editor/warmUp';
 import { useLaunchChores } from '@/hooks/useLaunchChores';
 import { useReminderUpkeep } from '@/hooks/useReminder';
 import { useStepSyncUpkeep } from '@/hooks/useStepImport';
@@ -7,5 +9,6 @@ export function BackgroundWork() {
 	useLaunchChores();
 	useStepSyncUpkeep();
 	useReminderUpkeep();
+	useEffect(warmUpEditor, []);
 	return null;
 }
