@@ -1,10 +1,15 @@
 import { test as base, expect } from '@playwright/test';
+import { LIMITS } from '../constants/limits.js';
+import { inTimeOrder } from '../lib/entries.js';
 import { createApp } from '../server/app.js';
 import { listen } from '../server/listen.js';
-import { seedStore } from '../testing/browserStore.js';
+import { readRows, seedStore } from '../testing/browserStore.js';
 
 const BUILDS = { ordinary: 'dist', withHealthStore: '.build/with-health-store' };
 const DEFAULT_NOW = '2027-01-06T12:00';
+const DOUBLE_TAP_GAP_MS = 150;
+// The clock can only be paused ahead of itself, however slow the machine.
+const PAUSE_AHEAD_MS = 10_000;
 
 /** The app as a person handles it. Taps are counted, so that tests can hold the tap budgets. */
 function diaryOn(page) {
@@ -23,6 +28,55 @@ function diaryOn(page) {
 			);
 		},
 		goToTab: (name) => app.tap(page.getByRole('tab', { name })),
+		editor: () => page.getByRole('dialog'),
+		question: () => page.getByRole('alertdialog'),
+		error: () => page.getByRole('alert'),
+		row: (text) => app.rows().filter({ hasText: text }),
+		/** The sleep card, which is the only control that holds the week's picture. */
+		sleepCard: () =>
+			page.getByRole('button').filter({ has: page.getByRole('img', { name: 'Last seven days' }) }),
+		stored: async () => (await readRows(page, 'entries')).sort(inTimeOrder),
+		/** Waits for exactly these rows, each given as its name or the start of it. */
+		expectRows: (starts) =>
+			expect
+				.poll(() => app.rows().evaluateAll((rows) => rows.map((row) => row.ariaLabel)))
+				.toEqual(starts.map((start) => expect.stringMatching(`^${start.replace(/\W/g, '\\$&')}`))),
+		async fill(values) {
+			for (const [name, value] of Object.entries(values)) await app.field(name).fill(value);
+		},
+		async expectFields(values) {
+			for (const [name, value] of Object.entries(values)) {
+				await expect(app.field(name)).toHaveValue(value);
+			}
+		},
+		/** Taps a value on the editor's intensity slider. */
+		async rate(intensity) {
+			const slider = page.getByRole('slider', { name: 'Intensity' });
+			const { width, height } = await slider.boundingBox();
+			const x = (width * (intensity + 0.5)) / (LIMITS.intensity + 1);
+			await app.tap(slider, { position: { x, y: height / 2 } });
+		},
+		async save() {
+			await app.tap('Save');
+			await expect(app.editor()).toBeHidden();
+		},
+		answer: (name) => app.tap(app.question().getByRole('button', { name, exact: true })),
+		async deleteOpenEntry() {
+			await app.tap('Delete');
+			await app.answer('Delete');
+			await expect(app.editor()).toBeHidden();
+		},
+		/** Two taps on one spot. The app's clock is held, so they are close together on any machine. */
+		async doubleTap(target) {
+			await target.tap({ trial: true });
+			const { x, y, width, height } = await target.boundingBox();
+			const touch = () => page.touchscreen.tap(x + width / 2, y + height / 2);
+			await page.clock.pauseAt((await page.evaluate(() => Date.now())) + PAUSE_AHEAD_MS);
+			await touch();
+			await page.clock.runFor(DOUBLE_TAP_GAP_MS);
+			await touch();
+			await page.clock.resume();
+		},
 		/** Opens `path` at a local time on an onboarded diary, or on a fresh install if `diary` is null. */
 		async open({ path = '/', now = DEFAULT_NOW, diary = {} } = {}) {
 			await page.clock.install({ time: new Date(now) });
