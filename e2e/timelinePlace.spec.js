@@ -1,0 +1,86 @@
+import { expect, test } from './fixtures.js';
+import { daysAgo, entry, everyDay } from './samples.js';
+import { atRest, header, scrollBy, scrollTo, textsOnScreen } from './timelineView.js';
+
+const FAR_DAY = daysAgo(400);
+const FAR_HEADER = 'Tue 2 Dec 2025';
+const MOST_ELEMENTS = 1500;
+
+// Every name holds its date, so that a row tells where the list is.
+const longDiary = () => ({
+	entries: everyDay(500, (day) => [
+		entry(`${day}T08:00`, 'food', `Toast ${day}`),
+		entry(`${day}T13:00`, 'drink', `Tea ${day}`),
+		entry(`${day}T19:00`, 'food', `Pasta ${day}`),
+	]),
+});
+
+const rowsIn = (lines) => lines.filter(({ text }) => /^\d/.test(text));
+const above = (lines, name) =>
+	lines.slice(
+		0,
+		lines.findIndex(({ text }) => text.includes(name)),
+	);
+
+test.beforeEach(async ({ app, page }) => {
+	await app.open({ path: '/timeline', diary: longDiary() });
+	await app.tap('Jump to a date');
+	await app.tap('2026');
+	await app.tap('Previous month');
+	await app.tap('Tuesday 2 December 2025, logged');
+	await expect(header(page, FAR_HEADER)).toBeVisible();
+});
+
+test('a jump lands on its day, and the list scrolls both ways from there', async ({ page }) => {
+	expect((await atRest(page)).slice(0, 2)).toMatchObject([
+		{ text: FAR_HEADER },
+		{ text: expect.stringContaining(`Toast ${FAR_DAY}`) },
+	]);
+	await scrollTo(page, daysAgo(375), -500);
+	await scrollTo(page, daysAgo(425), 500);
+	expect(await page.locator('*').count()).toBeLessThan(MOST_ELEMENTS);
+});
+
+test('the header of the day at the top stays pinned', async ({ page }) => {
+	const [{ top }] = await atRest(page);
+	await scrollBy(page, 70);
+	await expect.poll(async () => (await textsOnScreen(page))[1]).toContain(`Tea ${FAR_DAY}`);
+	expect((await atRest(page))[0]).toEqual({ text: FAR_HEADER, top });
+	await scrollBy(page, 200);
+	await expect.poll(async () => (await textsOnScreen(page))[0]).toBe('Mon 1 Dec 2025');
+});
+
+test('an edit, a delete and a move 400 days back leave the list where it was', async ({
+	app,
+	page,
+}) => {
+	await atRest(page);
+	await scrollTo(page, daysAgo(406), 400);
+	const before = await atRest(page);
+	const [edited, deleted, moved] = rowsIn(before)
+		.slice(2)
+		.map(({ text }) => text.split(', ')[1]);
+
+	await app.tap(app.row(edited));
+	await app.fill({ Time: (await app.field('Time').inputValue()).replace(':00', ':05') });
+	await app.save();
+	await expect(app.row(edited)).toContainText(':05');
+	const afterEdit = await atRest(page);
+	expect(above(afterEdit, edited)).toEqual(above(before, edited));
+
+	await app.tap(app.row(deleted));
+	await app.deleteOpenEntry();
+	await expect(app.row(deleted)).toBeHidden();
+	expect(above(await atRest(page), moved).slice(0, above(afterEdit, deleted).length)).toEqual(
+		above(afterEdit, deleted),
+	);
+
+	// Its new day is loaded above the screen, which must not push the list down.
+	const afterDelete = await atRest(page);
+	await app.tap(app.row(moved));
+	await app.fill({ Date: FAR_DAY });
+	await app.save();
+	await expect(app.text(FAR_HEADER).last()).toBeVisible();
+	const kept = above(afterDelete, moved);
+	expect((await atRest(page)).slice(0, kept.length)).toEqual(kept);
+});
