@@ -1,0 +1,74 @@
+import { readRows, readStore } from '../testing/browserStore.js';
+import { damagedDay, fullDiary } from './diaries.js';
+import { deleteAllData, expect, stepsCard, test } from './surroundings.js';
+
+test('typing DELETE empties every list, and onboarding stays done', async ({ app, page }) => {
+	const diary = fullDiary({
+		stepImportEnabled: true,
+		healthPermission: 'granted',
+		aiConsentGiven: true,
+		reminderTime: '20:00',
+		lastExportAt: '2027-01-01T10:00:00.000Z',
+		wentToBedAt: '2027-01-06T10:30:00.000Z',
+	});
+	await app.open({ diary: { ...diary, raw: { ...diary.raw, ...damagedDay('2026-06-01') } } });
+	await app.goToTab('Timeline');
+	await app.goToTab('Insights');
+	await expect(app.button('Delete analysis')).toBeVisible();
+	await app.goToTab('Today');
+	await app.tap(/^Log again: Coffee/);
+	await expect(app.button('Undo')).toBeVisible();
+
+	await deleteAllData(app);
+	await expect(app.button('Undo')).toBeHidden();
+	await app.goToTab('Timeline');
+	await expect(app.text('Your history will appear here.')).toBeVisible();
+	await app.goToTab('Insights');
+	await expect(app.text('Nothing to chart')).toBeVisible();
+	await expect(app.button('Delete analysis')).toBeHidden();
+	await app.goToTab('Today');
+	await expect(app.text('Nothing logged today')).toBeVisible();
+	await expect(stepsCard(page)).toContainText('Add steps manually');
+	await expect(app.button(/^Log again/)).toHaveCount(0);
+	await expect(app.text('In bed since')).toBeHidden();
+
+	await page.reload();
+	await expect(app.text('Nothing logged today')).toBeVisible();
+	expect(Object.keys(await readStore(page))).toEqual(['meta', 'settings:device']);
+	expect(await readRows(page, 'settings')).toMatchObject([
+		{
+			onboarded: true,
+			stepImportEnabled: false,
+			healthPermission: 'unknown',
+			aiConsentGiven: false,
+			reminderTime: null,
+			lastExportAt: null,
+		},
+	]);
+});
+
+test('nothing is deleted without the word and the tap', async ({ app, page }) => {
+	await app.open({ path: '/delete-all', diary: fullDiary() });
+	const before = await readStore(page);
+	for (const typed of ['', 'delete', 'DELET']) {
+		await app.field('Type DELETE to confirm').fill(typed);
+		await app.tap('Delete everything');
+		await expect(app.error()).toContainText('Type DELETE');
+	}
+	await app.field('Type DELETE to confirm').fill('DELETE');
+	await app.tap('Close');
+	await expect(app.editor()).toBeHidden();
+	expect(await readStore(page)).toEqual(before);
+});
+
+test('an analysis that is under way is dropped', async ({ app, page, standIn }) => {
+	standIn.mode = 'hang';
+	await app.open({ path: '/insights', diary: fullDiary({ aiConsentGiven: true }) });
+	await app.tap('Analyse with AI');
+	await expect.poll(() => standIn.requests).toHaveLength(1);
+	const dropped = page.waitForEvent('requestfailed');
+	await deleteAllData(app);
+	await dropped;
+	standIn.release();
+	expect(await readRows(page, 'analyses')).toEqual([]);
+});
