@@ -1,0 +1,84 @@
+import { lastDays, loggedDays, manualSteps } from './diaries.js';
+import { entry, sleep, TODAY } from './samples.js';
+import { expect, test } from './surroundings.js';
+
+const openInsights = (app, diary) => app.open({ path: '/insights', diary });
+const chart = (page) => page.getByRole('img', { name: /^Highest pain and sleep/ });
+const readout = (page) => page.locator('[aria-live]').filter({ hasText: /Jan|Dec/ });
+const pain = (time, intensity) => entry(time, 'symptom', 'Pain', { intensity });
+
+test('each day reads out its highest pain, verdict and sleep, or a gap', async ({ app, page }) => {
+	const entries = [
+		pain('2027-01-01T09:00', null),
+		entry('2027-01-02T09:00', 'food', 'Toast'),
+		pain('2027-01-04T09:00', 3),
+		pain('2027-01-05T09:00', 5),
+		pain(`${TODAY}T09:00`, 7),
+		pain(`${TODAY}T10:00`, 2),
+		sleep('2027-01-05T23:00', `${TODAY}T06:30`),
+	];
+	await openInsights(app, { entries, dailySteps: [manualSteps('2026-12-31', 9000)] });
+	await expect(chart(page)).toHaveAccessibleName(/7 days.*2 good days and 1 bad day.*7\.5 h/);
+	await expect(readout(page)).toHaveText(/6 Jan.*Highest pain 7.*Bad day.*7\.5 h/);
+
+	for (const values of [
+		/5 Jan\W*Highest pain 5\W*$/,
+		/4 Jan.*Highest pain 3.*Good day/,
+		/3 Jan\W*No pain or sleep values/,
+		/2 Jan.*Highest pain 0.*Good day/,
+		/1 Jan\W*No pain or sleep values/,
+		/31 Dec.*No pain or sleep values/,
+	]) {
+		await app.tap('Earlier day');
+		await expect(readout(page)).toHaveText(values);
+	}
+	await expect(app.button('Earlier day')).toBeDisabled();
+});
+
+test('a tap on the chart shows that day', async ({ app, page }) => {
+	await openInsights(app, { entries: loggedDays(7) });
+	await app.tap(chart(page).getByText('2 Jan', { exact: true }), { force: true });
+	await expect(readout(page)).toHaveText(/2 Jan.*Highest pain 6/);
+});
+
+test('date labels stay apart at 7, 30 and 90 days on a small phone', async ({ app, page }) => {
+	await page.setViewportSize({ width: 320, height: 568 });
+	await openInsights(app, { entries: loggedDays(90) });
+	for (const range of ['7 days', '30 days', '90 days']) {
+		await app.tap(range);
+		await expect(chart(page)).toHaveAccessibleName(new RegExp(`last ${range}`));
+		const labels = await chart(page)
+			.getByText(/^\d+ [A-Z]/)
+			.all();
+		const boxes = await Promise.all(labels.map((label) => label.boundingBox()));
+		const gaps = boxes.slice(1).map(({ x }, index) => x - boxes[index].x - boxes[index].width);
+		expect(boxes.length, range).toBeGreaterThan(2);
+		expect(Math.min(...gaps), range).toBeGreaterThan(0);
+	}
+});
+
+test('analysis needs seven days with entries, and steps do not count', async ({ app }) => {
+	const dailySteps = lastDays(10).map((day) => manualSteps(day, 5000));
+	await openInsights(app, { entries: loggedDays(4), dailySteps });
+	await expect(app.text(/7 days with entries.*You have 4/)).toBeVisible();
+	await expect(app.button('Analyse with AI')).toBeDisabled();
+
+	await openInsights(app, { entries: loggedDays(7) });
+	await expect(app.button('Analyse with AI')).toBeEnabled();
+});
+
+test('offline, analysis is disabled and the rest works', async ({ app, page, context }) => {
+	await app.open({ diary: { entries: loggedDays(10) } });
+	await expect(app.rows()).toHaveCount(4);
+	await page.evaluate(() => document.fonts.ready);
+	await context.setOffline(true);
+	await app.tap(/^Log again: Coffee/);
+	await expect(app.rows()).toHaveCount(5);
+	await app.goToTab('Insights');
+	await expect(chart(page)).toBeVisible();
+	await expect(app.text('Needs an internet connection')).toBeVisible();
+	await expect(app.button('Analyse with AI')).toBeDisabled();
+
+	await context.setOffline(false);
+	await expect(app.button('Analyse with AI')).toBeEnabled();
+});
