@@ -1,0 +1,90 @@
+import { readFile } from 'node:fs/promises';
+import { fullDiary, PRIVATE_NOTE } from './diaries.js';
+import {
+	deleteAllData,
+	download,
+	expect,
+	restore,
+	returnToForeground,
+	test,
+	typeSteps,
+} from './surroundings.js';
+
+const OWN_FILE = /^\/(_expo\/static\/[^?]+|assets\/[^?]+|favicon\.ico|blank)?$/;
+
+test('no request leaves the app except a consented analysis', async ({
+	app,
+	page,
+	context,
+	baseURL,
+}) => {
+	const sent = [];
+	context.on('request', (request) => {
+		const path = request.url().replace(baseURL, '');
+		const isOwnFile = request.method() === 'GET' && OWN_FILE.test(path);
+		if (!isOwnFile && !/^(blob|data):/.test(path)) sent.push(`${request.method()} ${path}`);
+	});
+	page.on('websocket', (socket) => sent.push(socket.url()));
+
+	await app.open({ diary: fullDiary({ onboarded: false }) });
+	await app.tap('Skip');
+	await app.tap('Add Food');
+	await app.field('Name').fill('Cheese');
+	await app.field('Note').fill(PRIVATE_NOTE);
+	await app.tap('Save');
+	await app.tap(/^Log again: Coffee/);
+	await app.tap('Undo');
+	await typeSteps({ app, page }, '8000');
+	await app.goToTab('Timeline');
+	await app.field('Search').fill('Cheese');
+	await expect(app.rows()).toHaveCount(1);
+	await app.tap(app.rows());
+	expect(page.url()).not.toContain('Cheese');
+	await app.tap('Delete');
+	await app.answer('Delete');
+	await app.goToTab('Settings');
+	await restore({ app, page }, (await download({ app, page }, 'Save backup')).text);
+	await expect(app.text('already here')).toBeVisible();
+	await app.tap('Export');
+	await download({ app, page }, 'Export CSV');
+	await app.tap('Back');
+	await app.goToTab('Insights');
+	await app.tap('Analyse with AI');
+	await app.answer('Cancel');
+	await page.clock.fastForward('10:00');
+	expect(sent).toEqual([]);
+
+	await app.tap('Analyse with AI');
+	await app.tap('Agree and send');
+	await expect(app.text('No language model was used')).toBeVisible();
+	await context.setOffline(true);
+	await context.setOffline(false);
+	await returnToForeground(page);
+	await page.clock.fastForward('10:00');
+	await deleteAllData(app);
+	expect(sent).toEqual(['POST /analyse']);
+	expect(await context.cookies()).toEqual([]);
+});
+
+test('the browser is asked to keep the diary', async ({ app, page }) => {
+	await page.addInitScript(() => {
+		navigator.storage.persist = async () => (globalThis.wasAskedToPersist = true);
+	});
+	await app.open({ diary: null });
+	await app.tap('Skip');
+	await expect.poll(() => page.evaluate(() => globalThis.wasAskedToPersist)).toBe(true);
+});
+
+test('About has the version, the disclaimer and the privacy note', async ({ app }) => {
+	const { version } = JSON.parse(await readFile('package.json', 'utf8'));
+	await app.open({ path: '/settings' });
+	await app.tap('About');
+	for (const text of [
+		`Version ${version}`,
+		'no diagnosis',
+		'stored on this device',
+		'go to the analysis server',
+		/Only a backup .* survives a lost phone/,
+	])
+		await expect(app.text(text)).toBeVisible();
+});
