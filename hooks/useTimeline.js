@@ -20,6 +20,9 @@ async function readPage(range, filter, signal) {
 	return page;
 }
 
+// Asking again while a page is on its way must not start it over.
+const ONCE = { cancelRefetch: false };
+
 const olderThan = ({ from }) =>
 	from === EARLIEST_DAY ? null : { from: EARLIEST_DAY, to: shiftDay(from, -1) };
 
@@ -87,7 +90,7 @@ export function useTimeline(jump, filter) {
 		failed: query.isError ? query : failed,
 		isLoading: query.isPlaceholderData || !pages,
 		hasMore: query.hasNextPage || query.hasPreviousPage,
-		loadOlder: isIdle && query.hasNextPage ? query.fetchNextPage : null,
-		loadNewer: isIdle && query.hasPreviousPage ? query.fetchPreviousPage : null,
+		loadOlder: isIdle && query.hasNextPage ? () => query.fetchNextPage(ONCE) : null,
+		loadNewer: isIdle && query.hasPreviousPage ? () => query.fetchPreviousPage(ONCE) : null,
 	};
 }

@@ -56,7 +56,13 @@ export function DiaryCalendar({ selected, onPick }) {
 			className="absolute inset-0 z-10 bg-page"
 			contentContainerClassName="gap-1 px-1.5 pb-4 pt-1"
 		>
-			<ChipStrip label="Year" className="-mx-1.5" contentClassName="px-4">
+			<ChipStrip label="Shortcuts" className="-mx-1.5" contentClassName="px-4">
+				<Chip
+					label="Today"
+					aria-label="Go to today"
+					icon="today-outline"
+					onPress={() => onPick(today)}
+				/>
 				{years.map((year) => (
 					<Chip
 						key={year}

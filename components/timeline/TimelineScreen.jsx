@@ -1,5 +1,5 @@
 import { useDeferredValue, useState } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { DiaryCalendar } from '@/components/diary/DiaryCalendar';
 import { Screen } from '@/components/shell/Screen';
 import { IconButton } from '@/components/ui/Button';
@@ -19,6 +19,11 @@ export function TimelineScreen() {
 	const [isPicking, setIsPicking] = useState(false);
 	const shownFilter = useDeferredValue(filter);
 	useBackCloses(isPicking, () => setIsPicking(false));
+
+	function toggleCalendar() {
+		Keyboard.dismiss();
+		setIsPicking(!isPicking);
+	}
 
 	function jumpTo(day) {
 		setIsPicking(false);
@@ -41,7 +46,7 @@ export function TimelineScreen() {
 						label="Jump to a date"
 						icon={isPicking ? 'close' : 'calendar-outline'}
 						aria-expanded={isPicking}
-						onPress={() => setIsPicking(!isPicking)}
+						onPress={toggleCalendar}
 					/>
 				}
 			/>
