@@ -1,6 +1,7 @@
 import { router, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useRef, useState } from 'react';
+import { interceptBrowserBack } from '@/device/browserBack';
 import { explain } from '@/lib/errors';
 import { dismissNotice, notify, WRITE_FAILED } from './notices';
 import { useUnsavedWork } from './unsavedWork';
@@ -23,6 +24,10 @@ export function useSheetExit(hasChanges) {
 		dismissNotice();
 	}, []);
 	useUnsavedWork(hasChanges);
+	useEffect(
+		() => interceptBrowserBack(() => hasChanges && !isLeaving.current, closeSheet),
+		[hasChanges],
+	);
 	usePreventRemove(hasChanges, ({ data }) =>
 		isLeaving.current ? navigation.dispatch(data.action) : setBlockedAction(data.action),
 	);

@@ -32,12 +32,14 @@ export const newDraft = (category, when, sleep = null) => ({
 	sleep,
 	others: [],
 	nameIsPicked: false,
+	pickedDetail: '',
 });
 
 /** A new draft that logs these entries again. */
 export function repeatDraft(entries, when) {
 	const [first, ...others] = entries.map(itemOf);
-	return { ...newDraft(first.category, when), ...first, others, nameIsPicked: true };
+	const pickedDetail = first[CATEGORIES[first.category].repeats];
+	return { ...newDraft(first.category, when), ...first, others, nameIsPicked: true, pickedDetail };
 }
 
 export const draftOf = (entry) => ({
@@ -57,17 +59,25 @@ export const isPicked = (draft, entry) =>
 /** The changes that add an earlier entry's name to those being saved, or take it out again. */
 export function toggleName(draft, entry) {
 	const { defaultName = '', repeats } = CATEGORIES[draft.category];
+	// A detail that the person typed outranks a remembered one. One left by another chip does not.
+	const typedDetail = draft[repeats] === draft.pickedDetail ? null : typedText(draft[repeats]);
 	if (!isPicked(draft, entry)) {
 		const item = itemOf(entry);
-		return draft.nameIsPicked
-			? { others: [...draft.others, item] }
-			: { name: item.name, [repeats]: item[repeats], nameIsPicked: true };
+		if (draft.nameIsPicked) return { others: [...draft.others, item] };
+		return {
+			name: item.name,
+			[repeats]: typedDetail ?? item[repeats],
+			pickedDetail: item[repeats],
+			nameIsPicked: true,
+		};
 	}
 	if (!hasName(draft, entry))
 		return { others: draft.others.filter((item) => !hasName(item, entry)) };
 
 	const [next, ...others] = draft.others;
-	return next ? { ...next, others } : { name: defaultName, [repeats]: '', nameIsPicked: false };
+	return next
+		? { ...next, others, pickedDetail: next[CATEGORIES[next.category].repeats] }
+		: { name: defaultName, [repeats]: '', nameIsPicked: false };
 }
 
 function timesOf({ when, sleep }) {

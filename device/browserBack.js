@@ -1,0 +1,2 @@
+/** A phone's back button goes through the navigator, which asks before it removes a screen. */
+export const interceptBrowserBack = () => () => {};
