@@ -18,6 +18,8 @@ const openEditor = (params) => router.navigate({ pathname: '/entry', params });
 /** `day` is left out for today, so that the editor takes the time from the clock. */
 export const openNewEntry = (category, day) => openEditor({ category, ...(day && { day }) });
 
+export const openWakeUp = () => openEditor({ category: 'sleep', woke: 'now' });
+
 export const openEntry = (entry) => openEditor({ edit: referenceTo(entry) });
 
 export const openRepeat = (entries, day) =>

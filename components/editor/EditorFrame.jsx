@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { TapShield } from '@/components/shell/TapShield';
 import { ErrorText } from '@/components/ui/Announcement';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
@@ -35,6 +36,7 @@ export function EditorFrame({ exit, attempt, deletion, aboveSave, onSave, childr
 				<ErrorText>{exit.failure}</ErrorText>
 				<Button label="Save" onPress={onSave} />
 			</SheetFooter>
+			<TapShield />
 			{isDeleting && deletion && (
 				<ConfirmDialog
 					title={`Delete ${deletion.subject}?`}

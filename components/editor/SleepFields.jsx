@@ -1,7 +1,8 @@
 import { Chip, ChipStrip } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';
+import { MINUTE } from '@/constants/time';
 import { useToday } from '@/hooks/useClock';
-import { dayOf } from '@/lib/days';
+import { dayOf, wholeMinute } from '@/lib/days';
 import { formatMinutes } from '@/lib/format';
 import { napDraft } from '@/lib/sleepDefaults';
 import { nudged, withBedClock, withBedDate, withWakeClock, withWakeDate } from '@/lib/sleepDraft';
@@ -49,6 +50,10 @@ export function SleepFields({ draft, errors, existing, onChange }) {
 								key={minutes}
 								label={formatMinutes(minutes)}
 								aria-label={`Nap of ${formatMinutes(minutes)}`}
+								selected={
+									sleep.wake.instant >= wholeMinute(draft.when.instant) &&
+									sleep.wake.instant - sleep.bed.instant === minutes * MINUTE
+								}
 								onPress={() => set(napDraft(Date.now(), minutes))}
 							/>
 						))}

@@ -3,10 +3,10 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { DarkTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { View } from 'react-native';
-import { AboveModals } from '@/components/ui/AboveModals';
+import { BehindDialogs } from '@/components/ui/BehindDialogs';
 import { COLORS } from '@/constants/palette';
 import { queryClient } from '@/hooks/queryClient';
-import { useTapShield } from '@/hooks/useTapShield';
+import { TapShield } from './TapShield';
 
 const THEME = {
 	...DarkTheme,
@@ -20,15 +20,6 @@ const THEME = {
 	},
 };
 
-function TapShield() {
-	if (!useTapShield()) return null;
-	return (
-		<AboveModals>
-			<View collapsable={false} className="absolute inset-0" />
-		</AboveModals>
-	);
-}
-
 /** What every screen sits in: the providers, and a phone-width column in a wide window. */
 export function AppFrame({ children }) {
 	return (
@@ -36,9 +27,12 @@ export function AppFrame({ children }) {
 			<ThemeProvider value={THEME}>
 				<StatusBar style="light" />
 				<View className="flex-1 bg-page">
-					<View role="main" className="w-full max-w-[480px] flex-1 self-center overflow-hidden">
+					<BehindDialogs
+						role="main"
+						className="w-full max-w-[480px] flex-1 self-center overflow-hidden"
+					>
 						{children}
-					</View>
+					</BehindDialogs>
 					<TapShield />
 					<PortalHost />
 				</View>

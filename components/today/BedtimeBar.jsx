@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { feelTap } from '@/hooks/feedback';
-import { openNewEntry } from '@/hooks/navigation';
+import { openWakeUp } from '@/hooks/navigation';
 import { useToday, useUses24Hours } from '@/hooks/useClock';
 import { changeSettings, useSettings } from '@/hooks/useSettings';
 import { shieldFromSecondTap } from '@/hooks/useTapShield';
@@ -37,7 +37,7 @@ export function BedtimeBar() {
 			<Text variant="secondary" className="grow basis-[7rem]">
 				{`In bed since ${date}${formatTime(since, uses24Hours)}`}
 			</Text>
-			<Button label="I'm up" className="min-h-11" onPress={() => openNewEntry('sleep')} />
+			<Button label="I'm up" className="min-h-11" onPress={openWakeUp} />
 			<IconButton
 				label="Cancel going to bed"
 				icon="close"

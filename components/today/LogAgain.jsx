@@ -13,7 +13,7 @@ import { dosesOn } from '@/lib/suggestions';
 import { IntensityScale } from './IntensityScale';
 import { RepeatChip } from './RepeatChip';
 
-const SHARE_OF_SCREEN = 0.31;
+const SHARE_OF_SCREEN = 0.37;
 
 export function LogAgain({ otherDay }) {
 	const today = useToday();

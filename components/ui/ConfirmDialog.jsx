@@ -1,13 +1,17 @@
 import * as AlertDialog from '@rn-primitives/alert-dialog';
 
-import { ScrollView, View } from 'react-native';
+import { Fragment } from 'react';
+import { Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AboveModals } from './AboveModals';
+import { FullWindowOverlay } from 'react-native-screens';
+import { useCoversPage } from './BehindDialogs';
 import { Button } from './Button';
 import { Heading, Text } from './Text';
 import { useDialogFocus } from './useDialogFocus';
 
 const MARGIN = 10;
+// On iOS a modal screen is drawn above the app's root, where the portal lives.
+const AboveModals = Platform.OS === 'ios' ? FullWindowOverlay : Fragment;
 
 /** Asks before an action. Render it only while the question is open. */
 export function ConfirmDialog({
@@ -21,6 +25,7 @@ export function ConfirmDialog({
 }) {
 	const { top, bottom } = useSafeAreaInsets();
 	const focusHandlers = useDialogFocus();
+	useCoversPage();
 	return (
 		<AlertDialog.Root open onOpenChange={onCancel} className="absolute">
 			<AlertDialog.Portal>
@@ -30,7 +35,10 @@ export function ConfirmDialog({
 						style={{ paddingTop: top + MARGIN, paddingBottom: bottom + MARGIN }}
 					>
 						<AlertDialog.Content {...focusHandlers} asChild>
-							<View className="max-h-full w-full max-w-[448px] self-center overflow-hidden rounded-card border border-line bg-page web:outline-none">
+							<View
+								aria-modal
+								className="max-h-full w-full max-w-[448px] self-center overflow-hidden rounded-card border border-line bg-page web:outline-none"
+							>
 								<ScrollView className="grow-0" contentContainerClassName="gap-2 p-5">
 									<AlertDialog.Title asChild>
 										<Heading level={1}>{title}</Heading>

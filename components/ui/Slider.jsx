@@ -1,9 +1,11 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { classNames } from '@/lib/classNames';
 import { Text } from './Text';
 
+// VoiceOver lets a person swipe only what is called adjustable.
+const ROLE = Platform.OS === 'web' ? { role: 'slider' } : { accessibilityRole: 'adjustable' };
 const ADJUSTMENTS = [{ name: 'increment' }, { name: 'decrement' }];
 const KEY_STEPS = {
 	ArrowRight: 1,
@@ -43,7 +45,7 @@ export function Slider({ label, value, max, onChange }) {
 				<View
 					accessible
 					collapsable={false}
-					role="slider"
+					{...ROLE}
 					tabIndex={0}
 					aria-label={label}
 					aria-valuemin={0}

@@ -3,8 +3,8 @@ import { Heading } from './Text';
 
 /** A bar never scrolls away, so its title grows only so far before it would crowd out the screen. */
 export const BAR_TITLE = {
-	maxFontSizeMultiplier: 1.3,
-	className: 'shrink text-center web:text-[min(1.125rem,23px)] web:leading-normal',
+	maxFontSizeMultiplier: 1.15,
+	className: 'shrink text-center web:text-[min(1.125rem,20px)] web:leading-normal',
 };
 
 /** A centred title, or `children` in its place, between two optional controls. */

@@ -1,2 +1,2 @@
-/** On a phone the dialog primitive holds the screen reader by itself. */
-export const useDialogFocus = () => ({});
+// On a phone a dialog needs what a sheet does, and no focus handlers.
+export { useSheetFocus as useDialogFocus } from './useSheetFocus';

@@ -1,2 +1,7 @@
-/** A phone moves its screen reader into a modal screen and back by itself. */
-export const useSheetFocus = () => undefined;
+import { useLayoutEffect } from 'react';
+import { Keyboard } from 'react-native';
+
+/** A phone moves its screen reader into a sheet by itself, but leaves an open keyboard over it. */
+export function useSheetFocus() {
+	useLayoutEffect(() => Keyboard.dismiss(), []);
+}
