@@ -8,11 +8,14 @@ import { resetPhoneFiles } from './fakes/files';
 import { resetHealthStore } from './fakes/healthStore';
 import { resetNotifications } from './fakes/notifee';
 import { androidPicker } from './fakes/pickers';
+import './phoneStyles';
 import { emptyStore } from './storedDiary';
 
 // Loading every screen takes minutes on a cold cache, and only time inside a test is limited.
 const routes = getMockContext('app');
 routes.keys().forEach(routes);
+// React Native loads its own parts on first use, which is inside a test.
+jest.setTimeout(180_000);
 
 Object.assign(Constants.expoConfig, { name: 'Symptom Trigger Log', version: '1.0.0' });
 

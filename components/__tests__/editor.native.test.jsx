@@ -21,7 +21,7 @@ test('a pain is saved with a picked date and time, a haptic and a toast', async 
 	await tap('Add Symptom/Pain');
 	await pick('Date', '2027-01-05');
 	await pick('Time', '21:30');
-	fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+	fireEvent(screen.getByLabelText('Intensity'), 'accessibilityAction', {
 		nativeEvent: { actionName: 'increment' },
 	});
 	await type('Duration in minutes', '30');
@@ -55,6 +55,13 @@ test('a wake time before bedtime is an inline error, and nothing is saved', asyn
 	await tap('Save');
 	expect(screen.getByText('Wake time must be after bedtime')).toBeOnTheScreen();
 	expect(await entries()).toEqual([]);
+});
+
+// iOS lets `role` win, and has no trait for role="slider".
+test('the slider is adjustable for a screen reader', async () => {
+	await launch('/entry?category=symptom');
+	const { role, accessibilityRole } = screen.getByLabelText('Intensity').props;
+	expect(role ?? accessibilityRole).toBe('adjustable');
 });
 
 test('a cancelled picker changes nothing', async () => {

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
+import { StyleSheet } from 'react-native';
 import { CATEGORIES } from '@/constants/categories';
 import { simulateDiary } from '@/testing/diary';
 import { finished, launch, resetPhone, tap, type } from '@/testing/phoneApp';
@@ -25,6 +26,14 @@ describe('an empty diary', () => {
 		await launch(url);
 		expect(screen.getByText(text)).toBeOnTheScreen();
 	});
+});
+
+test('class names become native styles, and a press shows', async () => {
+	await launch('/entry?category=food');
+	const save = () => screen.getByRole('button', { name: 'Save' });
+	expect(save()).toHaveStyle({ minHeight: 48, backgroundColor: '#0066cc' });
+	fireEvent(save(), 'pressIn');
+	expect(StyleSheet.flatten(save().props.style).opacity).toBeLessThan(1);
 });
 
 describe('a diary of ten days', () => {
