@@ -14,6 +14,11 @@ const PAUSE_AHEAD_MS = 10_000;
 /** The app as a person handles it. Taps are counted, so that tests can hold the tap budgets. */
 function diaryOn(page) {
 	const button = (name) => page.getByRole('button', { name, exact: true });
+	// The address changes a moment after the sheet goes, and a reload before that would reopen it.
+	async function editorHasClosed() {
+		await expect(app.editor()).toBeHidden();
+		await expect(page).not.toHaveURL(/\/(entry|steps)\b/);
+	}
 	const app = {
 		taps: 0,
 		button,
@@ -58,13 +63,13 @@ function diaryOn(page) {
 		},
 		async save() {
 			await app.tap('Save');
-			await expect(app.editor()).toBeHidden();
+			await editorHasClosed();
 		},
 		answer: (name) => app.tap(app.question().getByRole('button', { name, exact: true })),
 		async deleteOpenEntry() {
 			await app.tap('Delete');
 			await app.answer('Delete');
-			await expect(app.editor()).toBeHidden();
+			await editorHasClosed();
 		},
 		/** Two taps on one spot. The app's clock is held, so they are close together on any machine. */
 		async doubleTap(target) {
