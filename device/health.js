@@ -12,7 +12,7 @@
 export const getHealthAccess = async () => 'needs-phone';
 
 /** Shows the system prompt where there is one, and resolves to the access that results. */
-export const requestHealthAccess = getHealthAccess;
+export const requestHealthAccess = () => getHealthAccess();
 
 /** Opens the system screen that leads out of 'denied', 'undisclosed' or 'needs-install'. */
 export async function openHealthSettings() {}

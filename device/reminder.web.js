@@ -2,7 +2,7 @@
 const nothingToDo = async () => {};
 
 export const getReminderAccess = async () => 'needs-phone';
-export const requestReminderAccess = getReminderAccess;
+export const requestReminderAccess = () => getReminderAccess();
 export const openReminderSettings = nothingToDo;
 export const scheduleReminder = nothingToDo;
 export const cancelReminder = nothingToDo;

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { BehindDialogs } from '@/components/ui/BehindDialogs';
 import { COLORS } from '@/constants/palette';
 import { queryClient } from '@/hooks/queryClient';
+import { useBrowserBackWatch } from '@/hooks/useBrowserBackWatch';
 import { TapShield } from './TapShield';
 
 const THEME = {
@@ -22,6 +23,7 @@ const THEME = {
 
 /** What every screen sits in: the providers, and a phone-width column in a wide window. */
 export function AppFrame({ children }) {
+	useBrowserBackWatch();
 	return (
 		<QueryClientProvider client={queryClient}>
 			<ThemeProvider value={THEME}>
