@@ -11,7 +11,7 @@ export const header = (page, date) =>
 		.last();
 
 /** The headers and rows that a finger could touch, top first, as `{ text, top }`. */
-export const onScreen = (page) =>
+const onScreen = (page) =>
 	page
 		.getByRole('button', { name: new RegExp(`${HEADER.source}|^\\d\\d:\\d\\d`) })
 		.evaluateAll((buttons) =>

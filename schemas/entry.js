@@ -5,7 +5,7 @@ import { HOUR } from '../constants/time.js';
 import { textUpTo, utcTime, wholeNumber } from './fields.js';
 
 /** Why a sleep between two instants cannot be saved, or null when it can. */
-export function sleepSpanProblem(start, end) {
+function sleepSpanProblem(start, end) {
 	if (!(end > start)) return 'Wake time must be after bedtime';
 	if (end - start > LIMITS.sleepHours * HOUR) {
 		return `A sleep can last at most ${LIMITS.sleepHours} hours`;
