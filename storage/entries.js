@@ -4,7 +4,7 @@ import { toIso } from '@/lib/days';
 import { inTimeOrder, revised } from '@/lib/entries';
 import { entrySchema } from '@/schemas/entry';
 import { newId } from './ids';
-import { labelsIn, listShelfKeys, readShelves } from './shelves';
+import { labelsIn, lastLabels, listShelfKeys, readShelves } from './shelves';
 import { swapRows } from './undoable';
 
 const NUMBER_FIELDS = ['intensity', 'durationMin', 'sleepQuality'];
@@ -62,7 +62,7 @@ export async function findEntry(id, utcDay) {
 
 /** The entries of the last `dayCount` UTC days that have any, however long ago, oldest first. */
 export async function readLatestEntries(dayCount) {
-	const labels = labelsIn(await listShelfKeys(), ENTRIES).slice(-dayCount);
+	const labels = await lastLabels(ENTRIES, dayCount);
 	const shelves = await readShelves(labels.map((label) => [ENTRIES, label]));
 	return shelves.flatMap(({ rows }) => rows).sort(inTimeOrder);
 }

@@ -93,4 +93,7 @@ export async function eraseShelves([kind, label], rows) {
 	announceChange(null);
 }
 
+export const lastLabels = async (kind, count) =>
+	labelsIn(await store.lastKeys(shelfKey(kind, ''), count), kind);
+
 export const listShelfKeys = store.listKeys;

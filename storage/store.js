@@ -1,6 +1,7 @@
 // The key-value port on a phone. store.web.js is its twin, and both keep one contract:
 //   read(keys)               the string or null under each key
 //   listKeys()               every key in use
+//   lastKeys(prefix, count)  the last keys that start with `prefix`, in sorted order
 //   update(keys, decide)     reads the keys, then stores all or none of `decide(values)`: an object
 //                            of new values, where null removes a key
 //   replaceAll(values)       leaves only these values, and no trace of the others
@@ -48,6 +49,12 @@ export async function listKeys() {
 	const keys = new Set([...stored, ...Object.keys(journal)]);
 	return [...keys].filter((key) => key !== JOURNAL && journal[key] !== null);
 }
+
+export const lastKeys = async (prefix, count) =>
+	(await listKeys())
+		.filter((key) => key.startsWith(prefix))
+		.sort()
+		.slice(-count);
 
 export async function update(keys, decide) {
 	applyJournal();

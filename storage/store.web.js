@@ -42,6 +42,16 @@ export const read = (keys) => inTransaction('readonly', (table) => getEach(table
 
 export const listKeys = () => inTransaction('readonly', async (table) => table.getAllKeys());
 
+// Listing ten years of keys would hold up every other read, and this runs after each save.
+export const lastKeys = (prefix, count) =>
+	inTransaction('readonly', async (table) => {
+		const keys = [];
+		let cursor = await table.openKeyCursor(IDBKeyRange.bound(prefix, `${prefix}\uffff`), 'prev');
+		for (; cursor && keys.length < count; cursor = await cursor.continue())
+			keys.unshift(cursor.key);
+		return keys;
+	});
+
 // Reading inside the transaction is what keeps two tabs from overwriting each other.
 export const update = (keys, decide) =>
 	inTransaction('readwrite', async (table) => {

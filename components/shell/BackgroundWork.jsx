@@ -1,5 +1,4 @@
-import { useEffect } from 'react';
-import { warmUpEditor } from '@/components/editor/warmUp';
+import { EditorWarmUp } from '@/components/editor/EditorWarmUp';
 import { useLaunchChores } from '@/hooks/useLaunchChores';
 import { useReminderUpkeep } from '@/hooks/useReminder';
 import { useStepSyncUpkeep } from '@/hooks/useStepImport';
@@ -9,6 +8,5 @@ export function BackgroundWork() {
 	useLaunchChores();
 	useStepSyncUpkeep();
 	useReminderUpkeep();
-	useEffect(warmUpEditor, []);
-	return null;
+	return <EditorWarmUp />;
 }
