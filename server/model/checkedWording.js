@@ -1,80 +1,63 @@
-import { CAVEAT, CLAIMS, FORBIDDEN } from './vocabulary.js';
+import { CAVEATS, CLAIMS, NEUTRAL, ORDERING } from './vocabulary.js';
 
 const MAX_TITLE = 120;
 const MAX_DETAIL = 400;
 const MAX_ADDITIONS = 2;
 const UNTESTED = 'The language model noticed this. It was not tested and could be chance.';
 
-const folded = (text) =>
-	text.normalize('NFKC').toLowerCase().replaceAll('’', "'").replace(/\s+/g, ' ').trim();
+const folded = (text) => text.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ').trim();
 
-const asWord = (subject) =>
-	new RegExp(`(?<!\\w)${folded(subject).replace(/[^\w ]/g, '\\$&')}s?(?!\\w)`, 'g');
+const asWord = (phrase) =>
+	new RegExp(`(?<!\\w)${folded(phrase).replace(/[^\w ]/g, '\\$&')}s?(?!\\w)`, 'g');
 
-const mentions = (text, subject) => asWord(subject).test(folded(text));
+/** The model's own words: a name such as "7 Up" or "Pain-free yoga" is the user's, and claims nothing. */
+const ownWords = (text, names) =>
+	[...CAVEATS, ...names]
+		.reduce((rest, phrase) => rest.replace(asWord(phrase), 'it'), folded(text))
+		.split(/[ ,.;:]+/)
+		.filter(Boolean);
 
-const bothTexts = ({ title, detail }) => `${title} ${detail}`;
-
-/** The model's own words: "7 Up" or "Pain-free yoga" as a subject is the user's, and claims nothing. */
-function ownWords(text, subject) {
-	const words = folded(text).replace(CAVEAT, 'maybe');
-	return subject ? words.replace(asWord(subject), 'it') : words;
+function usesOnly(allowed, text, names, limit) {
+	const used = ownWords(text, names);
+	return used.length > 0 && text.length <= limit && used.every((word) => allowed.includes(word));
 }
 
-const claimsIn = (text, subject) =>
-	Object.keys(CLAIMS).filter((claim) => CLAIMS[claim].test(ownWords(text, subject)));
-
-const isAllowed = (text, limit, subject) =>
-	text.trim() !== '' &&
-	text.length <= limit &&
-	!FORBIDDEN.some((pattern) => pattern.test(ownWords(text, subject)));
-
-const isPrintable = ({ title, detail }, subject) =>
-	isAllowed(title, MAX_TITLE, subject) && isAllowed(detail, MAX_DETAIL, subject);
-
-/** Whether the title claims just what the finding does, and the sentence nothing beyond it. */
-function isFaithful({ title, detail }, finding) {
-	const { subject } = finding;
-	const computed = claimsIn(finding.title, subject);
-	return (
-		mentions(title, subject) &&
-		claimsIn(title, subject).join() === computed.join() &&
-		claimsIn(detail, subject).every((claim) => computed.includes(claim))
+/** Whether a sentence is about this finding alone, and claims nothing that its title does not. */
+function isFaithful(sentence, { title, subject }) {
+	const computed = ownWords(title, [subject]);
+	const claims = Object.values(CLAIMS).filter((claim) =>
+		claim.some((word) => computed.includes(word)),
 	);
+	// "No clear trigger" would lend its denial to any sentence, so it takes neutral words only.
+	const allowed = claims.filter((claim) => claim !== CLAIMS.denied).flat();
+	return usesOnly([...NEUTRAL, ...allowed], sentence, [subject], MAX_DETAIL);
 }
-
-// Otherwise a second suspect could ride on the confidence of the first.
-const addsSuspect = (draft, finding, suspects) =>
-	suspects.some(
-		(suspect) => mentions(bothTexts(draft), suspect) && !mentions(bothTexts(finding), suspect),
-	);
-
-const shown = (draft, { detail, confidence }) => ({
-	title: draft.title.trim(),
-	detail: `${draft.detail.trim()} ${detail}`,
-	confidence,
-});
 
 /**
- * The findings in the model's words where those pass the checks, then its own additions. Every
- * finding stays, with its computed figures and confidence, whatever the drafts say. `suspects`
- * names everything that was or could have been tested.
+ * The findings, each led by the model's sentence if that passes the checks, then its own additions.
+ * Every finding keeps its computed title, figures and confidence, whatever the drafts say.
+ * `suspects` names everything that was or could have been tested.
  */
 export function checkedWording(findings, drafts, suspects) {
 	const worded = findings.map((finding, index) => {
 		const draft = drafts.find((candidate) => candidate.finding === index + 1);
-		const passes =
-			draft &&
-			isPrintable(draft, finding.subject) &&
-			isFaithful(draft, finding) &&
-			!addsSuspect(draft, finding, suspects);
-		return passes ? shown(draft, finding) : finding;
+		if (!draft || !isFaithful(draft.detail, finding)) return finding;
+		return { ...finding, detail: `${draft.detail.trim()} ${finding.detail}` };
 	});
+
+	const everyWord = [...NEUTRAL, ...ORDERING, ...Object.values(CLAIMS).flat()];
 	// An addition on the subject of a finding could only repeat it or contradict it.
-	const isNew = (draft) => !findings.some(({ subject }) => mentions(bothTexts(draft), subject));
+	const isSound = ({ title, detail }) =>
+		usesOnly(everyWord, title, suspects, MAX_TITLE) &&
+		usesOnly(everyWord, detail, suspects, MAX_DETAIL) &&
+		!findings.some(({ subject }) => asWord(subject).test(folded(`${title} ${detail}`)));
 	const additions = drafts
-		.filter((draft) => draft.finding === null && isPrintable(draft) && isNew(draft))
+		.filter((draft) => draft.finding === null && isSound(draft))
 		.slice(0, MAX_ADDITIONS)
-		.map((draft) => shown(draft, { detail: UNTESTED, confidence: 'low' }));
+		.map(({ title, detail }) => ({
+			title: title.trim(),
+			detail: `${detail.trim()} ${UNTESTED}`,
+			confidence: 'low',
+		}));
 	return [...worded, ...additions];
 }
