@@ -1,7 +1,8 @@
 // What this person is most likely to log now, worked out from their latest entries alone.
 import { DAY, HOUR, MINUTE } from '../constants/time.js';
 import { groupBy, sum, unique } from './collections.js';
-import { dayOf, minuteOfDay, minutesApart } from './days.js';
+import { minuteOfDay, minutesApart } from './days.js';
+import { currentVersions, doseKey, isDue } from './doses.js';
 import { itemKey, nameKey } from './names.js';
 import { isSymptom } from './pain.js';
 
@@ -9,6 +10,7 @@ import { isSymptom } from './pain.js';
 export const RECENT_LOGGED_DAYS = 45;
 
 const REPEAT_CHIPS = 6;
+const PLACES_FOR_DUE = 2;
 const SYMPTOM_CHIPS = 2;
 const HALF_LIFE = 21 * DAY;
 const NEAR_MINUTES = 90;
@@ -33,7 +35,7 @@ function weigh(entries, now) {
 	const newest = Date.parse(entries.at(-1)?.occurredAt);
 	let previous = { time: -Infinity, sitting: 0 };
 
-	return entries.map((entry) => {
+	return entries.map((entry, order) => {
 		const time = Date.parse(entry.occurredAt);
 		const spelling = `${entry.category}:${entry.name}`;
 		if (!keys.has(spelling)) keys.set(spelling, itemKey(entry));
@@ -42,9 +44,9 @@ function weigh(entries, now) {
 		const closeness = AT_ANY_HOUR + Math.exp(-0.5 * (minutesAway / NEAR_MINUTES) ** 2);
 		previous = {
 			entry,
+			order,
 			time,
 			minute,
-			minutesAway,
 			key: keys.get(spelling),
 			weight: closeness * 0.5 ** ((newest - time) / HALF_LIFE),
 			sitting: previous.sitting + Number(time - previous.time > SITTING_GAP),
@@ -53,12 +55,19 @@ function weigh(entries, now) {
 	});
 }
 
-// Morning and evening doses can differ, but a changed dose must not be undone by an old habit.
-function entryToRepeat(uses) {
-	const latest = uses.at(-1);
-	const atThisHour = uses.findLast((use) => use.minutesAway <= 2 * NEAR_MINUTES);
-	return (atThisHour && latest.time - atThisHour.time < 1.5 * DAY ? atThisHour : latest).entry;
-}
+/** Gives each use the entry that its chip repeats. Each current dose of a medicine is its own item. */
+const withCurrentVersions = (uses) =>
+	[...groupBy(uses, (use) => use.key).values()]
+		.flatMap((own) => {
+			const versions = currentVersions(own);
+			const keys = new Map(unique(versions).map((version) => [version, doseKey(version)]));
+			return own.map((use, index) => ({
+				...use,
+				key: keys.get(versions[index]),
+				entry: versions[index].entry,
+			}));
+		})
+		.sort((a, b) => a.order - b.order);
 
 /** The groups of items that were logged at one sitting: all of it, and each category within it. */
 function candidateSets(uses) {
@@ -90,7 +99,8 @@ function rankRepeats(uses, now) {
 		usesOf.get(key).some(({ time }) => Math.abs(now - time) < JUST_LOGGED);
 	const chip = (keys, evidence) => ({
 		key: setKey(keys),
-		entries: keys.map((key) => entryToRepeat(usesOf.get(key))),
+		entries: keys.map((key) => usesOf.get(key).at(-1).entry),
+		isDue: keys.some((key) => isDue(usesOf.get(key), now)),
 		score: weightOf(evidence) * (wasJustLogged(keys[0]) ? JUST_LOGGED_DEMOTION : 1),
 	});
 
@@ -119,7 +129,16 @@ function rankRepeats(uses, now) {
 	for (const [key, own] of unclaimed) {
 		if (own.length) chips.push(chip([key], own));
 	}
-	return strongest(chips, REPEAT_CHIPS);
+	// After travel the usual hours are wrong, so medicines that are coming due keep places of their own.
+	const due = strongest(
+		chips.filter((candidate) => candidate.isDue),
+		PLACES_FOR_DUE,
+	);
+	const others = strongest(
+		chips.filter((candidate) => !due.includes(candidate)),
+		REPEAT_CHIPS - due.length,
+	);
+	return strongest([...due, ...others], REPEAT_CHIPS);
 }
 
 function rankSymptoms(uses) {
@@ -135,24 +154,9 @@ function rankSymptoms(uses) {
 /** Chips of `{ key, entries }`, likeliest first. `history` runs oldest first. */
 export function suggest(history, now) {
 	const named = history.filter((entry) => entry.name !== null);
+	const repeatable = named.filter((entry) => !isSymptom(entry));
 	return {
 		symptoms: rankSymptoms(weigh(named.filter(isSymptom), now)),
-		repeats: rankRepeats(
-			weigh(
-				named.filter((entry) => !isSymptom(entry)),
-				now,
-			),
-			now,
-		),
+		repeats: rankRepeats(withCurrentVersions(weigh(repeatable, now)), now),
 	};
-}
-
-/** The latest dose on `day` of each medicine among a chip's entries. */
-export function dosesOn(day, chipEntries, history) {
-	const doses = history.filter(
-		(entry) => entry.category === 'medication' && dayOf(entry.occurredAt) === day,
-	);
-	return chipEntries
-		.map((item) => doses.findLast((dose) => itemKey(dose) === itemKey(item)))
-		.filter(Boolean);
 }

@@ -5,18 +5,19 @@ import { logAgainNow } from '@/hooks/entryActions';
 import { openRepeat } from '@/hooks/navigation';
 import { dismissNotice } from '@/hooks/notices';
 import { useBackCloses } from '@/hooks/useBackCloses';
-import { useToday } from '@/hooks/useClock';
+import { useNow } from '@/hooks/useClock';
 import { useLogAgain } from '@/hooks/useLogAgain';
 import { shieldFromSecondTap, useSecondTap } from '@/hooks/useTapShield';
+import { recentDoses } from '@/lib/doses';
 import { isSymptom } from '@/lib/pain';
-import { dosesOn } from '@/lib/suggestions';
+
 import { IntensityScale } from './IntensityScale';
 import { RepeatChip } from './RepeatChip';
 
 const SHARE_OF_SCREEN = 0.37;
 
 export function LogAgain({ otherDay }) {
-	const today = useToday();
+	const now = useNow();
 	const { chips, history, hold } = useLogAgain();
 	const maxHeight = useWindowDimensions().height * SHARE_OF_SCREEN;
 	const isSecondTap = useSecondTap();
@@ -60,7 +61,7 @@ export function LogAgain({ otherDay }) {
 					<RepeatChip
 						key={chip.key}
 						sources={chip.entries}
-						doses={otherDay ? null : dosesOn(today, chip.entries, history)}
+						doses={otherDay ? null : recentDoses(chip.entries, history, now)}
 						isOpen={rating?.key === chip.key}
 						onTouch={hold}
 						onTap={() => tap(chip)}

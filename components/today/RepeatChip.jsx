@@ -5,13 +5,12 @@ import { Text } from '@/components/ui/Text';
 import { useUses24Hours } from '@/hooks/useClock';
 import { classNames } from '@/lib/classNames';
 import { amountText, withAmount } from '@/lib/describe';
+import { isMedicine } from '@/lib/doses';
 import { formatTime, listOf } from '@/lib/format';
 import { repeatOf } from '@/lib/names';
 import { isSymptom } from '@/lib/pain';
 
 const EDIT_ACTION = [{ name: 'longpress', label: 'Edit before saving' }];
-
-const isMedicine = (entry) => entry.category === 'medication';
 
 function doseStatus(medicines, doses, uses24Hours) {
 	if (doses.length === 0) return 'Not yet today';
@@ -24,7 +23,7 @@ function doseStatus(medicines, doses, uses24Hours) {
 	return `${which} ${formatTime(latest, uses24Hours)}`;
 }
 
-/** One usual entry or set. `doses` are today's doses of its medicines, or null on another day. */
+/** One usual entry or set. `doses` are the recent doses of its medicines, or null on another day. */
 export function RepeatChip({ sources, doses, isOpen, onTouch, onTap, onEdit }) {
 	const uses24Hours = useUses24Hours();
 	const entries = sources.map((source) => repeatOf(source, 0));

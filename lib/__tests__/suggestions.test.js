@@ -2,9 +2,10 @@ import { at } from '@/testing/drafts';
 import { fieldsAt, stored } from '@/testing/entries';
 import { setZone } from '@/testing/zone';
 import { dayRange } from '../days';
+import { recentDoses } from '../doses';
 import { inTimeOrder } from '../entries';
 import { latestByText, repeatOf } from '../names';
-import { dosesOn, suggest } from '../suggestions';
+import { suggest } from '../suggestions';
 
 const TODAY = '2027-01-15';
 const LAST_DAYS = dayRange('2027-01-05', '2027-01-14');
@@ -105,8 +106,44 @@ describe('doses', () => {
 			once(TODAY, '06:00', 'medication', 'metformin'),
 		];
 		const before = daily('23:59', ...dose());
-		expect(dosesOn(TODAY, [before[0]], diary(before, today))).toEqual([today[1]]);
-		expect(dosesOn(TODAY, [before[0]], before)).toEqual([]);
+		const evening = at(`${TODAY}T20:00`);
+		expect(recentDoses([before[0]], diary(before, today), evening)).toEqual([today[1]]);
+		expect(recentDoses([before[0]], before, evening)).toEqual([]);
+	});
+
+	test('a dose from just before midnight still shows just after it', () => {
+		const late = once('2027-01-14', '23:42', ...dose('50 mg'));
+		expect(recentDoses([late], [late], at(`${TODAY}T00:12`))).toEqual([late]);
+	});
+
+	test('a changed dose replaces the old one even when it was taken at another hour', () => {
+		const usual = daily('08:00', ...dose('20 mg')).slice(0, -1);
+		const { repeats } = chipsAt('08:00', usual, once('2027-01-14', '12:00', ...dose('10 mg')));
+		expect(repeats.map(({ entries }) => entries[0].amount)).toEqual(['10 mg']);
+	});
+
+	test('a missed morning does not give the morning the evening dose', () => {
+		const mornings = daily('08:00', ...dose('300 mg')).slice(0, -1);
+		expect(doseAt('08:00', mornings, daily('20:00', ...dose('900 mg')))).toBe('300 mg');
+	});
+
+	test('a changed evening dose leaves the morning one alone', () => {
+		const taken = [
+			daily('08:00', ...dose('300 mg')),
+			daily('20:00', ...dose('900 mg')).slice(0, -1),
+			once('2027-01-14', '20:00', ...dose('600 mg')),
+		];
+		const { repeats } = chipsAt('20:00', ...taken);
+		expect(repeats.map(({ entries }) => entries[0].amount)).toEqual(['600 mg', '300 mg']);
+	});
+
+	test('daily medicines stay one tap away in a zone where the usual hours are wrong', () => {
+		const lunch = [...'abcdefgh'].flatMap((name, index) =>
+			daily(`${13 + (index % 2)}:${index * 7 + 10}`, 'food', name),
+		);
+		const habits = [pills(), lunch];
+		setZone('America/New_York');
+		expect(namesAt('07:42', ...habits)).toContain('A + B + C');
 	});
 });
 
