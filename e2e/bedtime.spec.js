@@ -50,3 +50,12 @@ test('a captured span over 16 hours can be corrected and saved', async ({ app })
 	await app.save();
 	await app.expectRows(['11:30, Sleep, 17.5 h']);
 });
+
+test('a nap the next afternoon does not forget the night before', async ({ app }) => {
+	await app.open({ now: `${TODAY}T15:00`, diary: inBedSince(`${YESTERDAY}T23:00`) });
+	await app.tap('Add Sleep');
+	await app.tap('Nap of 30 min');
+	await app.save();
+	await app.expectRows(['15:00, Sleep, 0.5 h']);
+	await expect(app.text(/In bed since .*23:00/)).toBeVisible();
+});

@@ -3,7 +3,7 @@ import { dayOf } from '@/lib/days';
 import { figureOf, titleOf } from '@/lib/describe';
 import { formatDay, listOf } from '@/lib/format';
 import { repeatOf } from '@/lib/names';
-import { isSleep } from '@/lib/sleep';
+import { followsGoingToBed, isSleep } from '@/lib/sleep';
 import { deleteEntry, saveEntries } from '@/storage/entries';
 import { readSettings, updateSettings } from '@/storage/settings';
 import { unique } from '@/lib/collections';
@@ -20,7 +20,7 @@ function savedText(entries, existing, expectedDay) {
 /** Forgets "Going to bed" once a new sleep accounts for it. Resolves to the way to bring it back. */
 async function settleBedtime(sleep) {
 	const { wentToBedAt } = await readSettings();
-	if (!wentToBedAt || sleep.sleepEnd <= wentToBedAt) return null;
+	if (!wentToBedAt || !followsGoingToBed(sleep, Date.parse(wentToBedAt))) return null;
 	await updateSettings({ wentToBedAt: null });
 	return async () => {
 		if (!(await readSettings()).wentToBedAt) await updateSettings({ wentToBedAt });

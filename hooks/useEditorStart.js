@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { CATEGORY_KEYS } from '@/constants/categories';
-import { HOUR } from '@/constants/time';
+
 import { dayOf, isDay, shiftDay } from '@/lib/days';
 import { draftOf, newDraft, repeatDraft } from '@/lib/entryDraft';
 import { momentOn } from '@/lib/momentDraft';
@@ -41,15 +41,14 @@ export function useEditorStart(params) {
 	const when = momentOn(day, now);
 	if (source) return { category, start: { initial: repeatDraft(sources.data, when), day } };
 
-	// Someone who has only just gone to bed and adds a sleep means an earlier one.
-	const wentToBedAt = settings.data?.wentToBedAt;
 	const sleep = isNewSleep
 		? newSleepDraft({
 				day,
 				now,
 				history: recent.data,
 				nearby: nearby.data.flatMap(({ entries }) => entries),
-				wentToBedAt: params.woke || now - Date.parse(wentToBedAt) >= HOUR ? wentToBedAt : null,
+				wentToBedAt: settings.data.wentToBedAt,
+				isUp: Boolean(params.woke),
 			})
 		: null;
 	return { category, start: { initial: newDraft(category, when, sleep), day } };

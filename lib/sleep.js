@@ -1,6 +1,7 @@
 import { HOUR } from '../constants/time.js';
 
 const TENTH_OF_HOUR = HOUR / 10;
+const LONGEST_WAIT_FOR_SLEEP = 6 * HOUR;
 
 export const isSleep = (entry) => entry.category === 'sleep';
 
@@ -31,4 +32,10 @@ export function sleepHours(entries) {
 export function longestSleep(entries) {
 	const length = (sleep) => spanOf(sleep).end - spanOf(sleep).start;
 	return entries.filter(isSleep).sort((a, b) => length(b) - length(a))[0] ?? null;
+}
+
+/** Whether a sleep is the one that began with going to bed at `instant`, however late it came. */
+export function followsGoingToBed(sleep, instant) {
+	const { start, end } = spanOf(sleep);
+	return end > instant && start < instant + LONGEST_WAIT_FOR_SLEEP;
 }

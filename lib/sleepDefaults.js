@@ -58,12 +58,12 @@ function latestFreeNap(before, logged) {
 	return clash.end < nap.end ? { ...nap, start: clash.end } : latestFreeNap(clash.start, logged);
 }
 
-function defaultSpan({ day, now, usual, logged }) {
+function defaultSpan({ day, now, usual, logged, isStillInBed }) {
 	const isToday = day === dayOf(now);
 	const minute = wholeMinute(now);
 	const latestStarted = (isToday ? [1, 0, -1] : [0])
 		.map((shift) => usualSpan(usual, shiftDay(day, shift)))
-		.find(({ start }) => start < minute);
+		.find(({ start, end }) => (isStillInBed ? end : start) < minute);
 	const main = latestStarted && { ...latestStarted, end: Math.min(latestStarted.end, minute) };
 
 	const isFree = main && main.start < main.end && !logged.some((span) => spansOverlap(span, main));
@@ -75,10 +75,12 @@ function defaultSpan({ day, now, usual, logged }) {
  * What the editor offers for a new sleep on `day`: the remembered bedtime if there is one, else the
  * usual night, else a nap. It is never in the future and never overlaps a logged sleep.
  */
-export function newSleepDraft({ day, now, history, nearby, wentToBedAt }) {
+export function newSleepDraft({ day, now, history, nearby, wentToBedAt, isUp }) {
 	const isToday = day === dayOf(now);
 	const rules = { wakeDay: day, mayFallBack: isToday };
-	if (isToday && wentToBedAt) {
+	// Someone who has only just gone to bed, and has not said that they are up, means an earlier sleep.
+	const isStillInBed = !isUp && now - Date.parse(wentToBedAt) < HOUR;
+	if (isToday && wentToBedAt && !isStillInBed) {
 		const span = { start: wholeMinute(wentToBedAt), end: wholeMinute(now) };
 		const isOverdue = span.end - span.start > LIMITS.sleepHours * HOUR;
 		return isOverdue
@@ -86,5 +88,8 @@ export function newSleepDraft({ day, now, history, nearby, wentToBedAt }) {
 			: sleepDraft(span, rules);
 	}
 	const logged = [...history, ...nearby].filter(isSleep).map(spanOf);
-	return sleepDraft(defaultSpan({ day, now, usual: usualSleepTimes(history), logged }), rules);
+	return sleepDraft(
+		defaultSpan({ day, now, usual: usualSleepTimes(history), logged, isStillInBed }),
+		rules,
+	);
 }

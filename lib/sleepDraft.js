@@ -22,6 +22,7 @@ const endOn = (end, day, clock = end.clock) => ({
 export const sleepDraft = ({ start, end }, { wakeDay, mayFallBack = false }) => ({
 	bed: endAt(start),
 	wake: endAt(end),
+	openedBed: start,
 	wakeDay,
 	mayFallBack,
 	mayBeLong: end === null || end - start > LONGEST_INFERRED,
@@ -32,8 +33,12 @@ export const draftSpan = ({ bed, wake }) => ({ start: bed.instant, end: wake.ins
 
 function placeBed(draft) {
 	const { bed, wake } = draft;
-	if (draft.bedDateChosen || wake.instant === null) {
-		return { ...draft, bed: endOn(bed, dayOf(bed.instant)) };
+	if (draft.bedDateChosen) return { ...draft, bed: endOn(bed, dayOf(bed.instant)) };
+	if (wake.instant === null) {
+		// With no wake time to go by, a corrected bedtime belongs to the same night.
+		const nights = [-1, 0, 1].map((shift) => endOn(bed, shiftDay(dayOf(bed.instant), shift)));
+		const distance = ({ instant }) => Math.abs(instant - draft.openedBed);
+		return { ...draft, bed: nights.sort((a, b) => distance(a) - distance(b))[0] };
 	}
 	const wakeDate = dayOf(wake.instant);
 	const sameDay = endOn(bed, wakeDate);
@@ -86,7 +91,9 @@ export function withWakeDate(draft, day) {
 }
 
 /** Moves the instant of 'bed' or 'wake', across midnight if need be. */
-export const nudged = (draft, end, minutes) => ({
-	...draft,
-	[end]: endAt(draft[end].instant + minutes * MINUTE),
-});
+export function nudged(draft, end, minutes) {
+	const moved = { ...draft, [end]: endAt(draft[end].instant + minutes * MINUTE) };
+	// A wake time chosen next belongs to the day that the nudge reached.
+	const followsNudge = end === 'wake' && draft.wakeDay !== null && !draft.mayFallBack;
+	return followsNudge ? { ...moved, wakeDay: dayOf(moved.wake.instant) } : moved;
+}
