@@ -167,3 +167,15 @@ test('on a small phone with 200 names, logging stays within reach', async ({ app
 	await expect(app.field('Recent names').getByRole('button').first()).toBeInViewport({ ratio: 1 });
 	await expect(app.button('Save')).toBeInViewport({ ratio: 1 });
 });
+
+test('"Save and add another" offers every name again, and Save then adds nothing', async ({
+	app,
+}) => {
+	await app.open({ diary: { entries: [entry(`${YESTERDAY}T09:00`, 'symptom', 'Nausea')] } });
+	await app.tap('Add Symptom/Pain');
+	await app.field('Name').fill('Aura');
+	await app.tap('Save and add another');
+	await expect(app.button('Nausea')).toBeVisible();
+	await app.save();
+	expect((await app.stored()).map(({ name }) => name)).toEqual(['Nausea', 'Aura']);
+});

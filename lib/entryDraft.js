@@ -32,14 +32,14 @@ export const newDraft = (category, when, sleep = null) => ({
 	sleep,
 	others: [],
 	nameIsPicked: false,
-	pickedDetail: '',
+	displaced: [],
 });
 
 /** A new draft that logs these entries again. */
 export function repeatDraft(entries, when) {
 	const [first, ...others] = entries.map(itemOf);
-	const pickedDetail = first[CATEGORIES[first.category].repeats];
-	return { ...newDraft(first.category, when), ...first, others, nameIsPicked: true, pickedDetail };
+
+	return { ...newDraft(first.category, when), ...first, others, nameIsPicked: true };
 }
 
 export const draftOf = (entry) => ({
@@ -56,28 +56,38 @@ export const isPicked = (draft, entry) =>
 	(draft.nameIsPicked && hasName(draft, entry)) ||
 	draft.others.some((item) => hasName(item, entry));
 
+/**
+ * The changes when a name is typed. A chip's name and dose leave the fields together: into `others`
+ * if several are being saved, or else aside, to come back if the typing was a search for one more.
+ */
+export function typeName(draft, name) {
+	if (!draft.nameIsPicked) return { name };
+	const { repeats } = CATEGORIES[draft.category];
+	const item = { ...pickAsText(draft, ITEM_FIELDS), category: draft.category };
+	const kept = draft.others.length ? { others: [item, ...draft.others] } : { displaced: [item] };
+	return { ...kept, name, [repeats]: '', nameIsPicked: false };
+}
+
 /** The changes that add an earlier entry's name to those being saved, or take it out again. */
 export function toggleName(draft, entry) {
 	const { defaultName = '', repeats } = CATEGORIES[draft.category];
-	// A detail that the person typed outranks a remembered one. One left by another chip does not.
-	const typedDetail = draft[repeats] === draft.pickedDetail ? null : typedText(draft[repeats]);
 	if (!isPicked(draft, entry)) {
 		const item = itemOf(entry);
 		if (draft.nameIsPicked) return { others: [...draft.others, item] };
 		return {
 			name: item.name,
-			[repeats]: typedDetail ?? item[repeats],
-			pickedDetail: item[repeats],
+			// A detail that the person typed outranks a remembered one.
+			[repeats]: typedText(draft[repeats]) ?? item[repeats],
 			nameIsPicked: true,
+			others: [...draft.displaced.filter((other) => !hasName(other, entry)), ...draft.others],
+			displaced: [],
 		};
 	}
-	if (!hasName(draft, entry))
+	if (!draft.nameIsPicked || !hasName(draft, entry))
 		return { others: draft.others.filter((item) => !hasName(item, entry)) };
 
 	const [next, ...others] = draft.others;
-	return next
-		? { ...next, others, pickedDetail: next[CATEGORIES[next.category].repeats] }
-		: { name: defaultName, [repeats]: '', nameIsPicked: false };
+	return next ? { ...next, others } : { name: defaultName, [repeats]: '', nameIsPicked: false };
 }
 
 function timesOf({ when, sleep }) {

@@ -10,7 +10,7 @@ import { SheetFooter } from '@/components/ui/Sheet';
  * What every editing sheet has around its fields: Save, and the questions before a delete or before
  * changes are lost. `exit` is from useSheetExit; `deletion` is `{ subject, write }` if there is one.
  */
-export function EditorFrame({ exit, attempt, deletion, aboveSave, onSave, children }) {
+export function EditorFrame({ exit, attempt, round, deletion, aboveSave, onSave, children }) {
 	const [isDeleting, setIsDeleting] = useState(false);
 
 	function confirmDelete(write) {
@@ -20,7 +20,7 @@ export function EditorFrame({ exit, attempt, deletion, aboveSave, onSave, childr
 
 	return (
 		<>
-			<FormScroll attempt={attempt}>
+			<FormScroll attempt={attempt} round={round}>
 				{children}
 				{deletion && (
 					<Button

@@ -32,6 +32,9 @@ export function EntryForm({ existing, initial, day }) {
 	const hasChanges = !savesTheSame(draft, form.initial);
 	const exit = useSheetExit(hasChanges);
 	const [lastSaved, setLastSaved] = useState(null);
+	const [round, setRound] = useState(0);
+	// The form that follows "Save and add another" is not an entry until something is put in it.
+	const isBlankNext = round > 0 && !hasChanges;
 	const [errors = {}, ...otherErrors] = form.errors.entries ?? [];
 
 	const record = (entries) => recordEntries(entries, { existing, expectedDay: day });
@@ -43,6 +46,7 @@ export function EntryForm({ existing, initial, day }) {
 			() => record(entries),
 			(notice) => {
 				setLastSaved(notice);
+				setRound(round + 1);
 				form.reset(newDraft(draft.category, draft.when));
 			},
 		),
@@ -71,7 +75,7 @@ export function EntryForm({ existing, initial, day }) {
 			aboveSave={
 				<>
 					{existing && <DroppedValues draft={draft} storedCategory={existing.category} />}
-					{draft.nameIsPicked && <PickedSummary draft={draft} />}
+					{(draft.nameIsPicked || draft.others.length > 0) && <PickedSummary draft={draft} />}
 					{lastSaved && !hasChanges && (
 						<NoticeBar
 							text={lastSaved.text}
@@ -80,11 +84,14 @@ export function EntryForm({ existing, initial, day }) {
 					)}
 				</>
 			}
-			onSave={saveAs((entries) => entries)}
+			round={round}
+			onSave={
+				isBlankNext ? () => exit.writeAndLeave(async () => lastSaved) : saveAs((entries) => entries)
+			}
 		>
 			{draft.sleep ? <SleepFields {...fields} existing={existing} /> : <WhenField {...fields} />}
 			{existing && <EndedNow {...fields} saveAs={saveAs} />}
-			{hasField(draft.category, 'name') && <NameField {...fields} isNew={!existing} />}
+			{hasField(draft.category, 'name') && <NameField key={round} {...fields} isNew={!existing} />}
 			<DetailFields {...fields} />
 			<OtherItems others={draft.others} errors={otherErrors} onChange={change} />
 			<TextField
@@ -98,7 +105,11 @@ export function EntryForm({ existing, initial, day }) {
 			/>
 			{existing && !draft.sleep && <CategoryField draft={draft} onChange={change} />}
 			{!existing && !draft.sleep && (
-				<Button label="Save and add another" variant="secondary" onPress={saveAndAddAnother} />
+				<Button
+					label="Save and add another"
+					variant="secondary"
+					onPress={isBlankNext ? undefined : saveAndAddAnother}
+				/>
 			)}
 			{existing?.name && !hasChanges && (
 				<Button

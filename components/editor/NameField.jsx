@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Chip, ChipStrip, ChipWrap } from '@/components/ui/Chip';
 import { TextField } from '@/components/ui/Field';
 import { useEveryName, useRecentEntries } from '@/hooks/useHistory';
-import { isPicked, toggleName } from '@/lib/entryDraft';
+import { isPicked, toggleName, typeName } from '@/lib/entryDraft';
 import { latestByText } from '@/lib/names';
 import { textMatcher } from '@/lib/search';
 
@@ -25,7 +25,7 @@ export function NameField({ draft, errors, isNew, onChange }) {
 
 	function type(name) {
 		setTyped(name.trim());
-		onChange({ name, nameIsPicked: false });
+		onChange(typeName(draft, name));
 	}
 
 	function choose(entry) {

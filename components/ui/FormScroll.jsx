@@ -1,18 +1,21 @@
 import { createContext, use, useEffect, useEffectEvent, useRef } from 'react';
 import { ScrollView, TextInput, View } from 'react-native';
-import { classNames } from '@/lib/classNames';
 
 const MARGIN = 12;
 const FormScrollContext = createContext({ reveal() {}, attempt: 0 });
 
 /**
  * Scrolls a form, and keeps in view the field being typed in when the keyboard opens, and a field
- * with an error after each `attempt` to save.
+ * with an error after each `attempt` to save. Each further `round` of it starts at the top.
  */
-export function FormScroll({ attempt = 0, className, children }) {
+export function FormScroll({ attempt = 0, round, children }) {
 	const scroller = useRef(null);
 	const content = useRef(null);
 	const viewport = useRef({ top: 0, height: 0 });
+
+	useEffect(() => {
+		if (round) scroller.current.scrollTo({ y: 0, animated: false });
+	}, [round]);
 
 	function reveal(node) {
 		node?.measureLayout(content.current, (_x, y, _width, height) => {
@@ -40,11 +43,7 @@ export function FormScroll({ attempt = 0, className, children }) {
 				onScroll={({ nativeEvent }) => (viewport.current.top = nativeEvent.contentOffset.y)}
 				onLayout={onLayout}
 			>
-				<View
-					ref={content}
-					collapsable={false}
-					className={classNames('gap-4 px-5 pb-5 pt-1', className)}
-				>
+				<View ref={content} collapsable={false} className="gap-4 px-5 pb-5 pt-1">
 					{children}
 				</View>
 			</ScrollView>

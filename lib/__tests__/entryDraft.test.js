@@ -4,7 +4,7 @@ import { iso, save, setNow } from '@/testing/drafts';
 import { fieldsAt, stored } from '@/testing/entries';
 import { setZone } from '@/testing/zone';
 import { revised } from '../entries';
-import { draftOf, droppedFields, newDraft, repeatDraft, toggleName } from '../entryDraft';
+import { draftOf, droppedFields, newDraft, repeatDraft, toggleName, typeName } from '../entryDraft';
 import { momentAt } from '../momentDraft';
 
 const NOW = '2027-01-06T10:00';
@@ -145,6 +145,23 @@ describe('recent-name chips', () => {
 			newDraft('medication', momentAt(Date.now())),
 		);
 	const doses = (chosen) => save(chosen).entries.map(({ name, amount }) => `${name} ${amount}`);
+
+	const typing = (current, name) => ({ ...current, ...typeName(current, name) });
+
+	test('lend no dose to a name typed over them', () => {
+		expect(doses(typing(choose(medicine('A', '1 mg')), 'Z'))).toEqual(['Z null']);
+	});
+
+	test('all stay when another name is typed', () => {
+		const typed = typing(choose(medicine('A', '1 mg'), medicine('B', '2 mg')), 'Z');
+		expect(doses(typed)).toEqual(['Z null', 'A 1 mg', 'B 2 mg']);
+	});
+
+	test('can each be found by typing', () => {
+		const searching = typing(choose(medicine('A', '1 mg')), 'b');
+		const both = { ...searching, ...toggleName(searching, medicine('B', '2 mg')) };
+		expect(doses(both)).toEqual(['B 2 mg', 'A 1 mg']);
+	});
 
 	test('save one entry each, with its own dose', () => {
 		expect(doses(choose(medicine('A', '1 mg'), medicine('B', '2 mg')))).toEqual([
