@@ -72,3 +72,12 @@ test('an analysis that is under way is dropped', async ({ app, page, standIn }) 
 	standIn.release();
 	expect(await readRows(page, 'analyses')).toEqual([]);
 });
+
+test('what was typed in the Timeline goes too', async ({ app }) => {
+	await app.open({ path: '/timeline' });
+	await app.field('Search').fill('Levothyroxine');
+	await deleteAllData(app);
+	await app.goToTab('Timeline');
+	await expect(app.field('Search')).toHaveValue('');
+	await expect(app.text('Your history will appear here.')).toBeVisible();
+});

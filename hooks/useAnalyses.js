@@ -1,6 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { findEndpoint, requestAnalysis } from '@/api/analysis';
 import { ANALYSIS } from '@/constants/analysis';
+import { STEPS } from '@/constants/categories';
 import { buildAnalysisRequest, firstAnalysedDay } from '@/lib/analysisRequest';
 import { dayOf } from '@/lib/days';
 import { explain } from '@/lib/errors';
@@ -29,7 +30,7 @@ const analyse = reportingFailure(async ({ includeNotes, retriedId }) => {
 		today,
 		includeNotes,
 	});
-	const entryCount = body.entries.length;
+	const entryCount = body.entries.filter(({ category }) => category !== STEPS.key).length;
 	const id = await startAnalysis({ ...body, entryCount }, retriedId);
 
 	underWay = new AbortController();

@@ -2,6 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useZone } from '@/hooks/useClock';
+import { useErasedAt } from '@/hooks/useErasedAt';
 import { classNames } from '@/lib/classNames';
 
 /** A browser leaves a covered screen in the page. Hiding it this way keeps its scroll position. */
@@ -15,12 +16,13 @@ export function HiddenWhenCovered({ className, ...props }) {
 	);
 }
 
-/** The frame of a tab's screen. A new time zone draws its contents afresh. */
+/** The frame of a tab's screen. A new time zone, or erasing the diary, draws its contents afresh. */
 export function Screen({ children }) {
 	const { top } = useSafeAreaInsets();
 	const zone = useZone();
+	const erasedAt = useErasedAt();
 	return (
-		<HiddenWhenCovered key={zone} style={{ paddingTop: top }}>
+		<HiddenWhenCovered key={`${zone} ${erasedAt}`} style={{ paddingTop: top }}>
 			{children}
 		</HiddenWhenCovered>
 	);

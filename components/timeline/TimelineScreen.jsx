@@ -12,7 +12,7 @@ import { TimelineResults } from './TimelineResults';
 
 const NO_FILTER = { categories: [], search: '' };
 
-export function TimelineScreen() {
+function Timeline() {
 	const today = useToday();
 	const [filter, setFilter] = useState(NO_FILTER);
 	const [jump, setJump] = useState(null);
@@ -38,7 +38,7 @@ export function TimelineScreen() {
 	}
 
 	return (
-		<Screen>
+		<>
 			<TitleBar
 				title="Timeline"
 				right={
@@ -64,6 +64,14 @@ export function TimelineScreen() {
 				</View>
 				{isPicking && <DiaryCalendar selected={jump?.day ?? today} onPick={jumpTo} />}
 			</View>
+		</>
+	);
+}
+
+export function TimelineScreen() {
+	return (
+		<Screen>
+			<Timeline />
 		</Screen>
 	);
 }
