@@ -24,9 +24,11 @@ export function useEditorStart(params) {
 
 	const isNewSleep = !params.edit && category === 'sleep';
 	const recent = useRecentEntries();
-	const nearby = useDays(shiftDay(day, -1), shiftDay(day, 1), { enabled: isNewSleep });
+	// Today's sleeps are among the recent entries, so only an earlier day waits for another read.
+	const needsNearby = isNewSleep && day !== dayOf(now);
+	const nearby = useDays(shiftDay(day, -1), shiftDay(day, 1), { enabled: needsNearby });
 	const settings = useSettings();
-	const needed = isNewSleep ? [sources, recent, nearby, settings] : [sources];
+	const needed = [sources, settings, isNewSleep && recent, needsNearby && nearby].filter(Boolean);
 
 	const isMissing = sources.data?.some((entry) => !entry || (params.again && !entry.name));
 	const failed = needed.find((query) => query.isError);
@@ -46,7 +48,7 @@ export function useEditorStart(params) {
 				day,
 				now,
 				history: recent.data,
-				nearby: nearby.data.flatMap(({ entries }) => entries),
+				nearby: nearby.data?.flatMap(({ entries }) => entries) ?? [],
 				wentToBedAt: settings.data.wentToBedAt,
 				isUp: Boolean(params.woke),
 			})

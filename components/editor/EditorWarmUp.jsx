@@ -1,38 +1,41 @@
-import { startTransition, useEffect, useState } from 'react';
+import { startTransition, Suspense, use, useEffect, useState } from 'react';
 import { View } from 'react-native';
-import { ChipStrip } from '@/components/ui/Chip';
 import { DateTimeInput } from '@/components/ui/DateTimeInput';
-import { TextField } from '@/components/ui/Field';
-import { FormScroll } from '@/components/ui/FormScroll';
+import { Input } from '@/components/ui/Field';
+import { Sheet } from '@/components/ui/Sheet';
 import { Slider } from '@/components/ui/Slider';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { draftSchema, newDraft } from '@/lib/entryDraft';
 import { momentAt } from '@/lib/momentDraft';
+import { napDraft } from '@/lib/sleepDefaults';
+import { DetailFields } from './DetailFields';
+import { EditorFrame } from './EditorFrame';
+import { NameField } from './NameField';
+import { SleepFields } from './SleepFields';
+import { WhenField } from './WhenField';
 
-const AFTER_FIRST_SCREEN_MS = 250;
+const AFTER_FIRST_SCREEN_MS = 200;
+const NEVER = new Promise(() => {});
 
-function UnseenForm({ onDrawn }) {
-	const { draft } = useDraftForm(newDraft('note', momentAt(0)), draftSchema());
+const Never = () => use(NEVER);
+
+function EveryField() {
+	const { draft } = useDraftForm(newDraft('symptom', momentAt(0), napDraft(0, 1)), draftSchema());
 	return (
-		<View
-			aria-hidden
-			className="pointer-events-none absolute h-11 w-11 opacity-0 web:invisible"
-			onLayout={onDrawn}
-		>
-			<FormScroll>
-				<DateTimeInput mode="date" value={draft.when.day} />
-				<DateTimeInput mode="time" value={draft.when.clock} />
-				<TextField value={draft.note} />
-				<ChipStrip />
-				<Slider value={0} max={1} />
-			</FormScroll>
-		</View>
+		<Sheet>
+			<EditorFrame exit={{}}>
+				{[WhenField, NameField, DetailFields, SleepFields].map((Fields, index) => (
+					<Fields key={index} draft={draft} errors={{}} />
+				))}
+			</EditorFrame>
+		</Sheet>
 	);
 }
 
 /**
- * Code loads on first use, which would make the first editor twice as slow to open as the next. This
- * draws its controls once, unseen, while the person is still reading Today.
+ * Code loads on first use, which would make the first editor twice as slow to open as the next. While
+ * the person is still reading Today, this renders the editor's fields without ever showing them, and
+ * lays out one of each native control.
  */
 export function EditorWarmUp() {
 	const [isWarming, setIsWarming] = useState(false);
@@ -43,5 +46,22 @@ export function EditorWarmUp() {
 		);
 		return () => clearTimeout(timer);
 	}, []);
-	return isWarming ? <UnseenForm onDrawn={() => setIsWarming(false)} /> : null;
+	if (!isWarming) return null;
+
+	return (
+		<View
+			aria-hidden
+			className="pointer-events-none absolute h-11 w-11 opacity-0 web:invisible"
+			onLayout={() => setIsWarming(false)}
+		>
+			<Suspense>
+				<EveryField />
+				<Never />
+			</Suspense>
+			<DateTimeInput mode="date" />
+			<DateTimeInput mode="time" />
+			<Input />
+			<Slider value={0} max={1} />
+		</View>
+	);
 }

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { Platform, ScrollView, View } from 'react-native';
 import { classNames } from '@/lib/classNames';
 import { Icon } from './Icon';
@@ -36,6 +37,8 @@ export function ChipWrap({ label, children }) {
 
 /** One line of chips that runs to the edges of a sheet, or of whatever `className` undoes. */
 export function ChipStrip({ label, className = '-mx-5', contentClassName = 'px-5', children }) {
+	// The chips follow a frame after their screen, into a space that is kept for them.
+	const isFilled = useDeferredValue(true, false);
 	return (
 		<ScrollView
 			horizontal
@@ -44,9 +47,9 @@ export function ChipStrip({ label, className = '-mx-5', contentClassName = 'px-5
 			showsHorizontalScrollIndicator={false}
 			keyboardShouldPersistTaps="handled"
 			className={classNames('shrink-0 grow-0', className)}
-			contentContainerClassName={classNames('gap-2', contentClassName)}
+			contentContainerClassName={classNames('min-h-11 gap-2', contentClassName)}
 		>
-			{children}
+			{isFilled && children}
 		</ScrollView>
 	);
 }
