@@ -1,7 +1,7 @@
 import { feelSaved } from '@/device/haptics';
 import { dayOf } from '@/lib/days';
 import { figureOf, titleOf } from '@/lib/describe';
-import { formatDay, listOf } from '@/lib/format';
+import { countOf, formatDay, listOf } from '@/lib/format';
 import { repeatOf } from '@/lib/names';
 import { followsGoingToBed, isSleep } from '@/lib/sleep';
 import { deleteEntry, saveEntries } from '@/storage/entries';
@@ -9,9 +9,14 @@ import { readSettings, updateSettings } from '@/storage/settings';
 import { unique } from '@/lib/collections';
 import { notify, reportingFailure } from './notices';
 
+// More would make the toast cover the rows that it is about.
+const MOST_NAMED = 2;
+
 function savedText(entries, existing, expectedDay) {
 	const label = (entry) => [titleOf(entry), figureOf(entry)].filter(Boolean).join(' ');
-	const names = listOf(unique(entries.map(label)));
+	const labels = unique(entries.map(label));
+	const names =
+		labels.length > MOST_NAMED ? countOf(entries.length, 'entry', 'entries') : listOf(labels);
 	const day = dayOf(entries[0].occurredAt);
 	if (day === expectedDay) return `Saved ${names}`;
 	return `${existing ? 'Moved' : 'Saved'} ${names} to ${formatDay(day, dayOf(Date.now()))}`;

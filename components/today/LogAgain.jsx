@@ -16,6 +16,10 @@ import { RepeatChip } from './RepeatChip';
 
 const SHARE_OF_SCREEN = 0.37;
 
+// A set fills a line, so among the small chips it would leave gaps that push others out of sight.
+const isSet = (chip) => chip.entries.length > 1;
+const setsFirst = (chips) => [...chips].sort((a, b) => isSet(b) - isSet(a));
+
 export function LogAgain({ otherDay }) {
 	const now = useNow();
 	const { chips, history, hold } = useLogAgain();
@@ -26,7 +30,7 @@ export function LogAgain({ otherDay }) {
 	useFocusEffect(useCallback(() => stopRating, [stopRating]));
 	useBackCloses(rating !== null, stopRating);
 
-	const all = chips ? [...chips.symptoms, ...chips.repeats] : [];
+	const all = chips ? [...chips.symptoms, ...setsFirst(chips.repeats)] : [];
 	if (all.length === 0) return null;
 
 	function tap(chip) {
