@@ -1,5 +1,6 @@
 // What a medicine's chip needs to know so that one tap never logs the wrong dose, or a second unawares.
 import { DAY, HOUR } from '../constants/time.js';
+import { unique } from './collections.js';
 import { dayOf, minutesApart } from './days.js';
 import { itemKey, nameKey } from './names.js';
 
@@ -7,6 +8,7 @@ const JUDGED_DOSES = 6;
 const SAME_SLOT_MINUTES = 180;
 const DUE_AFTER = 16 * HOUR;
 const STOPPED_AFTER = 3 * DAY;
+const DAYS_A_WEEK_IF_DAILY = 5;
 const STILL_RECENT = 8 * HOUR;
 
 export const isMedicine = (entry) => entry.category === 'medication';
@@ -45,8 +47,10 @@ export const doseKey = (use) => `${itemKey(use.entry)}:${doseOf(use)}`;
 /** Whether a daily medicine is coming due by elapsed time, which holds in any time zone. */
 export function isDue(uses, now) {
 	const { entry, time } = uses.at(-1);
-	const isDaily = uses.length >= 4 && time - uses.at(-4).time <= 4.5 * DAY;
-	return isMedicine(entry) && isDaily && now - time >= DUE_AFTER && now - time < STOPPED_AFTER;
+	if (!isMedicine(entry) || now - time < DUE_AFTER || now - time >= STOPPED_AFTER) return false;
+	// A painkiller taken as needed must not be offered as if it were owed.
+	const lastWeek = uses.filter((use) => time - use.time < 6.5 * DAY);
+	return unique(lastWeek.map((use) => dayOf(use.time))).length >= DAYS_A_WEEK_IF_DAILY;
 }
 
 /** The latest dose of each medicine among a chip's entries, if it was today or a few hours ago. */

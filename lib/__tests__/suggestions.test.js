@@ -137,6 +137,16 @@ describe('doses', () => {
 		expect(repeats.map(({ entries }) => entries[0].amount)).toEqual(['600 mg', '300 mg']);
 	});
 
+	test('a painkiller taken as needed keeps no place outside its hours', () => {
+		const attack = ['13T18:00', '13T22:00', '14T02:00', '14T18:00'].map((time) =>
+			once(...`2027-01-${time}`.split('T'), 'medication', 'Ibuprofen'),
+		);
+		const lunch = [...'abcdef'].flatMap((name, index) =>
+			daily(`12:${index * 7 + 10}`, 'food', name),
+		);
+		expect(namesAt('12:30', attack, lunch)).not.toContain('Ibuprofen');
+	});
+
 	test('daily medicines stay one tap away in a zone where the usual hours are wrong', () => {
 		const lunch = [...'abcdefgh'].flatMap((name, index) =>
 			daily(`${13 + (index % 2)}:${index * 7 + 10}`, 'food', name),
