@@ -16,9 +16,15 @@ import { RepeatChip } from './RepeatChip';
 
 const SHARE_OF_SCREEN = 0.37;
 
-// A set fills a line, so among the small chips it would leave gaps that push others out of sight.
-const isSet = (chip) => chip.entries.length > 1;
-const setsFirst = (chips) => [...chips].sort((a, b) => isSet(b) - isSet(a));
+// A set fills a line, so it waits for a lone small chip before it to be joined by a second.
+function packed(chips) {
+	const isSet = (chip) => chip.entries.length > 1;
+	const placeOf = (chip) => {
+		const smallBefore = chips.slice(0, chips.indexOf(chip)).filter((other) => !isSet(other)).length;
+		return isSet(chip) ? smallBefore + (smallBefore % 2) - 0.5 : smallBefore;
+	};
+	return [...chips].sort((a, b) => placeOf(a) - placeOf(b));
+}
 
 export function LogAgain({ otherDay }) {
 	const now = useNow();
@@ -30,7 +36,7 @@ export function LogAgain({ otherDay }) {
 	useFocusEffect(useCallback(() => stopRating, [stopRating]));
 	useBackCloses(rating !== null, stopRating);
 
-	const all = chips ? [...chips.symptoms, ...setsFirst(chips.repeats)] : [];
+	const all = chips ? [...chips.symptoms, ...packed(chips.repeats)] : [];
 	if (all.length === 0) return null;
 
 	function tap(chip) {
