@@ -2,23 +2,26 @@ import '../global.css';
 import { Stack } from 'expo-router';
 import { AppFrame } from '@/components/shell/AppFrame';
 import { Launch } from '@/components/shell/Launch';
+import { useReducedMotion } from '@/hooks/useReducedMotion';
 
 export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
 
 export const unstable_settings = { anchor: '(tabs)' };
 
-// A transparent modal leaves the screen beneath it laid out, so a list keeps its place.
-const SHEET = { presentation: 'transparentModal', animation: 'slide_from_bottom' };
-
 export default function RootLayout() {
+	// A transparent modal leaves the screen beneath it laid out, so a list keeps its place.
+	const sheet = {
+		presentation: 'transparentModal',
+		animation: useReducedMotion() ? 'none' : 'slide_from_bottom',
+	};
 	return (
 		<AppFrame>
 			<Launch>
 				<Stack screenOptions={{ headerShown: false }}>
 					<Stack.Screen name="(tabs)" />
-					<Stack.Screen name="entry" options={SHEET} />
-					<Stack.Screen name="steps" options={SHEET} />
-					<Stack.Screen name="delete-all" options={SHEET} />
+					<Stack.Screen name="entry" options={sheet} />
+					<Stack.Screen name="steps" options={sheet} />
+					<Stack.Screen name="delete-all" options={sheet} />
 				</Stack>
 			</Launch>
 		</AppFrame>

@@ -1,7 +1,9 @@
 import { Stack } from 'expo-router';
+import { useReducedMotion } from '@/hooks/useReducedMotion';
 
 export const unstable_settings = { anchor: 'index' };
 
 export default function SettingsLayout() {
-	return <Stack screenOptions={{ headerShown: false }} />;
+	const animation = useReducedMotion() ? 'none' : 'default';
+	return <Stack screenOptions={{ headerShown: false, animation }} />;
 }
