@@ -13,9 +13,10 @@ function setHeaders(response, file) {
 /** Serves the built single-page app in `webRoot`. */
 export function webApp(webRoot) {
 	const files = express.static(resolve(webRoot), { setHeaders, redirect: false });
+	// The bundle is compressed at each first load, where a higher level would delay the first screen.
 	return express
 		.Router()
-		.use(compression(), files)
+		.use(compression({ level: 1 }), files)
 		.get('/{*route}', (request, response, next) => {
 			// A missing script must be a 404: the page in its place would fail as a syntax error.
 			if (extname(request.path)) return next();
