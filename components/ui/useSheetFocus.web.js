@@ -11,7 +11,10 @@ export function useSheetFocus(onClose) {
 	useEffect(() => {
 		const node = sheet.current;
 		node.tabIndex = -1;
-		if (!node.contains(document.activeElement)) node.focus({ preventScroll: true });
+		// Focusing at once would force a layout before the screen beneath is hidden, and then a second.
+		requestAnimationFrame(() => {
+			if (!node.contains(document.activeElement)) node.focus({ preventScroll: true });
+		});
 		// Text inputs stop their key events before React's handlers see them, but not before this.
 		node.addEventListener('keydown', closeOnEscape);
 		return () => {
