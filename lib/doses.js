@@ -6,6 +6,7 @@ import { itemKey, nameKey } from './names.js';
 
 const JUDGED_DOSES = 6;
 const SAME_SLOT_MINUTES = 180;
+const LONGEST_GAP_WITHIN_A_DAY = 18 * HOUR;
 const DUE_AFTER = 16 * HOUR;
 const STOPPED_AFTER = 3 * DAY;
 const DAYS_A_WEEK_IF_DAILY = 5;
@@ -23,7 +24,7 @@ function hasSeveralDoses(uses) {
 		.filter(
 			(use, index) =>
 				doseOf(use) !== doseOf(latest[index]) &&
-				use.time - latest[index].time < DUE_AFTER + 2 * HOUR,
+				use.time - latest[index].time < LONGEST_GAP_WITHIN_A_DAY,
 		);
 	return switches.length >= 2;
 }
@@ -58,8 +59,9 @@ export function recentDoses(chipEntries, history, now) {
 	const today = dayOf(now);
 	const isRecent = ({ occurredAt }) =>
 		dayOf(occurredAt) === today || Math.abs(now - Date.parse(occurredAt)) < STILL_RECENT;
-	const doses = history.filter((entry) => isMedicine(entry) && isRecent(entry));
-	return chipEntries
-		.map((item) => doses.findLast((dose) => itemKey(dose) === itemKey(item)))
-		.filter(Boolean);
+	const latestDoseOf = (item) =>
+		history.findLast(
+			(entry) => isMedicine(entry) && isRecent(entry) && itemKey(entry) === itemKey(item),
+		);
+	return chipEntries.filter(isMedicine).map(latestDoseOf).filter(Boolean);
 }
