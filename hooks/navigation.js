@@ -30,4 +30,5 @@ export const replaceWithRepeat = (entry) =>
 
 export const openSteps = (day) => router.navigate({ pathname: '/steps', params: { day } });
 
+/** With no `day`, Today follows the clock. */
 export const openDay = (day) => router.navigate({ pathname: '/', params: { day } });

@@ -1,5 +1,4 @@
 import { useQuery } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { onForeground } from '@/device/foreground';
 import {
@@ -11,6 +10,7 @@ import {
 	scheduleReminder,
 } from '@/device/reminder';
 import { updateSettings } from '@/storage/settings';
+import { openDay } from './navigation';
 import { reportingFailure } from './notices';
 import { useSettings } from './useSettings';
 
@@ -33,10 +33,7 @@ export function useReminderUpkeep() {
 		applyReminder(reminderTime);
 		return reminderTime ? onForeground(() => applyReminder(reminderTime)) : undefined;
 	}, [reminderTime]);
-	useEffect(
-		() => onReminderTap(() => router.navigate({ pathname: '/', params: { day: undefined } })),
-		[],
-	);
+	useEffect(() => onReminderTap(() => openDay()), []);
 }
 
 /** `access` is 'granted', 'denied' or 'needs-phone', and is checked again on each return. */
