@@ -1,9 +1,9 @@
-import { COLORS } from './constants/palette.js';
+import { THEME_COLORS } from './constants/palette.js';
+import { withHealthConnectRationale } from './plugins/withHealthConnectRationale.js';
 import { withHealthKitFix } from './plugins/withHealthKitFix.js';
 import { withNotifee } from './plugins/withNotifee.js';
 import { withoutDeviceTransfer } from './plugins/withoutDeviceTransfer.js';
 import { withPickerAccent } from './plugins/withPickerAccent.js';
-import { withPrivacyScreen } from './plugins/withPrivacyScreen.js';
 
 const APP_ID = 'app.symptomtriggerlog.diary';
 
@@ -25,9 +25,10 @@ export default {
 	slug: 'symptom-trigger-log',
 	scheme: 'symptomlog',
 	orientation: 'portrait',
-	userInterfaceStyle: 'dark',
-	backgroundColor: COLORS.page,
-	primaryColor: COLORS.accent,
+	// The app sets the scheme itself, from the Appearance setting.
+	userInterfaceStyle: 'automatic',
+	backgroundColor: THEME_COLORS.dark.page,
+	primaryColor: THEME_COLORS.dark.accent,
 	icon: './assets/icon.png',
 	ios: {
 		bundleIdentifier: APP_ID,
@@ -39,18 +40,22 @@ export default {
 		permissions: ['android.permission.health.READ_STEPS'],
 		blockedPermissions: UNUSED_PERMISSIONS.map((name) => `android.permission.${name}`),
 		adaptiveIcon: {
-			backgroundColor: COLORS.page,
+			backgroundColor: THEME_COLORS.dark.page,
 			foregroundImage: './assets/adaptive-icon.png',
 			monochromeImage: './assets/monochrome-icon.png',
 		},
 	},
-	web: { output: 'single', favicon: './assets/favicon.png', themeColor: COLORS.page },
+	web: { output: 'single', favicon: './assets/favicon.png', themeColor: THEME_COLORS.dark.page },
 	plugins: [
 		['expo-router', { sitemap: false }],
 		'expo-localization',
 		[
 			'expo-splash-screen',
-			{ image: './assets/splash-icon.png', imageWidth: 180, backgroundColor: COLORS.page },
+			{
+				image: './assets/splash-icon.png',
+				imageWidth: 180,
+				backgroundColor: THEME_COLORS.dark.page,
+			},
 		],
 		// Health Connect's client library needs Android 8.
 		['expo-build-properties', { android: { minSdkVersion: 26 } }],
@@ -65,7 +70,7 @@ export default {
 		],
 		withHealthKitFix,
 		// Plugins change the manifest from last to first, and this one edits the next one's entries.
-		withPrivacyScreen,
+		withHealthConnectRationale,
 		'react-native-health-connect',
 		[withNotifee, { icon: './assets/notification-icon.png' }],
 		withoutDeviceTransfer,

@@ -1,5 +1,6 @@
-import expo from 'eslint-config-expo/flat.js';
+import { readdirSync } from 'node:fs';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import expo from 'eslint-config-expo/flat.js';
 import globals from 'globals';
 
 const RULES = ['lib', 'schemas', 'constants'];
@@ -11,11 +12,18 @@ const MAY_IMPORT = {
 	device: RULES,
 	api: RULES,
 	server: RULES,
-	hooks: ['storage', 'device', 'api', ...RULES],
-	components: ['hooks', ...RULES],
+	actions: ['storage', 'device', 'api', ...RULES],
+	hooks: ['actions', 'storage', 'device', 'api', ...RULES],
+	components: ['hooks', 'actions', ...RULES],
 	app: ['components', 'hooks', 'lib', 'constants'],
 };
 const LAYERS = Object.keys(MAY_IMPORT);
+
+// The shell may use any screen. A screen uses only these, and each of these only those after it.
+const SHARED_PIECES = ['frame', 'diary', 'ui'];
+const COMPONENT_FOLDERS = readdirSync(`${import.meta.dirname}/components`).filter(
+	(folder) => folder !== 'shell',
+);
 
 const zones = LAYERS.map((layer) => ({
 	target: layer,
@@ -24,8 +32,14 @@ const zones = LAYERS.map((layer) => ({
 	),
 }));
 zones.push(
-	{ target: 'components/ui', from: ['hooks', 'schemas'] },
-	{ target: 'components/ui', from: 'components', except: ['./ui'] },
+	{ target: 'components/ui', from: ['hooks', 'actions', 'schemas'] },
+	...COMPONENT_FOLDERS.map((folder) => ({
+		target: `components/${folder}`,
+		from: 'components',
+		except: [folder, ...SHARED_PIECES.slice(SHARED_PIECES.indexOf(folder) + 1)].map(
+			(name) => `./${name}`,
+		),
+	})),
 );
 
 const TESTS = ['**/__tests__/**', 'testing/**'];
@@ -46,6 +60,14 @@ export default defineConfig([
 			'no-undef': 'error',
 			'no-unused-vars': ['error', { ignoreRestSiblings: true }],
 			'import/named': 'error',
+			'import/order': [
+				'error',
+				{
+					alphabetize: { order: 'asc', caseInsensitive: true },
+					pathGroups: [{ pattern: '@/**', group: 'parent', position: 'before' }],
+					'newlines-between': 'never',
+				},
+			],
 			'import/no-cycle': ['error', { ignoreExternal: true }],
 		},
 	},

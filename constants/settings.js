@@ -7,4 +7,6 @@ export const DEFAULT_SETTINGS = {
 	lastExportAt: null,
 	// The moment of "Going to bed", until that sleep is saved or cancelled.
 	wentToBedAt: null,
+	// 'dark', 'light' or 'system'. Light hurts many people with migraine.
+	theme: 'dark',
 };

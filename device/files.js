@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
+import { WriteError } from '@/lib/errors';
 
 // Every copy of the diary outside the store is in this folder, so that one delete removes them all.
 const copies = () => new Directory(Paths.cache, 'diary-files');
@@ -15,7 +16,12 @@ function fileAmongCopies(name) {
 export async function shareTextFile({ name, mimeType, text }) {
 	const file = fileAmongCopies(name);
 	// As bytes, so that no string conversion on the way can drop a byte-order mark.
-	await file.write(new TextEncoder().encode(text));
+	const bytes = new TextEncoder().encode(text);
+	try {
+		await file.write(bytes);
+	} catch (error) {
+		throw new WriteError(error);
+	}
 	await shareAsync(file.uri, { mimeType, dialogTitle: name });
 }
 

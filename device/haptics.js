@@ -3,6 +3,7 @@ import { NotificationFeedbackType, notificationAsync, selectionAsync } from 'exp
 // A device that cannot vibrate has no reason to fail a save.
 const ignore = () => {};
 
-export const feelTap = () => selectionAsync().catch(ignore);
+export const hapticTap = () => selectionAsync().catch(ignore);
 
-export const feelSaved = () => notificationAsync(NotificationFeedbackType.Success).catch(ignore);
+export const hapticSuccess = () =>
+	notificationAsync(NotificationFeedbackType.Success).catch(ignore);

@@ -6,7 +6,7 @@ import notifee, {
 	TriggerType,
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
-import { COLORS } from '@/constants/palette';
+import { THEME_COLORS } from '@/constants/palette';
 import { DAY } from '@/constants/time';
 import { nextShowing, reminderTimes } from '@/lib/reminderTimes';
 import { openAppSettings } from './systemSettings';
@@ -24,7 +24,7 @@ const NOTIFICATION = {
 	android: {
 		channelId: CHANNEL.id,
 		smallIcon: 'notification_icon',
-		color: COLORS['accent-fill'],
+		color: THEME_COLORS.dark['accent-fill'],
 		pressAction: { id: 'default' },
 		timeoutAfter: DAY,
 	},

@@ -1,6 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 import { LIMITS } from '../constants/limits.js';
-import { inTimeOrder } from '../lib/entries.js';
+import { inTimeOrder } from '../lib/diary/entries.js';
 import { createApp } from '../server/app.js';
 import { listen } from '../server/listen.js';
 import { readRows, seedStore } from '../testing/browserStore.js';

@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
-import { explain } from '@/lib/errors';
+import { attempt } from '@/actions/attempt';
+import { holdRestart } from '@/actions/restart';
 
 // Drawing every slice would take longer than the work.
 const PROGRESS_STEP = 0.1;
@@ -21,11 +22,11 @@ export function useJob() {
 			shown = progress;
 			setState({ label, progress });
 		};
-		const outcome = await job(showProgress).catch((error) => ({
-			error: explain(error, failure),
-		}));
+		const releaseRestart = holdRestart();
+		const outcome = await attempt(() => job(showProgress), failure);
+		releaseRestart();
 		isRunning.current = false;
-		setState(outcome ?? {});
+		setState(outcome.result ?? { error: outcome.failure });
 	}
 
 	return { ...state, isRunning: state.progress !== undefined, run, clear: () => setState({}) };

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { watchForAssistance } from '@/device/assistance';
+import { watchInputMethod } from '@/device/assistance';
 import { clearCachedFiles } from '@/device/files';
 import { askToKeepData } from '@/device/persistence';
 import { failPendingAnalyses } from '@/storage/analyses';
@@ -11,7 +11,7 @@ export function useLaunchChores() {
 			failPendingAnalyses(),
 			clearCachedFiles(),
 			askToKeepData(),
-			watchForAssistance(),
+			watchInputMethod(),
 		]);
 	}, []);
 }

@@ -1,9 +1,9 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { MINUTE } from '@/constants/time';
-import { suggest } from '@/lib/suggestions';
+import { useRecentEntries } from '@/hooks/data/useHistory';
+import { suggest } from '@/lib/logAgain/suggestions';
 import { useNow } from './useClock';
-import { useRecentEntries } from './useHistory';
 
 const RANKING_STEP = 15 * MINUTE;
 const HOLD = 2 * MINUTE;

@@ -1,30 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { openDay } from '@/actions/navigation';
+import { applyReminder, REMINDER_ACCESS_KEY } from '@/actions/reminder';
 import { onForeground } from '@/device/foreground';
-import {
-	cancelReminder,
-	getReminderAccess,
-	onReminderTap,
-	openReminderSettings,
-	requestReminderAccess,
-	scheduleReminder,
-} from '@/device/reminder';
-import { updateSettings } from '@/storage/settings';
-import { openDay } from './navigation';
-import { reportingFailure } from './notices';
-import { useSettings } from './useSettings';
-
-const FAILED = "Couldn't set the daily reminder.";
-
-const applyReminder = reportingFailure(
-	(clock) => (clock ? scheduleReminder(clock) : cancelReminder()),
-	FAILED,
-);
-
-export const showReminderSettings = reportingFailure(
-	openReminderSettings,
-	"Couldn't open the settings.",
-);
+import { getReminderAccess, onReminderTap } from '@/device/reminder';
+import { useSettings } from './data/useSettings';
 
 /** Keeps the phone's alarms equal to the setting, and opens Today when one is tapped. */
 export function useReminderUpkeep() {
@@ -39,16 +19,10 @@ export function useReminderUpkeep() {
 /** `access` is 'granted', 'denied' or 'needs-phone', and is checked again on each return. */
 export function useReminder() {
 	const { data: access, refetch } = useQuery({
-		queryKey: ['reminderAccess'],
+		queryKey: REMINDER_ACCESS_KEY,
 		queryFn: getReminderAccess,
 	});
 	useEffect(() => onForeground(refetch), [refetch]);
 
-	const setTime = reportingFailure(async (reminderTime) => {
-		if (reminderTime) await requestReminderAccess();
-		await refetch();
-		await updateSettings({ reminderTime });
-	}, FAILED);
-
-	return { time: useSettings().data.reminderTime, access, setTime };
+	return { time: useSettings().data.reminderTime, access };
 }

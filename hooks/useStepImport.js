@@ -1,19 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
+import { syncSteps } from '@/actions/stepSync';
 import { onForeground } from '@/device/foreground';
-import { getDailySteps, HAS_HEALTH_STORE, openHealthSettings } from '@/device/health';
-import { reportingFailure } from './notices';
-import { syncSteps, turnOnStepImport } from './stepSync';
-import { useSettings } from './useSettings';
-
-export const CAN_IMPORT_STEPS = HAS_HEALTH_STORE;
-
-export const allowSteps = reportingFailure(turnOnStepImport);
-
-export const showHealthSettings = reportingFailure(
-	openHealthSettings,
-	"Couldn't open the settings.",
-);
+import { getDailySteps } from '@/device/health';
+import { useSettings } from '@/hooks/data/useSettings';
 
 const useIsImportOn = () => Boolean(useSettings().data?.stepImportEnabled);
 

@@ -2,7 +2,7 @@ import { ANALYSIS } from '../constants/analysis.js';
 import { STEPS } from '../constants/categories.js';
 import { MINUTE } from '../constants/time.js';
 import { clockOfMinute, shiftDay, toIso } from './days.js';
-import { entryFields } from './entries.js';
+import { entryFields } from './diary/entries.js';
 
 const TIME_FIELDS = ['occurredAt', 'sleepStart', 'sleepEnd'];
 

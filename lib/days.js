@@ -2,9 +2,6 @@
 // "instant" is anything `new Date` accepts. Days and clocks are in the device's current zone.
 import { DAY, EARLIEST_DAY, HOUR, LATEST_DAY, MINUTE } from '../constants/time.js';
 
-/** What the diary holds for a day on which nothing was logged. */
-export const emptyDay = (day) => ({ day, entries: [], steps: null, damaged: false });
-
 const twoDigits = (number) => (number < 10 ? `0${number}` : `${number}`);
 
 export const toIso = (instant) => new Date(instant).toISOString();

@@ -1,3 +1,4 @@
+// Dates and times as text.
 import { format } from 'date-fns/format';
 import { atClock, clockOf, dayOf, daysBetween } from './days.js';
 
@@ -24,19 +25,3 @@ export const formatDay = (day, today) =>
 
 export const formatMoment = (instant, today, uses24Hours) =>
 	`${formatDay(dayOf(instant), today)}, ${formatTime(instant, uses24Hours)}`;
-
-export const formatHours = (hours) => `${hours.toFixed(1)} h`;
-
-export function formatMinutes(total) {
-	const [hours, minutes] = [Math.floor(total / 60), total % 60];
-	if (hours === 0) return `${minutes} min`;
-	return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
-}
-
-export const formatCount = (count) => String(count).replace(/\B(?=(\d{3})+$)/g, ',');
-
-export const countOf = (count, one, many = `${one}s`) =>
-	`${formatCount(count)} ${count === 1 ? one : many}`;
-
-export const listOf = (words) =>
-	words.length < 2 ? words.join('') : `${words.slice(0, -1).join(', ')} and ${words.at(-1)}`;

@@ -1,8 +1,8 @@
 import { unique } from '../lib/collections.js';
+import { candidatesIn } from '../lib/patterns/candidates.js';
+import { dayRows } from '../lib/patterns/dayRows.js';
+import { computeFindings } from '../lib/patterns/findings.js';
 import { analysisReplySchema } from '../schemas/analysisReply.js';
-import { candidatesIn } from './findings/candidates.js';
-import { dayRows } from './findings/dayRows.js';
-import { computeFindings } from './findings/findings.js';
 import { askModel } from './model/askModel.js';
 import { checkedWording } from './model/checkedWording.js';
 

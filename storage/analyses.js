@@ -1,11 +1,11 @@
 import { isDay, toIso } from '@/lib/days';
 import { DiaryError } from '@/lib/errors';
+import { editBuckets, readBuckets } from './buckets';
 import { newId } from './ids';
-import { editShelves, readShelves } from './shelves';
 
 export const ANALYSES = {
 	name: 'analyses',
-	labelOf: () => 'all',
+	suffixOf: () => 'all',
 	idOf: (analysis) => analysis.id,
 	isRow: (row) =>
 		typeof row.id === 'string' &&
@@ -13,11 +13,11 @@ export const ANALYSES = {
 		isDay(row.rangeEnd) &&
 		Array.isArray(row.observations),
 };
-const PLACE = [ANALYSES, ANALYSES.labelOf()];
+const BUCKET = [ANALYSES, ANALYSES.suffixOf()];
 
 const edit = (change) =>
-	editShelves([PLACE], ([shelf]) => {
-		shelf.rows = change(shelf.rows);
+	editBuckets([BUCKET], ([bucket]) => {
+		bucket.rows = change(bucket.rows);
 	});
 
 export const isPending = (analysis) => analysis.status === 'pending';
@@ -30,7 +30,7 @@ export const withoutPending = (analysis) =>
 
 /** `{ analyses, damaged }`, newest first. */
 export async function readAnalyses() {
-	const [{ rows, unreadable }] = await readShelves([PLACE]);
+	const [{ rows, unreadable }] = await readBuckets([BUCKET]);
 	return {
 		analyses: rows.sort((a, b) => (a.createdAt < b.createdAt ? 1 : -1)),
 		damaged: unreadable.length > 0,

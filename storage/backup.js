@@ -1,11 +1,11 @@
-import { BACKUP_SCHEMAS, backupFile } from '@/lib/backupFile';
 import { unique } from '@/lib/collections';
 import { dayRange } from '@/lib/days';
+import { BACKUP_SCHEMAS, backupFile } from '@/lib/files/backupFile';
 import { ANALYSES } from './analyses';
+import { bucketKey } from './buckets';
 import { daysUnder } from './days';
 import { ENTRIES } from './entries';
-import { scanShelves } from './scan';
-import { shelfKey } from './shelves';
+import { scanBuckets } from './scan';
 import { DAILY_STEPS } from './steps';
 
 const KINDS = { entries: ENTRIES, dailySteps: DAILY_STEPS, analyses: ANALYSES };
@@ -19,12 +19,13 @@ export async function buildBackup(onProgress) {
 	const damagedKeys = [];
 	for (const [table, kind] of Object.entries(KINDS)) {
 		tables[table] = [];
-		const take = ({ rows, unreadable }, label) => {
+		const take = ({ rows, unreadable }, suffix) => {
 			const valid = rows.flatMap((row) => BACKUP_SCHEMAS[table].safeParse(row).data ?? []);
 			tables[table].push(...valid);
-			if (unreadable.length || valid.length < rows.length) damagedKeys.push(shelfKey(kind, label));
+			if (unreadable.length || valid.length < rows.length)
+				damagedKeys.push(bucketKey(kind, suffix));
 		};
-		await scanShelves(kind, take, kind === ENTRIES ? onProgress : undefined);
+		await scanBuckets(kind, take, kind === ENTRIES ? onProgress : undefined);
 	}
 	const ranges = damagedKeys.map(daysUnder);
 	return {

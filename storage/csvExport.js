@@ -1,4 +1,4 @@
-import { csvFile, csvLines, csvRows } from '@/lib/csv';
+import { csvFile, csvLines, csvRows } from '@/lib/files/csv';
 import { walkDays } from './days';
 
 /**

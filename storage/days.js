@@ -1,22 +1,12 @@
+// Reads the diary as local days, in the shape that lib/diary/day.js describes.
 import { DAY, EARLIEST_DAY, LATEST_DAY } from '@/constants/time';
-// Reads the diary as local days: `{ day, entries, steps, damaged }`, where entries run in time
-// order, `steps` is a row or null, and `damaged` says that something stored there is unreadable.
-import { breathe } from '@/lib/slices';
 import { unique } from '@/lib/collections';
-import {
-	dayOf,
-	dayRange,
-	dayStart,
-	emptyDay,
-	isDay,
-	monthEnd,
-	shiftDay,
-	utcDayOf,
-} from '@/lib/days';
-import { inTimeOrder } from '@/lib/entries';
-
+import { dayOf, dayRange, dayStart, isDay, monthEnd, shiftDay, utcDayOf } from '@/lib/days';
+import { emptyDay } from '@/lib/diary/day';
+import { inTimeOrder } from '@/lib/diary/entries';
+import { yieldToScreen } from '@/lib/slices';
+import { suffixesIn, listBucketKeys, readBuckets, bucketKey } from './buckets';
 import { ENTRIES } from './entries';
-import { labelsIn, listShelfKeys, readShelves, shelfKey } from './shelves';
 import { DAILY_STEPS } from './steps';
 
 const FIRST_SLICE = 6;
@@ -24,38 +14,39 @@ const LARGEST_SLICE = 48;
 
 /** The first and last local day on which a stored key can hold something, or null for other keys. */
 export function daysUnder(key) {
-	const [utcDay] = labelsIn([key], ENTRIES);
+	const [utcDay] = suffixesIn([key], ENTRIES);
 	if (isDay(utcDay)) return [dayOf(Date.parse(utcDay)), dayOf(Date.parse(utcDay) + DAY - 1)];
 
-	const [month] = labelsIn([key], DAILY_STEPS);
+	const [month] = suffixesIn([key], DAILY_STEPS);
 	return isDay(`${month}-01`) ? [`${month}-01`, monthEnd(month)] : null;
 }
 
 const listStored = async () => {
-	const keys = await listShelfKeys();
-	return { utcDays: labelsIn(keys, ENTRIES), months: labelsIn(keys, DAILY_STEPS) };
+	const keys = await listBucketKeys();
+	return { utcDays: suffixesIn(keys, ENTRIES), months: suffixesIn(keys, DAILY_STEPS) };
 };
 
 const utcBounds = (from, to) => [utcDayOf(dayStart(from)), utcDayOf(dayStart(shiftDay(to, 1)) - 1)];
 
-const between = (labels, first, last) => labels.filter((label) => label >= first && label <= last);
+const between = (suffixes, first, last) =>
+	suffixes.filter((suffix) => suffix >= first && suffix <= last);
 
 async function readFrom({ utcDays, months }, from, to) {
-	const places = [
-		...between(utcDays, ...utcBounds(from, to)).map((label) => [ENTRIES, label]),
-		...between(months, from.slice(0, 7), to.slice(0, 7)).map((label) => [DAILY_STEPS, label]),
+	const addresses = [
+		...between(utcDays, ...utcBounds(from, to)).map((suffix) => [ENTRIES, suffix]),
+		...between(months, from.slice(0, 7), to.slice(0, 7)).map((suffix) => [DAILY_STEPS, suffix]),
 	];
 	const days = new Map();
 	const dayAt = (day) => days.get(day) ?? days.set(day, emptyDay(day)).get(day);
 
-	(await readShelves(places)).forEach(({ rows, unreadable }, index) => {
-		const [kind, label] = places[index];
+	(await readBuckets(addresses)).forEach(({ rows, unreadable }, index) => {
+		const [kind, suffix] = addresses[index];
 		for (const row of rows) {
 			if (kind === ENTRIES) dayAt(dayOf(row.occurredAt)).entries.push(row);
 			else dayAt(row.date).steps = row;
 		}
 		if (unreadable.length === 0) return;
-		for (const day of dayRange(...daysUnder(shelfKey(kind, label)))) dayAt(day).damaged = true;
+		for (const day of dayRange(...daysUnder(bucketKey(kind, suffix)))) dayAt(day).damaged = true;
 	});
 
 	const found = between([...days.keys()], from, to)
@@ -103,7 +94,7 @@ export async function* walkDays({
 		yield { ...range, days, progress: isLast ? 1 : passed / stops.length };
 		if (isLast) return;
 		edge = shiftDay(stop, oldestFirst ? 1 : -1);
-		await breathe();
+		await yieldToScreen();
 		if (signal?.aborted) throw new Error('The walk was cancelled');
 	}
 }

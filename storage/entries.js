@@ -1,10 +1,10 @@
 import { CATEGORY_FIELDS, CATEGORY_KEYS } from '@/constants/categories';
 import { unique } from '@/lib/collections';
 import { toIso } from '@/lib/days';
-import { inTimeOrder, revised } from '@/lib/entries';
+import { inTimeOrder, revised } from '@/lib/diary/entries';
 import { entrySchema } from '@/schemas/entry';
+import { suffixesIn, lastSuffixes, listBucketKeys, readBuckets } from './buckets';
 import { newId } from './ids';
-import { labelsIn, lastLabels, listShelfKeys, readShelves } from './shelves';
 import { swapRows } from './undoable';
 
 const NUMBER_FIELDS = ['intensity', 'durationMin', 'sleepQuality'];
@@ -14,10 +14,10 @@ const FIELD_TYPES = [...CATEGORY_FIELDS, 'note'].map((field) => [
 ]);
 const isTime = (value) => typeof value === 'string' && !isNaN(Date.parse(value));
 
-// One shelf per UTC day, so a change of time zone rewrites nothing.
+// One bucket per UTC day, so a change of time zone rewrites nothing.
 export const ENTRIES = {
 	name: 'entries',
-	labelOf: (entry) => entry.occurredAt.slice(0, 10),
+	suffixOf: (entry) => entry.occurredAt.slice(0, 10),
 	idOf: (entry) => entry.id,
 	// The full schema ran at the write. It is too slow for reads, which only check the shape.
 	isRow: (row) =>
@@ -56,16 +56,16 @@ export async function saveEntries(fieldSets, existing = null) {
 export const deleteEntry = (entry) => swapRows(ENTRIES, [{ before: entry, after: null }]);
 
 export async function findEntry(id, utcDay) {
-	const [{ rows }] = await readShelves([[ENTRIES, utcDay]]);
+	const [{ rows }] = await readBuckets([[ENTRIES, utcDay]]);
 	return rows.find((entry) => entry.id === id) ?? null;
 }
 
 /** The entries of the last `dayCount` UTC days that have any, however long ago, oldest first. */
 export async function readLatestEntries(dayCount) {
-	const labels = await lastLabels(ENTRIES, dayCount);
-	const shelves = await readShelves(labels.map((label) => [ENTRIES, label]));
-	return shelves.flatMap(({ rows }) => rows).sort(inTimeOrder);
+	const suffixes = await lastSuffixes(ENTRIES, dayCount);
+	const buckets = await readBuckets(suffixes.map((suffix) => [ENTRIES, suffix]));
+	return buckets.flatMap(({ rows }) => rows).sort(inTimeOrder);
 }
 
 export const readLoggedYears = async () =>
-	unique(labelsIn(await listShelfKeys(), ENTRIES).map((label) => Number(label.slice(0, 4))));
+	unique(suffixesIn(await listBucketKeys(), ENTRIES).map((suffix) => Number(suffix.slice(0, 4))));

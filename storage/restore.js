@@ -1,40 +1,40 @@
 import { groupBy, unique } from '@/lib/collections';
-import { mergeAnalysis, mergeEntry, mergeSteps } from '@/lib/merge';
+import { mergeAnalysis, mergeEntry, mergeSteps } from '@/lib/files/merge';
 import { inSlices } from '@/lib/slices';
 import { ANALYSES, withoutPending } from './analyses';
+import { editBuckets } from './buckets';
 import { ENTRIES } from './entries';
-import { scanShelves } from './scan';
-import { editShelves } from './shelves';
+import { scanBuckets } from './scan';
 import { DAILY_STEPS } from './steps';
 
 const ROWS_PER_WRITE = 2000;
 
-/** Merges rows in one atomic write. `homes` maps each id on the device to the label it is under. */
-function mergeSlice(kind, restoredRows, merge, homes) {
-	const homeOf = (row) => homes.get(kind.idOf(row)) ?? kind.labelOf(row);
-	const labels = unique(restoredRows.flatMap((row) => [homeOf(row), kind.labelOf(row)]));
+/** Merges rows in one atomic write. `suffixById` maps each id on the device to the suffix it is under. */
+function mergeSlice(kind, restoredRows, merge, suffixById) {
+	const storedSuffixOf = (row) => suffixById.get(kind.idOf(row)) ?? kind.suffixOf(row);
+	const suffixes = unique(restoredRows.flatMap((row) => [storedSuffixOf(row), kind.suffixOf(row)]));
 
-	function mergeRow(shelves, restored) {
+	function mergeRow(buckets, restored) {
 		const id = kind.idOf(restored);
-		const home = shelves.get(homeOf(restored));
-		const own = home.rows.find((row) => kind.idOf(row) === id);
+		const current = buckets.get(storedSuffixOf(restored));
+		const own = current.rows.find((row) => kind.idOf(row) === id);
 		// It was moved or deleted while the restore ran, and that change is the later one.
-		if (!own && homes.has(id)) return 'kept';
+		if (!own && suffixById.has(id)) return 'kept';
 
 		const outcome = own ? merge(own, restored) : 'added';
 		if (outcome === 'added' || outcome === 'updated') {
-			home.rows = home.rows.filter((row) => row !== own);
-			shelves.get(kind.labelOf(restored)).rows.push(restored);
-			homes.set(id, kind.labelOf(restored));
+			current.rows = current.rows.filter((row) => row !== own);
+			buckets.get(kind.suffixOf(restored)).rows.push(restored);
+			suffixById.set(id, kind.suffixOf(restored));
 		}
 		return outcome;
 	}
 
-	return editShelves(
-		labels.map((label) => [kind, label]),
+	return editBuckets(
+		suffixes.map((suffix) => [kind, suffix]),
 		(list) => {
-			const shelves = new Map(labels.map((label, index) => [label, list[index]]));
-			return restoredRows.map((restored) => mergeRow(shelves, restored));
+			const buckets = new Map(suffixes.map((suffix, index) => [suffix, list[index]]));
+			return restoredRows.map((restored) => mergeRow(buckets, restored));
 		},
 		{ newGeneration: true },
 	);
@@ -52,16 +52,16 @@ export async function restoreBackup({ entries, dailySteps, analyses }, onProgres
 		[ENTRIES, entries, mergeEntry, onProgress],
 	];
 	for (const [kind, rows, merge, report] of tables) {
-		const homes = new Map();
-		await scanShelves(kind, (shelf, label) =>
-			shelf.rows.forEach((row) => homes.set(kind.idOf(row), label)),
+		const suffixById = new Map();
+		await scanBuckets(kind, (bucket, suffix) =>
+			bucket.rows.forEach((row) => suffixById.set(kind.idOf(row), suffix)),
 		);
-		// In shelf order, each write touches few shelves however the file was arranged.
-		const sorted = [...groupBy(rows, kind.labelOf)]
+		// In bucket order, each write touches few buckets however the file was arranged.
+		const sorted = [...groupBy(rows, kind.suffixOf)]
 			.sort(([a], [b]) => (a < b ? -1 : 1))
 			.flatMap(([, own]) => own);
 		const write = async (slice) => {
-			for (const outcome of await mergeSlice(kind, slice, merge, homes)) counts[outcome]++;
+			for (const outcome of await mergeSlice(kind, slice, merge, suffixById)) counts[outcome]++;
 		};
 		await inSlices(sorted, ROWS_PER_WRITE, write, report);
 	}

@@ -1,16 +1,16 @@
 import { inSlices } from '@/lib/slices';
-import { labelsIn, listShelfKeys, readShelves } from './shelves';
+import { suffixesIn, listBucketKeys, readBuckets } from './buckets';
 
-const SHELVES_PER_SLICE = 64;
+const BUCKETS_PER_SLICE = 64;
 
-/** Calls `visit(shelf, label)` for every shelf of a kind, oldest first, without holding up the screen. */
-export async function scanShelves(kind, visit, onProgress) {
+/** Calls `visit(bucket, suffix)` for every bucket of a kind, oldest first, without holding up the screen. */
+export async function scanBuckets(kind, visit, onProgress) {
 	await inSlices(
-		labelsIn(await listShelfKeys(), kind),
-		SHELVES_PER_SLICE,
-		async (labels) => {
-			const shelves = await readShelves(labels.map((label) => [kind, label]));
-			shelves.forEach((shelf, index) => visit(shelf, labels[index]));
+		suffixesIn(await listBucketKeys(), kind),
+		BUCKETS_PER_SLICE,
+		async (suffixes) => {
+			const buckets = await readBuckets(suffixes.map((suffix) => [kind, suffix]));
+			buckets.forEach((bucket, index) => visit(bucket, suffixes[index]));
 		},
 		onProgress,
 	);

@@ -1,14 +1,14 @@
 import { unique } from '@/lib/collections';
 import { isDay, toIso } from '@/lib/days';
 import { dailyStepsSchema } from '@/schemas/dailySteps';
-import { SETTINGS_PLACE, settingsOn } from './settings';
-import { editShelves } from './shelves';
+import { editBuckets } from './buckets';
+import { SETTINGS_BUCKET, settingsOn } from './settings';
 import { swapRows } from './undoable';
 
-// One shelf per month keeps the keys few.
+// One bucket per month keeps the keys few.
 export const DAILY_STEPS = {
 	name: 'steps',
-	labelOf: (row) => row.date.slice(0, 7),
+	suffixOf: (row) => row.date.slice(0, 7),
 	idOf: (row) => row.date,
 	isRow: (row) => isDay(row.date) && Number.isInteger(row.count),
 };
@@ -33,18 +33,18 @@ export const preferImportedSteps = (row, count) =>
  * still on, and whether a day has a manual count, are checked inside the write itself.
  */
 export function importSteps(counts, healthPermission) {
-	const months = unique(counts.map(DAILY_STEPS.labelOf));
-	const places = [SETTINGS_PLACE, ...months.map((month) => [DAILY_STEPS, month])];
-	return editShelves(places, ([settingsShelf, ...shelves]) => {
-		const settings = settingsOn(settingsShelf);
+	const months = unique(counts.map(DAILY_STEPS.suffixOf));
+	const addresses = [SETTINGS_BUCKET, ...months.map((month) => [DAILY_STEPS, month])];
+	return editBuckets(addresses, ([settingsBucket, ...buckets]) => {
+		const settings = settingsOn(settingsBucket);
 		if (!settings.stepImportEnabled) return;
-		settingsShelf.rows = [{ ...settings, healthPermission }];
+		settingsBucket.rows = [{ ...settings, healthPermission }];
 
 		for (const total of counts) {
-			const shelf = shelves[months.indexOf(DAILY_STEPS.labelOf(total))];
-			const stored = shelf.rows.find((row) => row.date === total.date);
+			const bucket = buckets[months.indexOf(DAILY_STEPS.suffixOf(total))];
+			const stored = bucket.rows.find((row) => row.date === total.date);
 			if (stored?.source === 'manual' || stored?.count === total.count) continue;
-			shelf.rows = [...shelf.rows.filter((row) => row !== stored), imported(total)];
+			bucket.rows = [...bucket.rows.filter((row) => row !== stored), imported(total)];
 		}
 	});
 }

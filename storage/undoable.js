@@ -1,6 +1,6 @@
-import { DiaryError } from '@/lib/errors';
 import { unique } from '@/lib/collections';
-import { editShelves } from './shelves';
+import { DiaryError } from '@/lib/errors';
+import { editBuckets } from './buckets';
 
 const same = (a, b) => JSON.stringify(a) === JSON.stringify(b);
 
@@ -9,25 +9,25 @@ const TOO_LATE = "Can't undo, because this has changed since.";
 
 function swap(kind, swaps, conflict, expectedGeneration) {
 	const rowsInvolved = swaps.flatMap(({ before, after }) => [before, after]).filter(Boolean);
-	const labels = unique(rowsInvolved.map(kind.labelOf));
+	const suffixes = unique(rowsInvolved.map(kind.suffixOf));
 
-	return editShelves(
-		labels.map((label) => [kind, label]),
-		(shelves, generation) => {
+	return editBuckets(
+		suffixes.map((suffix) => [kind, suffix]),
+		(buckets, generation) => {
 			if (generation !== (expectedGeneration ?? generation)) throw new DiaryError(conflict);
-			const shelfOf = (row) => shelves[labels.indexOf(kind.labelOf(row))];
+			const bucketOf = (row) => buckets[suffixes.indexOf(kind.suffixOf(row))];
 
 			const reversed = swaps.map(({ before, after }) => {
-				const { rows } = shelfOf(before ?? after);
+				const { rows } = bucketOf(before ?? after);
 				const index = rows.findIndex((row) => kind.idOf(row) === kind.idOf(before ?? after));
 				const found = rows[index] ?? null;
 				if (before !== undefined && !same(found, before)) throw new DiaryError(conflict);
 
-				if (found && after && shelfOf(after).rows === rows) {
+				if (found && after && bucketOf(after).rows === rows) {
 					rows[index] = after;
 				} else {
 					if (found) rows.splice(index, 1);
-					if (after) shelfOf(after).rows.push(after);
+					if (after) bucketOf(after).rows.push(after);
 				}
 				return { before: after, after: found };
 			});
@@ -40,7 +40,7 @@ function swap(kind, swaps, conflict, expectedGeneration) {
  * Swaps rows, all or none. In each `{ before, after }`, a null `before` adds and a null `after`
  * deletes. A row that no longer equals `before` refuses the whole write, so neither a stale editor
  * nor an Undo overwrites a later change; leave `before` out to replace whatever is there.
- * `kind` also needs `labelOf` and `idOf`. Resolves to the function that undoes it.
+ * `kind` also needs `suffixOf` and `idOf`. Resolves to the function that undoes it.
  */
 export async function swapRows(kind, swaps) {
 	const { generation, reversed } = await swap(kind, swaps, STALE);

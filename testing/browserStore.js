@@ -2,7 +2,7 @@
 import { DEFAULT_SETTINGS } from '../constants/settings.js';
 import { groupBy } from '../lib/collections.js';
 
-const shelves = (rows, keyOf) =>
+const buckets = (rows, keyOf) =>
 	[...groupBy(rows, keyOf)].map(([key, own]) => [key, JSON.stringify(own)]);
 
 /** Runs in the page: stores `pairs`, then gives back the whole store if `wantsAll`. */
@@ -29,8 +29,8 @@ export async function seedStore(page, { entries = [], dailySteps = [], settings,
 	const pairs = [
 		['meta', JSON.stringify({ version: 1, generation: 0 })],
 		['settings:device', JSON.stringify([{ ...DEFAULT_SETTINGS, onboarded: true, ...settings }])],
-		...shelves(entries, (entry) => `entries:${entry.occurredAt.slice(0, 10)}`),
-		...shelves(dailySteps, (row) => `steps:${row.date.slice(0, 7)}`),
+		...buckets(entries, (entry) => `entries:${entry.occurredAt.slice(0, 10)}`),
+		...buckets(dailySteps, (row) => `steps:${row.date.slice(0, 7)}`),
 		...Object.entries(raw ?? {}),
 	];
 	await page.route('**/blank', (route) => route.fulfill({ contentType: 'text/html', body: '' }));

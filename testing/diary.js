@@ -1,7 +1,7 @@
 // A seeded, realistic diary: habits at loose hours, a long tail of names, and skipped days.
 import { MINUTE } from '../constants/time.js';
 import { atClock, dayOf, shiftDay, toIso } from '../lib/days.js';
-import { entryFields, inTimeOrder } from '../lib/entries.js';
+import { entryFields, inTimeOrder } from '../lib/diary/entries.js';
 import { chanceFrom } from './chance.js';
 
 const SKIPPED_DAYS = 0.1;

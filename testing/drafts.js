@@ -1,8 +1,8 @@
 // Drives the editor's rules as its screens do, with times such as '2027-01-05T08:00' in the current zone.
 import { dayOf } from '../lib/days.js';
-import { draftSchema, newDraft } from '../lib/entryDraft.js';
-import { momentAt } from '../lib/momentDraft.js';
-import { newSleepDraft } from '../lib/sleepDefaults.js';
+import { draftSchema, newDraft } from '../lib/drafts/entryDraft.js';
+import { momentAt } from '../lib/drafts/momentDraft.js';
+import { newSleepDraft } from '../lib/drafts/sleepDefaults.js';
 
 export const at = (time) => +new Date(time);
 
@@ -12,7 +12,7 @@ export const setNow = (time) => jest.useFakeTimers({ now: at(time) });
 
 /** What Save does with a draft: `{ entries }`, or `{ errors }` with each message by its field. */
 export function save(draft, existing) {
-	const { data, error } = draftSchema(existing).safeParse(draft);
+	const { data, error } = draftSchema(existing, Date.now).safeParse(draft);
 	if (data) return data;
 	return {
 		errors: Object.fromEntries(error.issues.map(({ path, message }) => [path[2], message])),

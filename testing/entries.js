@@ -1,4 +1,4 @@
-import { entryFields } from '../lib/entries.js';
+import { entryFields } from '../lib/diary/entries.js';
 
 /** Fields of an entry at a time such as '2027-01-05T08:00', read in the current zone. */
 export const fieldsAt = (time, category, values = {}) =>

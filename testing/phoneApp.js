@@ -2,7 +2,7 @@
 import Constants from 'expo-constants';
 import { act, fireEvent, getMockContext, renderRouter, screen } from 'expo-router/testing-library';
 import { AppState, DeviceEventEmitter, Platform } from 'react-native';
-import { queryClient } from '@/hooks/queryClient';
+import { queryClient } from '@/actions/queryClient';
 import { updateSettings } from '@/storage/settings';
 import { resetPhoneFiles } from './fakes/files';
 import { resetHealthStore } from './fakes/healthStore';

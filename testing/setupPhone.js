@@ -1,3 +1,8 @@
+// A phone's views have this method, which the preset's stand-ins lack.
+Object.assign(require('@react-native/jest-preset/jest/MockNativeMethods').default, {
+	getBoundingClientRect: () => ({ x: 0, y: 0, width: 44, height: 44 }),
+});
+
 jest.mock('react-native-mmkv-storage', () => require('./fakes/mmkv'));
 
 jest.mock('expo-file-system', () => require('./fakes/files'));

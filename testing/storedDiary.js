@@ -1,6 +1,6 @@
 // Whole-diary views of whichever store the test runs against.
 import { EARLIEST_DAY, LATEST_DAY } from '@/constants/time';
-import { readBackupFile } from '@/lib/backupFile';
+import { readBackupFile } from '@/lib/files/backupFile';
 import { readAnalyses } from '@/storage/analyses';
 import { readDays } from '@/storage/days';
 import { restoreBackup } from '@/storage/restore';

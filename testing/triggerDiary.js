@@ -4,7 +4,7 @@ import { STEPS } from '../constants/categories.js';
 import { LIMITS } from '../constants/limits.js';
 import { HOUR, MINUTE } from '../constants/time.js';
 import { clockOfMinute, dayRange, shiftDay, toIso } from '../lib/days.js';
-import { entryFields } from '../lib/entries.js';
+import { entryFields } from '../lib/diary/entries.js';
 
 const LAST_DAY = '2027-01-05';
 const UNLOGGED_SHARE = 0.15;

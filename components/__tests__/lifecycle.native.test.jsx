@@ -52,6 +52,8 @@ describe('after onboarding', () => {
 		expect(screen.getByText("Couldn't read your diary")).toBeOnTheScreen();
 		await tap('Retry');
 		expect(screen.getByText('Nothing logged today')).toBeOnTheScreen();
+		expect(console.error).toHaveBeenCalledWith(expect.stringMatching(/^Error\n.*store\.js/));
+		console.error.mockClear();
 	});
 
 	test('an analysis left pending is failed at launch', async () => {

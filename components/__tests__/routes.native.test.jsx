@@ -31,7 +31,7 @@ describe('an empty diary', () => {
 test('class names become native styles, and a press shows', async () => {
 	await launch('/entry?category=food');
 	const save = () => screen.getByRole('button', { name: 'Save' });
-	expect(save()).toHaveStyle({ minHeight: 48, backgroundColor: '#0066cc' });
+	expect(save()).toHaveStyle({ minHeight: 48, backgroundColor: 'rgba(0, 102, 204, 1)' });
 	fireEvent(save(), 'pressIn');
 	expect(StyleSheet.flatten(save().props.style).opacity).toBeLessThan(1);
 });

@@ -25,7 +25,8 @@ export function CalendarDay({ date, marking: { marked, selected = false } = {}, 
 				maxFontSizeMultiplier={1.3}
 				className={classNames(
 					'text-[16px] leading-[20px]',
-					day === today && !selected && 'text-accent',
+					day === today && 'text-accent',
+					selected && 'text-on-fill',
 				)}
 			>
 				{date.day}
@@ -34,7 +35,7 @@ export function CalendarDay({ date, marking: { marked, selected = false } = {}, 
 				<View
 					className={classNames(
 						'absolute bottom-1 h-1.5 w-1.5 rounded-full',
-						selected ? 'bg-ink' : 'bg-accent',
+						selected ? 'bg-on-fill' : 'bg-accent',
 					)}
 				/>
 			)}

@@ -4,11 +4,11 @@ import Calendar from 'react-native-calendars/src/calendar';
 import { ErrorText } from '@/components/ui/Announcement';
 import { IconButton } from '@/components/ui/Button';
 import { Chip, ChipStrip } from '@/components/ui/Chip';
+import { useShieldedLayer } from '@/components/ui/TapShield';
 import { Heading, Text } from '@/components/ui/Text';
-import { COLORS } from '@/constants/palette';
+import { useDays } from '@/hooks/data/useDays';
+import { useLoggedYears } from '@/hooks/data/useHistory';
 import { useToday } from '@/hooks/useClock';
-import { useDays } from '@/hooks/useDays';
-import { useLoggedYears } from '@/hooks/useHistory';
 import { unique } from '@/lib/collections';
 import { monthEnd, shiftDay } from '@/lib/days';
 import { formatDayAs } from '@/lib/format';
@@ -16,7 +16,7 @@ import { CalendarDay } from './CalendarDay';
 
 const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 const GRID_STYLE = { paddingLeft: 0, paddingRight: 0 };
-const GRID_THEME = { calendarBackground: COLORS.page, weekVerticalMargin: 0 };
+const GRID_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
 
 function WeekdayNames() {
 	return (
@@ -37,6 +37,7 @@ function WeekdayNames() {
 
 /** A month at a time with its logged days marked, laid over whatever shares its parent. */
 export function DiaryCalendar({ selected, onPick }) {
+	useShieldedLayer();
 	const today = useToday();
 	const thisMonth = today.slice(0, 7);
 	const thisYear = Number(today.slice(0, 4));

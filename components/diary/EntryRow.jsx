@@ -1,13 +1,13 @@
 import { View } from 'react-native';
+import { openEntry } from '@/actions/navigation';
 import { Tappable } from '@/components/ui/Tappable';
 import { TABULAR, Text } from '@/components/ui/Text';
 import { CATEGORIES } from '@/constants/categories';
-import { openEntry } from '@/hooks/navigation';
 import { useUses24Hours } from '@/hooks/useClock';
 import { classNames } from '@/lib/classNames';
-import { detailsOf, figureOf, titleOf } from '@/lib/describe';
+import { detailsOf, figureOf, titleOf } from '@/lib/diary/describe';
+import { dayVerdict } from '@/lib/diary/symptoms';
 import { formatTime } from '@/lib/format';
-import { dayVerdict } from '@/lib/pain';
 import { CategoryIcon } from './CategoryIcon';
 
 export function EntryRow({ entry, className }) {

@@ -3,8 +3,8 @@ import { ChipWrap } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';
 import { Hint } from '@/components/ui/Hint';
 import { CATEGORIES, CATEGORY_KEYS, fieldLabel } from '@/constants/categories';
-import { droppedFields } from '@/lib/entryDraft';
-import { listOf } from '@/lib/format';
+import { droppedFields } from '@/lib/drafts/entryDraft';
+import { listOf } from '@/lib/words';
 
 // A sleep has two ends where the others have one moment, so it cannot become one of them.
 const INTERCHANGEABLE = CATEGORY_KEYS.filter((category) => category !== 'sleep');

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { hapticTap } from '@/actions/haptics';
 import { Button } from '@/components/ui/Button';
 import { Chip, ChipStrip } from '@/components/ui/Chip';
 import { TextField } from '@/components/ui/Field';
@@ -6,10 +7,9 @@ import { Slider } from '@/components/ui/Slider';
 import { Text } from '@/components/ui/Text';
 import { CATEGORIES, COMMON_BODY_AREAS, fieldLabel } from '@/constants/categories';
 import { LIMITS } from '@/constants/limits';
-import { feelTap } from '@/hooks/feedback';
-import { useRecentEntries } from '@/hooks/useHistory';
-import { formatMinutes } from '@/lib/format';
-import { latestByText, nameKey } from '@/lib/names';
+import { useRecentEntries } from '@/hooks/data/useHistory';
+import { latestByText, nameKey } from '@/lib/diary/names';
+import { formatMinutes } from '@/lib/words';
 
 const DURATIONS = [5, 15, 30, 45, 60, 120, 240];
 const MOST_AREAS = 10;
@@ -17,7 +17,7 @@ const MOST_AREAS = 10;
 function IntensityField({ label, value, onChange }) {
 	function choose(intensity) {
 		if (intensity === value) return;
-		feelTap();
+		hapticTap();
 		onChange(intensity);
 	}
 	return (

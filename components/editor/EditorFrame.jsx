@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { TapShield } from '@/components/shell/TapShield';
 import { ErrorText } from '@/components/ui/Announcement';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
@@ -8,14 +7,23 @@ import { SheetFooter } from '@/components/ui/Sheet';
 
 /**
  * What every editing sheet has around its fields: Save, and the questions before a delete or before
- * changes are lost. `exit` is from useSheetExit; `deletion` is `{ subject, write }` if there is one.
+ * changes are lost. `guard` is from useDiscardGuard; `deletion`, if any, is `{ subject, detail, run }`.
  */
-export function EditorFrame({ exit, attempt, round, deletion, aboveSave, onSave, children }) {
+export function EditorFrame({
+	guard,
+	failure,
+	attempt,
+	round,
+	deletion,
+	aboveSave,
+	onSave,
+	children,
+}) {
 	const [isDeleting, setIsDeleting] = useState(false);
 
-	function confirmDelete(write) {
+	function confirmDelete(run) {
 		setIsDeleting(false);
-		exit.writeAndLeave(write);
+		run();
 	}
 
 	return (
@@ -33,27 +41,26 @@ export function EditorFrame({ exit, attempt, round, deletion, aboveSave, onSave,
 			</FormScroll>
 			<SheetFooter>
 				{aboveSave}
-				<ErrorText>{exit.failure}</ErrorText>
+				<ErrorText>{failure}</ErrorText>
 				<Button label="Save" onPress={onSave} />
 			</SheetFooter>
-			<TapShield />
 			{isDeleting && deletion && (
 				<ConfirmDialog
 					title={`Delete ${deletion.subject}?`}
 					message={deletion.detail}
 					confirmLabel="Delete"
-					onConfirm={() => confirmDelete(deletion.write)}
+					onConfirm={() => confirmDelete(deletion.run)}
 					onCancel={() => setIsDeleting(false)}
 				/>
 			)}
-			{exit.isAsking && (
+			{guard.isAsking && (
 				<ConfirmDialog
 					title="Discard your changes?"
 					message="What you entered has not been saved."
 					confirmLabel="Discard"
 					cancelLabel="Keep editing"
-					onConfirm={exit.discard}
-					onCancel={exit.stay}
+					onConfirm={guard.discard}
+					onCancel={guard.stay}
 				/>
 			)}
 		</>

@@ -5,9 +5,8 @@ import { Hint } from '@/components/ui/Hint';
 import { hasField } from '@/constants/categories';
 import { LIMITS } from '@/constants/limits';
 import { useNow } from '@/hooks/useClock';
-import { shieldFromSecondTap } from '@/hooks/useTapShield';
-import { couldEndNow, minutesSince, splitByDay } from '@/lib/episodes';
-import { formatMinutes } from '@/lib/format';
+import { couldEndNow, minutesSince, splitByDay } from '@/lib/diary/episodes';
+import { formatMinutes } from '@/lib/words';
 
 /** Fills in the duration of something still going on, or splits one too long for a single entry. */
 export function EndedNow({ draft, saveAs, onChange }) {
@@ -26,7 +25,6 @@ export function EndedNow({ draft, saveAs, onChange }) {
 		const elapsed = Math.max(0, minutesSince(start, moment));
 		setEndedAt(moment);
 		if (elapsed > LIMITS.durationMin) return;
-		shieldFromSecondTap();
 		onChange({ durationMin: String(elapsed) });
 	}
 

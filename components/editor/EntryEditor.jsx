@@ -1,9 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
-import { EmptyScreen, ReadError } from '@/components/ui/EmptyState';
+import { closeSheet } from '@/actions/navigation';
+import { ReadError } from '@/components/diary/ReadError';
+import { EmptyScreen } from '@/components/ui/EmptyState';
 import { Sheet } from '@/components/ui/Sheet';
 import { CATEGORIES } from '@/constants/categories';
-import { useEditorStart } from '@/hooks/useEditorStart';
-import { closeSheet } from '@/hooks/useSheetExit';
+import { useEditorStart } from '@/hooks/editor/useEditorStart';
 import { EntryForm } from './EntryForm';
 
 function EditorSheet({ params }) {

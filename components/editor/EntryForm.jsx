@@ -1,17 +1,18 @@
 import { useState } from 'react';
+import { recordEntries, recordRepeats, removeEntry } from '@/actions/entries';
+import { replaceWithRepeat } from '@/actions/navigation';
 import { Button } from '@/components/ui/Button';
 import { TextField } from '@/components/ui/Field';
 import { NoticeBar } from '@/components/ui/NoticeBar';
 import { hasField } from '@/constants/categories';
-import { recordEntries, recordRepeats, removeEntry } from '@/hooks/entryActions';
-import { replaceWithRepeat } from '@/hooks/navigation';
+import { useDiscardGuard } from '@/hooks/editor/useDiscardGuard';
+import { useDraftForm } from '@/hooks/editor/useDraftForm';
+import { useSheetWrite } from '@/hooks/editor/useSheetWrite';
 import { useToday, useUses24Hours } from '@/hooks/useClock';
-import { useDraftForm } from '@/hooks/useDraftForm';
-import { useSheetExit } from '@/hooks/useSheetExit';
-import { titleOf } from '@/lib/describe';
-import { draftSchema, fieldSetsOf, newDraft } from '@/lib/entryDraft';
+import { titleOf } from '@/lib/diary/describe';
+import { isSymptom } from '@/lib/diary/symptoms';
+import { draftSchema, fieldSetsOf, newDraft } from '@/lib/drafts/entryDraft';
 import { formatMoment } from '@/lib/format';
-import { isSymptom } from '@/lib/pain';
 import { CategoryField, DroppedValues } from './CategoryField';
 import { DetailFields } from './DetailFields';
 import { EditorFrame } from './EditorFrame';
@@ -27,10 +28,11 @@ const savesTheSame = (a, b) => JSON.stringify(fieldSetsOf(a)) === JSON.stringify
 export function EntryForm({ existing, initial, day }) {
 	const today = useToday();
 	const uses24Hours = useUses24Hours();
-	const form = useDraftForm(initial, draftSchema(existing));
+	const form = useDraftForm(initial, draftSchema(existing, Date.now));
 	const { draft, change } = form;
 	const hasChanges = !savesTheSame(draft, form.initial);
-	const exit = useSheetExit(hasChanges);
+	const guard = useDiscardGuard(hasChanges);
+	const { failure, writeAndLeave, writeAndStay } = useSheetWrite(guard.leave);
 	const [lastSaved, setLastSaved] = useState(null);
 	const [round, setRound] = useState(0);
 	// The form that follows "Save and add another" is not an entry until something is put in it.
@@ -39,10 +41,10 @@ export function EntryForm({ existing, initial, day }) {
 
 	const record = (entries) => recordEntries(entries, { existing, expectedDay: day });
 	const saveAs = (reshape) =>
-		form.handleSubmit(({ entries }) => exit.writeAndLeave(() => record(reshape(entries))));
+		form.handleSubmit(({ entries }) => writeAndLeave(() => record(reshape(entries))));
 
 	const saveAndAddAnother = form.handleSubmit(({ entries }) =>
-		exit.writeAndStay(
+		writeAndStay(
 			() => record(entries),
 			(notice) => {
 				setLastSaved(notice);
@@ -52,24 +54,25 @@ export function EntryForm({ existing, initial, day }) {
 		),
 	);
 
-	const undoSave = (undo) => exit.writeAndStay(undo, () => setLastSaved({ text: 'Undone' }));
+	const undoSave = (undo) => writeAndStay(undo, () => setLastSaved({ text: 'Undone' }));
 
 	// A symptom needs a fresh intensity, so it gets an editor of its own.
 	const logAgainNow = () =>
 		isSymptom(existing)
 			? replaceWithRepeat(existing)
-			: exit.writeAndLeave(() => recordRepeats([existing]));
+			: writeAndLeave(() => recordRepeats([existing]));
 
 	const deletion = existing && {
 		subject: titleOf(existing),
 		detail: formatMoment(existing.occurredAt, today, uses24Hours),
-		write: () => removeEntry(existing),
+		run: () => writeAndLeave(() => removeEntry(existing)),
 	};
 	const fields = { draft, errors, onChange: change };
 
 	return (
 		<EditorFrame
-			exit={exit}
+			guard={guard}
+			failure={failure}
 			attempt={form.submitCount}
 			deletion={deletion}
 			aboveSave={
@@ -86,7 +89,7 @@ export function EntryForm({ existing, initial, day }) {
 			}
 			round={round}
 			onSave={
-				isBlankNext ? () => exit.writeAndLeave(async () => lastSaved) : saveAs((entries) => entries)
+				isBlankNext ? () => writeAndLeave(async () => lastSaved) : saveAs((entries) => entries)
 			}
 		>
 			{draft.sleep ? <SleepFields {...fields} existing={existing} /> : <WhenField {...fields} />}

@@ -3,8 +3,8 @@ import { DateTimeInput } from '@/components/ui/DateTimeInput';
 import { Hint } from '@/components/ui/Hint';
 import { useUses24Hours } from '@/hooks/useClock';
 import { clockOf, dayOf } from '@/lib/days';
+import { wasSkipped } from '@/lib/drafts/momentDraft';
 import { formatClock, formatTime } from '@/lib/format';
-import { wasSkipped } from '@/lib/momentDraft';
 
 /** The date and time of `{ instant, clock }`. While `instant` is null, only `day` is known. */
 export function MomentInputs({ moment, day = null, dateLabel, timeLabel, onDay, onClock }) {

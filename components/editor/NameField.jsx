@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { Chip, ChipStrip, ChipWrap } from '@/components/ui/Chip';
 import { TextField } from '@/components/ui/Field';
-import { useEveryName, useRecentEntries } from '@/hooks/useHistory';
-import { isPicked, toggleName, typeName } from '@/lib/entryDraft';
-import { latestByText } from '@/lib/names';
-import { textMatcher } from '@/lib/search';
+import { useEveryName, useRecentEntries } from '@/hooks/data/useHistory';
+import { latestByText } from '@/lib/diary/names';
+import { textMatcher } from '@/lib/diary/search';
+import { isPicked, toggleName, typeName } from '@/lib/drafts/entryDraft';
 
 const MOST_CHIPS = 12;
 

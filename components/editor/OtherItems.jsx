@@ -3,7 +3,7 @@ import { IconButton } from '@/components/ui/Button';
 import { Field, Input } from '@/components/ui/Field';
 import { Text } from '@/components/ui/Text';
 import { CATEGORIES, fieldLabel } from '@/constants/categories';
-import { listOf } from '@/lib/format';
+import { listOf } from '@/lib/words';
 
 /** The further names that one Save will log, each with its own amount, dose, area or duration. */
 export function OtherItems({ others, errors, onChange }) {

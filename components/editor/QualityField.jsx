@@ -24,8 +24,10 @@ export function QualityField({ value, onChange }) {
 							)}
 							onPress={() => onChange(isChosen ? null : Number(number))}
 						>
-							<Text variant="strong">{number}</Text>
-							<Text className="text-xs">{word}</Text>
+							<Text variant="strong" className={isChosen && 'text-on-fill'}>
+								{number}
+							</Text>
+							<Text className={classNames('text-xs', isChosen && 'text-on-fill')}>{word}</Text>
 						</Tappable>
 					);
 				})}

@@ -3,9 +3,15 @@ import { Field } from '@/components/ui/Field';
 import { MINUTE } from '@/constants/time';
 import { useToday } from '@/hooks/useClock';
 import { dayOf, wholeMinute } from '@/lib/days';
-import { formatMinutes } from '@/lib/format';
-import { napDraft } from '@/lib/sleepDefaults';
-import { nudged, withBedClock, withBedDate, withWakeClock, withWakeDate } from '@/lib/sleepDraft';
+import { napDraft } from '@/lib/drafts/sleepDefaults';
+import {
+	nudged,
+	withBedClock,
+	withBedDate,
+	withWakeClock,
+	withWakeDate,
+} from '@/lib/drafts/sleepDraft';
+import { formatMinutes } from '@/lib/words';
 import { QualityField } from './QualityField';
 import { SleepEnd } from './SleepEnd';
 import { SleepLength } from './SleepLength';

@@ -4,13 +4,13 @@ import { Hint } from '@/components/ui/Hint';
 import { Text } from '@/components/ui/Text';
 import { LIMITS } from '@/constants/limits';
 import { MINUTE } from '@/constants/time';
+import { useDays } from '@/hooks/data/useDays';
 import { useUses24Hours } from '@/hooks/useClock';
-import { useDays } from '@/hooks/useDays';
 import { clockShift, dayOf, shiftDay } from '@/lib/days';
-import { sleepTimesText } from '@/lib/describe';
-import { formatHours, formatMinutes } from '@/lib/format';
-import { coveredHours, isSleep, spanOf, spansOverlap } from '@/lib/sleep';
-import { draftSpan } from '@/lib/sleepDraft';
+import { sleepTimesText } from '@/lib/diary/describe';
+import { coveredHours, isSleep, spanOf, spansOverlap } from '@/lib/diary/sleep';
+import { draftSpan } from '@/lib/drafts/sleepDraft';
+import { formatHours, formatMinutes } from '@/lib/words';
 
 function ClockChange({ span }) {
 	const shift = clockShift(span.start, span.end) / MINUTE;

@@ -1,18 +1,21 @@
 import { useLocalSearchParams } from 'expo-router';
+import { closeSheet } from '@/actions/navigation';
+import { recordSteps, removeSteps, switchToPhoneCount } from '@/actions/steps';
+import { ReadError } from '@/components/diary/ReadError';
 import { Button } from '@/components/ui/Button';
 import { DateTimeInput } from '@/components/ui/DateTimeInput';
-import { ReadError } from '@/components/ui/EmptyState';
 import { Field, TextField } from '@/components/ui/Field';
 import { Sheet } from '@/components/ui/Sheet';
-import { recordSteps, removeSteps, switchToPhoneCount } from '@/hooks/stepsActions';
+import { useDays } from '@/hooks/data/useDays';
+import { useDiscardGuard } from '@/hooks/editor/useDiscardGuard';
+import { useDraftForm } from '@/hooks/editor/useDraftForm';
+import { useSheetWrite } from '@/hooks/editor/useSheetWrite';
 import { useToday } from '@/hooks/useClock';
-import { useDays } from '@/hooks/useDays';
-import { useDraftForm } from '@/hooks/useDraftForm';
-import { closeSheet, useSheetExit } from '@/hooks/useSheetExit';
 import { usePhoneCount } from '@/hooks/useStepImport';
 import { isDay } from '@/lib/days';
-import { countOf, formatDay } from '@/lib/format';
-import { stepsDraftSchema } from '@/lib/stepsDraft';
+import { stepsDraftSchema } from '@/lib/drafts/stepsDraft';
+import { formatDay } from '@/lib/format';
+import { countOf } from '@/lib/words';
 import { EditorFrame } from './EditorFrame';
 
 export function StepsEditor() {
@@ -20,20 +23,21 @@ export function StepsEditor() {
 	const today = useToday();
 	const { draft, errors, submitCount, change, handleSubmit } = useDraftForm(
 		{ date: isDay(day) ? day : today, count: null },
-		stepsDraftSchema,
+		stepsDraftSchema(Date.now),
 	);
 	const query = useDays(draft.date, draft.date);
 	const stored = query.data?.[0]?.steps ?? null;
 	const isManual = stored?.source === 'manual';
 	const phoneCount = usePhoneCount(isManual ? draft.date : null);
 	const storedText = String(stored?.count ?? '');
-	const exit = useSheetExit(draft.count !== null && draft.count !== storedText);
+	const guard = useDiscardGuard(draft.count !== null && draft.count !== storedText);
+	const { failure, writeAndLeave } = useSheetWrite(guard.leave);
 
 	function save() {
 		// With no count stored, an untouched field is an empty one.
 		if (!stored && draft.count === null) change({ count: '' });
 		handleSubmit(({ date, count }) =>
-			exit.writeAndLeave(async () =>
+			writeAndLeave(async () =>
 				count === null || count === stored?.count ? null : recordSteps(date, count),
 			),
 		)();
@@ -42,12 +46,18 @@ export function StepsEditor() {
 	const deletion = isManual && {
 		subject: countOf(stored.count, 'step'),
 		detail: formatDay(stored.date, today),
-		write: () => removeSteps(stored),
+		run: () => writeAndLeave(() => removeSteps(stored)),
 	};
 
 	return (
 		<Sheet title="Daily steps" onClose={closeSheet}>
-			<EditorFrame exit={exit} attempt={submitCount} deletion={deletion} onSave={save}>
+			<EditorFrame
+				guard={guard}
+				failure={failure}
+				attempt={submitCount}
+				deletion={deletion}
+				onSave={save}
+			>
 				<Field label={formatDay(draft.date, today)} error={errors.date?.message}>
 					<DateTimeInput
 						mode="date"
@@ -74,7 +84,7 @@ export function StepsEditor() {
 						<Button
 							label="Use the phone's count"
 							variant="secondary"
-							onPress={() => exit.writeAndLeave(() => switchToPhoneCount(stored, phoneCount))}
+							onPress={() => writeAndLeave(() => switchToPhoneCount(stored, phoneCount))}
 						/>
 					</Field>
 				)}

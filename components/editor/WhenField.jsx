@@ -3,8 +3,8 @@ import { Field } from '@/components/ui/Field';
 import { HOUR, MINUTE } from '@/constants/time';
 import { useToday } from '@/hooks/useClock';
 import { dayOf, shiftDay } from '@/lib/days';
+import { momentAt, withClock, withDay } from '@/lib/drafts/momentDraft';
 import { formatDay } from '@/lib/format';
-import { momentAt, withClock, withDay } from '@/lib/momentDraft';
 import { MomentInputs } from './MomentInputs';
 
 const CHOICES = [

@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+import { removeAnalysis } from '@/actions/analyses';
 import { ErrorText } from '@/components/ui/Announcement';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { Heading, Text } from '@/components/ui/Text';
-import { removeAnalysis } from '@/hooks/useAnalyses';
-import { countOf, formatDayAs } from '@/lib/format';
+import { formatDayAs } from '@/lib/format';
+import { countOf } from '@/lib/words';
 
 const CONFIDENCE_WORDS = {
 	low: 'Low confidence',

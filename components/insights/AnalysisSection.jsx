@@ -1,14 +1,14 @@
 import { useState } from 'react';
+import { ReadError } from '@/components/diary/ReadError';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
-import { ReadError } from '@/components/ui/EmptyState';
 import { Hint } from '@/components/ui/Hint';
 import { Heading, Text } from '@/components/ui/Text';
 import { Toggle } from '@/components/ui/Toggle';
 import { ANALYSIS } from '@/constants/analysis';
-import { useAnalyses } from '@/hooks/useAnalyses';
-import { useSettings } from '@/hooks/useSettings';
+import { useAnalyses } from '@/hooks/data/useAnalyses';
+import { useSettings } from '@/hooks/data/useSettings';
 import { AnalysisCard } from './AnalysisCard';
 
 const consentText = (includeNotes) =>

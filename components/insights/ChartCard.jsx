@@ -6,10 +6,10 @@ import { Chip, ChipWrap } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Figures } from '@/components/ui/Figures';
 import { Heading, Text } from '@/components/ui/Text';
-import { chartPoints } from '@/lib/chart';
-
-import { formatDay, formatHours } from '@/lib/format';
-import { BAD_DAY_MIN_PAIN, GOOD_DAY_MAX_PAIN } from '@/lib/pain';
+import { BAD_DAY_MIN_PAIN, GOOD_DAY_MAX_PAIN } from '@/lib/diary/symptoms';
+import { formatDay } from '@/lib/format';
+import { chartPoints } from '@/lib/report/chart';
+import { formatHours } from '@/lib/words';
 import { PainSleepChart } from './PainSleepChart';
 
 const RANGES = [7, 30, 90];

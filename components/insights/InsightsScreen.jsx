@@ -1,10 +1,10 @@
 import { ScrollView } from 'react-native';
-import { Screen } from '@/components/shell/Screen';
-import { ReadError } from '@/components/ui/EmptyState';
+import { ReadError } from '@/components/diary/ReadError';
+import { Screen } from '@/components/frame/Screen';
 import { Hint } from '@/components/ui/Hint';
 import { TitleBar } from '@/components/ui/TitleBar';
+import { useDays } from '@/hooks/data/useDays';
 import { useToday } from '@/hooks/useClock';
-import { useDays } from '@/hooks/useDays';
 import { firstAnalysedDay } from '@/lib/analysisRequest';
 import { AnalysisSection } from './AnalysisSection';
 import { ChartCard } from './ChartCard';

@@ -1,27 +1,28 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Circle, G, Line, Polyline, Rect, Svg, Text } from 'react-native-svg';
+import { useColors } from '@/components/ui/ColorScheme';
 import { FONTS } from '@/constants/fonts';
-import { COLORS } from '@/constants/palette';
-import { chartLayout, chartSummary } from '@/lib/chart';
 import { formatDayAs } from '@/lib/format';
+import { chartLayout, chartSummary } from '@/lib/report/chart';
 
 const HEIGHT = 190;
 const SHORTEST_BAR = 3;
 const WIDEST_BAR = 22;
-const BAR_COLORS = { good: COLORS.good, bad: COLORS.danger };
-const LABEL = { fontFamily: FONTS.regular, fontSize: 11, fill: COLORS.muted };
+const BAR_COLORS = { good: 'good', bad: 'danger' };
+const LABEL = { fontFamily: FONTS.regular, fontSize: 11 };
 
 function Axes({ points, layout: { plot, ticks, labelled, xOf } }) {
+	const colors = useColors();
 	return (
-		<G>
+		<G fill={colors.muted}>
 			{ticks.map(({ y, pain, hours }) => (
 				<G key={pain}>
-					<Line x1={plot.left} x2={plot.right} y1={y} y2={y} stroke={COLORS.line} />
+					<Line x1={plot.left} x2={plot.right} y1={y} y2={y} stroke={colors.line} />
 					<Text {...LABEL} x={plot.left - 6} y={y + 4} textAnchor="end">
 						{String(pain)}
 					</Text>
-					<Text {...LABEL} x={plot.right + 6} y={y + 4} fill={COLORS.sleep}>
+					<Text {...LABEL} x={plot.right + 6} y={y + 4} fill={colors.sleep}>
 						{`${hours} h`}
 					</Text>
 				</G>
@@ -36,6 +37,7 @@ function Axes({ points, layout: { plot, ticks, labelled, xOf } }) {
 }
 
 function PainBars({ points, layout: { plot, slot, xOf, painY } }) {
+	const colors = useColors();
 	const width = Math.min(WIDEST_BAR, slot * 0.7);
 	return points.map(({ day, pain, verdict }, index) => {
 		if (pain === null) return null;
@@ -49,21 +51,22 @@ function PainBars({ points, layout: { plot, slot, xOf, painY } }) {
 				width={width}
 				height={height}
 				rx={Math.min(2, width / 4)}
-				fill={BAR_COLORS[verdict] ?? COLORS.muted}
+				fill={colors[BAR_COLORS[verdict] ?? 'muted']}
 			/>
 		);
 	});
 }
 
 function SleepLine({ points, layout: { slot, sleepRuns, xOf, hoursY } }) {
+	const colors = useColors();
 	const hasRoomForDots = slot > 6;
 	return sleepRuns.map((run) => {
 		const dots = run.map((index) => [xOf(index), hoursY(points[index].hours)]);
 		const line = { points: dots.join(' '), fill: 'none', strokeLinejoin: 'round' };
 		return (
 			<G key={run[0]}>
-				<Polyline {...line} stroke={COLORS.card} strokeWidth={4} />
-				<Polyline {...line} stroke={COLORS.sleep} strokeWidth={hasRoomForDots ? 2 : 1.5} />
+				<Polyline {...line} stroke={colors.card} strokeWidth={4} />
+				<Polyline {...line} stroke={colors.sleep} strokeWidth={hasRoomForDots ? 2 : 1.5} />
 				{(hasRoomForDots || run.length === 1) &&
 					dots.map(([x, y]) => (
 						<Circle
@@ -71,8 +74,8 @@ function SleepLine({ points, layout: { slot, sleepRuns, xOf, hoursY } }) {
 							cx={x}
 							cy={y}
 							r={hasRoomForDots ? 3.5 : 2.5}
-							fill={COLORS.sleep}
-							stroke={COLORS.card}
+							fill={colors.sleep}
+							stroke={colors.card}
 						/>
 					))}
 			</G>
@@ -81,6 +84,7 @@ function SleepLine({ points, layout: { slot, sleepRuns, xOf, hoursY } }) {
 }
 
 export function PainSleepChart({ points, index, onSelect }) {
+	const colors = useColors();
 	const [width, setWidth] = useState(0);
 	const layout = chartLayout(points, width, HEIGHT);
 	const { plot, slot, xOf, indexAt } = layout;
@@ -101,7 +105,7 @@ export function PainSleepChart({ points, index, onSelect }) {
 						y={plot.top}
 						width={slot}
 						height={plot.bottom - plot.top}
-						fill={COLORS.ink}
+						fill={colors.ink}
 						opacity={0.12}
 					/>
 					<Axes points={points} layout={layout} />

@@ -1,15 +1,14 @@
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Notices } from '@/components/shell/Notices';
+import { changeSettings } from '@/actions/settings';
+import { allowSteps, CAN_IMPORT_STEPS } from '@/actions/stepSync';
+import { Notices } from '@/components/frame/Notices';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { SheetFooter } from '@/components/ui/Sheet';
 import { Heading, Text } from '@/components/ui/Text';
 import { STEPS } from '@/constants/categories';
 import { MEDICAL_DISCLAIMER, PRIVACY_SUMMARY } from '@/constants/privacy';
-import { changeSettings } from '@/hooks/useSettings';
-import { allowSteps, CAN_IMPORT_STEPS } from '@/hooks/useStepImport';
-import { shieldFromSecondTap } from '@/hooks/useTapShield';
 
 const POINTS = [
 	{ icon: 'lock-closed-outline', tint: 'accent', title: 'Private', text: PRIVACY_SUMMARY },
@@ -28,11 +27,6 @@ const POINTS = [
 			: 'Step import needs the phone app. In a browser you can type your steps in.',
 	},
 ];
-
-function finishWith(save) {
-	shieldFromSecondTap();
-	save({ onboarded: true });
-}
 
 export function Onboarding() {
 	const { top, bottom } = useSafeAreaInsets();
@@ -66,12 +60,12 @@ export function Onboarding() {
 				<Button
 					label="Allow steps"
 					variant={CAN_IMPORT_STEPS ? 'primary' : 'secondary'}
-					onPress={() => finishWith(allowSteps)}
+					onPress={() => allowSteps({ onboarded: true })}
 				/>
 				<Button
 					label="Skip"
 					variant={CAN_IMPORT_STEPS ? 'secondary' : 'primary'}
-					onPress={() => finishWith(changeSettings)}
+					onPress={() => changeSettings({ onboarded: true })}
 				/>
 			</SheetFooter>
 		</View>

@@ -1,24 +1,25 @@
 import { useState } from 'react';
+import { eraseEverything } from '@/actions/erase';
+import { closeSheet } from '@/actions/navigation';
+import { ErrorText } from '@/components/ui/Announcement';
 import { Button } from '@/components/ui/Button';
 import { TextField } from '@/components/ui/Field';
 import { FormScroll } from '@/components/ui/FormScroll';
 import { Sheet, SheetFooter } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { ErrorText } from '@/components/ui/Announcement';
-import { eraseEverything } from '@/hooks/eraseEverything';
-import { closeSheet, useSheetExit } from '@/hooks/useSheetExit';
+import { useSheetWrite } from '@/hooks/editor/useSheetWrite';
 
 const WORD = 'DELETE';
 
 export function DeleteAllSheet() {
-	const exit = useSheetExit(false);
+	const { failure, writeAndLeave } = useSheetWrite(closeSheet);
 	const [typed, setTyped] = useState('');
 	const [attempt, setAttempt] = useState(0);
 	const isConfirmed = typed.trim() === WORD;
 
 	function erase() {
 		setAttempt(attempt + 1);
-		if (isConfirmed) exit.writeAndLeave(eraseEverything);
+		if (isConfirmed) writeAndLeave(eraseEverything);
 	}
 
 	return (
@@ -38,7 +39,7 @@ export function DeleteAllSheet() {
 				/>
 			</FormScroll>
 			<SheetFooter>
-				<ErrorText>{exit.failure}</ErrorText>
+				<ErrorText>{failure}</ErrorText>
 				<Button label="Delete everything" variant="destructive" onPress={erase} />
 			</SheetFooter>
 		</Sheet>

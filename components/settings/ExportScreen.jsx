@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { exportCsvJob } from '@/actions/files';
 import { CategoryChips } from '@/components/diary/CategoryChips';
 import { Button } from '@/components/ui/Button';
 import { Chip, ChipWrap } from '@/components/ui/Chip';
@@ -7,7 +8,6 @@ import { Field } from '@/components/ui/Field';
 import { FormScroll } from '@/components/ui/FormScroll';
 import { SheetFooter } from '@/components/ui/Sheet';
 import { CATEGORY_KEYS, STEPS } from '@/constants/categories';
-import { exportCsvJob } from '@/hooks/fileJobs';
 import { useJob } from '@/hooks/useJob';
 import { toggled } from '@/lib/collections';
 import { JobStatus } from './JobStatus';

@@ -1,6 +1,7 @@
+import { setReminderTime, showReminderSettings } from '@/actions/reminder';
 import { DateTimeInput } from '@/components/ui/DateTimeInput';
 import { useUses24Hours } from '@/hooks/useClock';
-import { showReminderSettings, useReminder } from '@/hooks/useReminder';
+import { useReminder } from '@/hooks/useReminder';
 import { SwitchCard } from './SwitchCard';
 
 const FIRST_TIME = '20:00';
@@ -17,14 +18,14 @@ function stateOf(time, access) {
 
 export function ReminderSetting() {
 	const uses24Hours = useUses24Hours();
-	const { time, access, setTime } = useReminder();
+	const { time, access } = useReminder();
 	return (
 		<SwitchCard
 			label="Daily reminder"
 			value={time !== null}
 			disabled={access === 'needs-phone'}
 			state={stateOf(time, access)}
-			onChange={(isOn) => setTime(isOn ? FIRST_TIME : null)}
+			onChange={(isOn) => setReminderTime(isOn ? FIRST_TIME : null)}
 			onWayOut={() => showReminderSettings()}
 		>
 			{time && (
@@ -33,7 +34,7 @@ export function ReminderSetting() {
 					label="Reminder time"
 					value={time}
 					uses24Hours={uses24Hours}
-					onChange={setTime}
+					onChange={setReminderTime}
 				/>
 			)}
 		</SwitchCard>

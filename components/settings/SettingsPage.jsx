@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { Screen } from '@/components/shell/Screen';
+import { Screen } from '@/components/frame/Screen';
 import { IconButton } from '@/components/ui/Button';
 import { TitleBar } from '@/components/ui/TitleBar';
 

@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
 import { ScrollView, View } from 'react-native';
-import { Screen } from '@/components/shell/Screen';
+import { restoreBackupJob, saveBackupJob } from '@/actions/files';
+import { Screen } from '@/components/frame/Screen';
 import { Card } from '@/components/ui/Card';
 import { TitleBar } from '@/components/ui/TitleBar';
-import { restoreBackupJob, saveBackupJob } from '@/hooks/fileJobs';
 import { useJob } from '@/hooks/useJob';
+import { AppearanceSetting } from './AppearanceSetting';
 import { JobStatus } from './JobStatus';
 import { ReminderSetting } from './ReminderSetting';
 import { SettingsRow } from './SettingsRow';
@@ -50,6 +51,7 @@ export function SettingsScreen() {
 				</Card>
 				<StepImportSetting />
 				<ReminderSetting />
+				<AppearanceSetting />
 				<Card>
 					<SettingsRow label="About" icon="information-circle-outline" {...page('about')} />
 					<SettingsRow

@@ -1,7 +1,8 @@
-import { useSyncStatus } from '@/hooks/stepSync';
+import { changeSettings } from '@/actions/settings';
+import { allowSteps, CAN_IMPORT_STEPS, showHealthSettings } from '@/actions/stepSync';
+import { useSettings } from '@/hooks/data/useSettings';
+import { useAppState } from '@/hooks/useAppState';
 import { useToday, useUses24Hours } from '@/hooks/useClock';
-import { changeSettings, useSettings } from '@/hooks/useSettings';
-import { allowSteps, CAN_IMPORT_STEPS, showHealthSettings } from '@/hooks/useStepImport';
 import { formatMoment } from '@/lib/format';
 import { SwitchCard } from './SwitchCard';
 
@@ -39,7 +40,7 @@ export function StepImportSetting() {
 	const today = useToday();
 	const uses24Hours = useUses24Hours();
 	const settings = useSettings().data;
-	const status = useSyncStatus();
+	const status = useAppState('stepSync');
 	const lastSync = status.syncedAt && formatMoment(status.syncedAt, today, uses24Hours);
 	return (
 		<SwitchCard

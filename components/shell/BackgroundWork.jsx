@@ -1,12 +1,13 @@
-import { EditorWarmUp } from '@/components/editor/EditorWarmUp';
 import { useLaunchChores } from '@/hooks/useLaunchChores';
 import { useReminderUpkeep } from '@/hooks/useReminder';
 import { useStepSyncUpkeep } from '@/hooks/useStepImport';
+import { useZoneChange } from '@/hooks/useZoneChange';
 
 /** What the app keeps up by itself while it is open. */
 export function BackgroundWork() {
 	useLaunchChores();
+	useZoneChange();
 	useStepSyncUpkeep();
 	useReminderUpkeep();
-	return <EditorWarmUp />;
+	return null;
 }

@@ -1,12 +1,12 @@
-import { usePathname } from 'expo-router';
+import { useIsFocused, usePathname } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Notices } from '@/components/frame/Notices';
+import { HiddenWhenCovered } from '@/components/frame/Screen';
+import { useColors } from '@/components/ui/ColorScheme';
 import { Icon } from '@/components/ui/Icon';
 import { FONTS } from '@/constants/fonts';
-import { COLORS } from '@/constants/palette';
-import { useDockHeight } from '@/hooks/useDockHeight';
-import { Notices } from './Notices';
-import { HiddenWhenCovered } from './Screen';
+import { useAppState } from '@/hooks/useAppState';
 
 const BAR_HEIGHT = 54;
 
@@ -23,19 +23,21 @@ const showToday = ({ navigation }) => ({
 
 // Toasts are under the thumb, but never over the tab bar or Today's dock.
 function NoticesAbove({ tabBarHeight }) {
-	const dockHeight = useDockHeight();
-	return <Notices bottom={tabBarHeight + (usePathname() === '/' ? dockHeight : 0)} />;
+	const dockHeight = useAppState('dockHeight');
+	const bottom = tabBarHeight + (usePathname() === '/' ? dockHeight : 0);
+	return <Notices bottom={bottom} isCovered={!useIsFocused()} />;
 }
 
 export function DiaryTabs() {
 	const height = BAR_HEIGHT + useSafeAreaInsets().bottom;
+	const { muted } = useColors();
 	return (
 		<HiddenWhenCovered>
 			<Tabs
 				backBehavior="history"
 				screenOptions={{
 					headerShown: false,
-					tabBarInactiveTintColor: COLORS.muted,
+					tabBarInactiveTintColor: muted,
 					tabBarLabelPosition: 'below-icon',
 					tabBarAllowFontScaling: false,
 					tabBarLabelStyle: {

@@ -2,11 +2,11 @@ import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { useFonts } from 'expo-font';
 import { Platform } from 'react-native';
+import { ReadError } from '@/components/diary/ReadError';
 import { Onboarding } from '@/components/onboarding/Onboarding';
-import { ReadError } from '@/components/ui/EmptyState';
 import { ICON_FONT } from '@/components/ui/Icon';
 import { FONTS } from '@/constants/fonts';
-import { useSettings } from '@/hooks/useSettings';
+import { useSettings } from '@/hooks/data/useSettings';
 import { BackgroundWork } from './BackgroundWork';
 
 const FONT_FILES = {

@@ -1,22 +1,22 @@
 import { View } from 'react-native';
+import { openDay } from '@/actions/navigation';
 import { Figures } from '@/components/ui/Figures';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
-import { openDay } from '@/hooks/navigation';
 import { useToday } from '@/hooks/useClock';
-import { countOf, formatDay, formatHours } from '@/lib/format';
-import { highestPain } from '@/lib/pain';
-import { sleepHours } from '@/lib/sleep';
+import { summariseDay } from '@/lib/diary/day';
+import { formatDay } from '@/lib/format';
+import { countOf, formatHours } from '@/lib/words';
 
 /** A day's date and its whole-day figures, whatever the filter shows beneath it. */
-export function DayHeader({ day: { day, entries, steps } }) {
+export function DayHeader({ day: contents }) {
 	const today = useToday();
-	const [hours, pain] = [sleepHours(entries), highestPain(entries)];
+	const { day, steps, sleepHours, highestPain } = summariseDay(contents);
 	const figures = [
-		steps && countOf(steps.count, 'step'),
-		hours !== null && `${formatHours(hours)} sleep`,
-		pain !== null && `Highest pain ${pain}`,
+		steps !== null && countOf(steps, 'step'),
+		sleepHours !== null && `${formatHours(sleepHours)} sleep`,
+		highestPain !== null && `Highest pain ${highestPain}`,
 	];
 
 	return (

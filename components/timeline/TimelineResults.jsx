@@ -1,8 +1,9 @@
 import { useEffect } from 'react';
+import { ReadError } from '@/components/diary/ReadError';
 import { Button } from '@/components/ui/Button';
-import { EmptyScreen, ReadError } from '@/components/ui/EmptyState';
-import { useTimeline } from '@/hooks/useTimeline';
-import { isFiltered } from '@/lib/timeline';
+import { EmptyScreen } from '@/components/ui/EmptyState';
+import { useTimeline } from '@/hooks/data/useTimeline';
+import { isFiltered } from '@/lib/diary/timeline';
 import { DayList } from './DayList';
 
 export function TimelineResults({ jump, filter, onClearFilter }) {

@@ -1,7 +1,7 @@
 import { useDeferredValue, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { DiaryCalendar } from '@/components/diary/DiaryCalendar';
-import { Screen } from '@/components/shell/Screen';
+import { Screen } from '@/components/frame/Screen';
 import { IconButton } from '@/components/ui/Button';
 import { TitleBar } from '@/components/ui/TitleBar';
 import { useBackCloses } from '@/hooks/useBackCloses';

@@ -1,17 +1,16 @@
 import { View } from 'react-native';
+import { hapticTap } from '@/actions/haptics';
+import { openWakeUp } from '@/actions/navigation';
+import { changeSettings } from '@/actions/settings';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { feelTap } from '@/hooks/feedback';
-import { openWakeUp } from '@/hooks/navigation';
+import { useSettings } from '@/hooks/data/useSettings';
 import { useToday, useUses24Hours } from '@/hooks/useClock';
-import { changeSettings, useSettings } from '@/hooks/useSettings';
-import { shieldFromSecondTap } from '@/hooks/useTapShield';
 import { dayOf, toIso } from '@/lib/days';
 import { formatDate, formatTime } from '@/lib/format';
 
 function remember(wentToBedAt) {
-	feelTap();
-	shieldFromSecondTap();
+	hapticTap();
 	changeSettings({ wentToBedAt });
 }
 

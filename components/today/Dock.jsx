@@ -1,12 +1,12 @@
 import { useEffect } from 'react';
 import { View } from 'react-native';
+import { setDockHeight } from '@/actions/appState';
+import { hapticTap } from '@/actions/haptics';
+import { openNewEntry } from '@/actions/navigation';
 import { CategoryIcon } from '@/components/diary/CategoryIcon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { CATEGORIES, CATEGORY_KEYS } from '@/constants/categories';
-import { feelTap } from '@/hooks/feedback';
-import { openNewEntry } from '@/hooks/navigation';
-import { setDockHeight } from '@/hooks/useDockHeight';
 import { LogAgain } from './LogAgain';
 
 /** What is tapped most, under the thumb. `otherDay` is the day on screen, or null for today. */
@@ -14,7 +14,7 @@ export function Dock({ otherDay }) {
 	useEffect(() => () => setDockHeight(0), []);
 
 	function add(category) {
-		feelTap();
+		hapticTap();
 		openNewEntry(category, otherDay);
 	}
 

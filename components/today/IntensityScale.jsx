@@ -27,7 +27,7 @@ export function IntensityScale({ symptom, onRate, onCancel }) {
 							<Text
 								variant="strong"
 								maxFontSizeMultiplier={1.5}
-								className="text-[18px] leading-[24px]"
+								className="text-[18px] leading-[24px] text-on-fill"
 							>
 								{value}
 							</Text>

@@ -1,16 +1,15 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
-import { logAgainNow } from '@/hooks/entryActions';
-import { openRepeat } from '@/hooks/navigation';
-import { dismissNotice } from '@/hooks/notices';
+import { logAgainNow } from '@/actions/entries';
+import { openRepeat } from '@/actions/navigation';
+import { dismissNotice } from '@/actions/notices';
 import { useBackCloses } from '@/hooks/useBackCloses';
 import { useNow } from '@/hooks/useClock';
 import { useLogAgain } from '@/hooks/useLogAgain';
-import { shieldFromSecondTap, useSecondTap } from '@/hooks/useTapShield';
-import { recentDoses } from '@/lib/doses';
-import { isSymptom } from '@/lib/pain';
-
+import { useSecondTap } from '@/hooks/useSecondTap';
+import { isSymptom } from '@/lib/diary/symptoms';
+import { recentDoses } from '@/lib/logAgain/doses';
 import { IntensityScale } from './IntensityScale';
 import { RepeatChip } from './RepeatChip';
 
@@ -51,7 +50,6 @@ export function LogAgain({ otherDay }) {
 	function rate(symptom, intensity) {
 		hold();
 		stopRating();
-		shieldFromSecondTap();
 		logAgainNow([symptom], intensity);
 	}
 

@@ -4,11 +4,12 @@ import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { useUses24Hours } from '@/hooks/useClock';
 import { classNames } from '@/lib/classNames';
-import { amountText, withAmount } from '@/lib/describe';
-import { isMedicine } from '@/lib/doses';
-import { formatTime, listOf } from '@/lib/format';
-import { repeatOf } from '@/lib/names';
-import { isSymptom } from '@/lib/pain';
+import { amountText, withAmount } from '@/lib/diary/describe';
+import { repeatOf } from '@/lib/diary/names';
+import { isSymptom } from '@/lib/diary/symptoms';
+import { formatTime } from '@/lib/format';
+import { isMedicine } from '@/lib/logAgain/doses';
+import { listOf } from '@/lib/words';
 
 const EDIT_ACTION = [{ name: 'longpress', label: 'Edit before saving' }];
 

@@ -1,16 +1,16 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+import { openNewEntry } from '@/actions/navigation';
 import { CategoryIcon } from '@/components/diary/CategoryIcon';
 import { EntryRow } from '@/components/diary/EntryRow';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
-import { openNewEntry } from '@/hooks/navigation';
 import { useUses24Hours } from '@/hooks/useClock';
-import { joinDetails, qualityText, sleepTimesText } from '@/lib/describe';
-import { countOf, formatHours } from '@/lib/format';
-import { isSleep, longestSleep, sleepHours } from '@/lib/sleep';
+import { joinDetails, qualityText, sleepTimesText } from '@/lib/diary/describe';
+import { isSleep, longestSleep, sleepHours } from '@/lib/diary/sleep';
+import { countOf, formatHours } from '@/lib/words';
 import { BedtimeBar } from './BedtimeBar';
 import { SleepWeek } from './SleepWeek';
 

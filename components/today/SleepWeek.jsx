@@ -1,8 +1,9 @@
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { classNames } from '@/lib/classNames';
-import { formatDayAs, formatHours } from '@/lib/format';
-import { sleepHours } from '@/lib/sleep';
+import { sleepHours } from '@/lib/diary/sleep';
+import { formatDayAs } from '@/lib/format';
+import { formatHours } from '@/lib/words';
 
 const TALLEST = 34;
 const FULL_BAR_HOURS = 9;

@@ -1,11 +1,11 @@
 import { View } from 'react-native';
+import { openSteps } from '@/actions/navigation';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { STEPS } from '@/constants/categories';
-import { openSteps } from '@/hooks/navigation';
-import { useSettings } from '@/hooks/useSettings';
-import { countOf } from '@/lib/format';
+import { useSettings } from '@/hooks/data/useSettings';
+import { countOf } from '@/lib/words';
 
 const SOURCES = { manual: 'Manual', health: 'From your phone' };
 

@@ -2,11 +2,11 @@ import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { DiaryCalendar } from '@/components/diary/DiaryCalendar';
-import { Screen } from '@/components/shell/Screen';
+import { Screen } from '@/components/frame/Screen';
 import { useBackCloses } from '@/hooks/useBackCloses';
 import { useToday } from '@/hooks/useClock';
 import { isDay } from '@/lib/days';
-import { DayPicture } from './DayPicture';
+import { DayContents } from './DayContents';
 import { DayStepper } from './DayStepper';
 import { Dock } from './Dock';
 
@@ -38,7 +38,7 @@ export function TodayScreen() {
 					<DiaryCalendar selected={day} onPick={show} />
 				) : (
 					<>
-						<DayPicture key={day} day={day} />
+						<DayContents key={day} day={day} />
 						<Dock otherDay={day === today ? null : day} />
 					</>
 				)}

@@ -4,8 +4,8 @@ import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 const VARIANTS = {
-	primary: { fill: 'bg-accent-fill', text: 'text-ink', tint: 'ink' },
-	destructive: { fill: 'bg-danger-fill', text: 'text-ink', tint: 'ink' },
+	primary: { fill: 'bg-accent-fill', text: 'text-on-fill', tint: 'on-fill' },
+	destructive: { fill: 'bg-danger-fill', text: 'text-on-fill', tint: 'on-fill' },
 	secondary: { fill: 'bg-card', text: 'text-accent', tint: 'accent' },
 	warning: { fill: 'bg-card', text: 'text-danger', tint: 'danger' },
 	plain: { text: 'text-accent', tint: 'accent' },

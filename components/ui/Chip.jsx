@@ -21,8 +21,8 @@ export function Chip({ label, icon, tint, selected, className, ...props }) {
 			)}
 			{...props}
 		>
-			{icon && <Icon name={icon} tint={selected ? 'ink' : tint} size={16} />}
-			<Text className="shrink text-sm">{label}</Text>
+			{icon && <Icon name={icon} tint={selected ? 'on-fill' : tint} size={16} />}
+			<Text className={classNames('shrink text-sm', selected && 'text-on-fill')}>{label}</Text>
 		</Tappable>
 	);
 }

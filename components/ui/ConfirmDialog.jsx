@@ -1,11 +1,11 @@
 import * as AlertDialog from '@rn-primitives/alert-dialog';
-
 import { Fragment } from 'react';
 import { Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { useCoversPage } from './BehindDialogs';
 import { Button } from './Button';
+import { TapShield } from './TapShield';
 import { Heading, Text } from './Text';
 import { useDialogFocus } from './useDialogFocus';
 
@@ -56,6 +56,7 @@ export function ConfirmDialog({
 								</ScrollView>
 							</View>
 						</AlertDialog.Content>
+						<TapShield />
 					</View>
 				</AboveModals>
 			</AlertDialog.Portal>

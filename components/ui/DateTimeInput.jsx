@@ -1,11 +1,13 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { useState } from 'react';
+import { use, useState } from 'react';
 import { Modal, Platform, View } from 'react-native';
 import { DAY } from '@/constants/time';
 import { atClock, clockOf, clockShift, dayOf } from '@/lib/days';
 import { formatClock, formatDayAs } from '@/lib/format';
 import { Button } from './Button';
+import { ColorScheme } from './ColorScheme';
 import { Tappable } from './Tappable';
+import { raiseShield, TapShield } from './TapShield';
 import { TABULAR, Text } from './Text';
 
 // The pickers deal in instants, so a time needs a day to ride on: one with no clock change, and a
@@ -42,7 +44,11 @@ export function DateTimeInput({ mode, label, value, uses24Hours, onChange }) {
 			mode,
 			value: toDate(value),
 			is24Hour: uses24Hours,
-			onValueChange: (_event, date) => onChange(fromDate(date)),
+			onValueChange(_event, date) {
+				raiseShield();
+				onChange(fromDate(date));
+			},
+			onDismiss: raiseShield,
 		});
 	}
 
@@ -68,7 +74,7 @@ export function DateTimeInput({ mode, label, value, uses24Hours, onChange }) {
 							<DateTimePicker
 								mode={mode}
 								display={iosDisplay}
-								themeVariant="dark"
+								themeVariant={use(ColorScheme)}
 								value={spinning}
 								style={{ alignSelf: 'center' }}
 								onValueChange={(_event, date) => setSpinning(date)}
@@ -83,6 +89,7 @@ export function DateTimeInput({ mode, label, value, uses24Hours, onChange }) {
 								<Button label="Done" className="flex-1" onPress={confirm} />
 							</View>
 						</View>
+						<TapShield />
 					</View>
 				</Modal>
 			)}

@@ -1,8 +1,4 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { ScrollView, View } from 'react-native';
-import { explain } from '@/lib/errors';
-import { ErrorText } from './Announcement';
-import { Button } from './Button';
 import { Icon } from './Icon';
 import { Heading, Text } from './Text';
 
@@ -30,24 +26,5 @@ export function EmptyScreen(props) {
 		<ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerClassName="grow">
 			<EmptyState {...props} />
 		</ScrollView>
-	);
-}
-
-/** Stands in for whatever a failed query would have shown. */
-export function ReadError({ query, level }) {
-	const queryClient = useQueryClient();
-	// Whatever else failed did so for the same reason.
-	const retry = () =>
-		queryClient.refetchQueries({
-			type: 'active',
-			predicate: ({ state }) => state.status === 'error',
-		});
-	return (
-		<EmptyScreen icon="alert-circle-outline" title="Couldn't read your diary" level={level}>
-			<ErrorText className="text-center">
-				{explain(query.error, 'Nothing has been changed.')}
-			</ErrorText>
-			<Button label="Retry" className="mt-2 px-8" onPress={retry} />
-		</EmptyScreen>
 	);
 }

@@ -1,7 +1,8 @@
+import { use } from 'react';
 import { TextInput, View } from 'react-native';
-import { COLORS } from '@/constants/palette';
 import { classNames } from '@/lib/classNames';
 import { ErrorText } from './Announcement';
+import { ColorScheme, useColors } from './ColorScheme';
 import { useRevealedOnError } from './FormScroll';
 import { Text } from './Text';
 
@@ -26,8 +27,8 @@ export function Input({ label, isInvalid, className, ...props }) {
 			aria-label={label}
 			aria-invalid={isInvalid}
 			autoComplete="off"
-			keyboardAppearance="dark"
-			placeholderTextColor={COLORS.muted}
+			keyboardAppearance={use(ColorScheme)}
+			placeholderTextColor={useColors().muted}
 			className={classNames(
 				'min-h-11 rounded-card border bg-card px-3 py-2 font-regular text-[1rem] text-ink',
 				isInvalid ? 'border-danger' : 'border-line',

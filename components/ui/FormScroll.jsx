@@ -1,5 +1,6 @@
 import { createContext, use, useEffect, useEffectEvent, useRef } from 'react';
 import { ScrollView, TextInput, View } from 'react-native';
+import { useShieldedLayer } from './TapShield';
 
 const MARGIN = 12;
 const FormScrollContext = createContext({ reveal() {}, attempt: 0 });
@@ -12,6 +13,7 @@ export function FormScroll({ attempt = 0, round, children }) {
 	const scroller = useRef(null);
 	const content = useRef(null);
 	const viewport = useRef({ top: 0, height: 0 });
+	useShieldedLayer(round);
 
 	useEffect(() => {
 		if (round) scroller.current.scrollTo({ y: 0, animated: false });

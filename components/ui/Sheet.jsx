@@ -1,6 +1,7 @@
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
+import { TapShield } from './TapShield';
 import { TitleBar } from './TitleBar';
 import { useSheetFocus } from './useSheetFocus';
 
@@ -28,6 +29,7 @@ export function Sheet({ title, onClose, children }) {
 					{children}
 				</View>
 			</KeyboardAvoidingView>
+			<TapShield />
 		</View>
 	);
 }

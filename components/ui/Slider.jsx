@@ -71,7 +71,7 @@ export function Slider({ label, value, max, onChange }) {
 						>
 							<Text
 								variant={stop === value ? 'strong' : 'body'}
-								className="text-[16px]"
+								className={classNames('text-[16px]', stop === value && 'text-on-fill')}
 								maxFontSizeMultiplier={1.2}
 							>
 								{stop}

@@ -12,7 +12,7 @@ function Track({ isOn }) {
 				isOn ? 'items-end border-accent bg-accent-fill' : 'border-muted bg-line',
 			)}
 		>
-			<View className="h-6 w-6 rounded-full bg-ink" />
+			<View className={classNames('h-6 w-6 rounded-full', isOn ? 'bg-on-fill' : 'bg-muted')} />
 		</View>
 	);
 }

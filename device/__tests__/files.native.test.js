@@ -21,7 +21,7 @@ test('shares the text as UTF-8 under its name, byte-order mark included', async 
 
 test('shares nothing when the file cannot be written', async () => {
 	phoneFiles.isFull = true;
-	await expect(shareTextFile(CSV)).rejects.toThrow('No space');
+	await expect(shareTextFile(CSV)).rejects.toThrow('has free space');
 	expect(phoneFiles.shared).toEqual([]);
 });
 

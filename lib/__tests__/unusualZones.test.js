@@ -6,10 +6,10 @@ import { fieldsAt, sleepFields, stored } from '@/testing/entries';
 import { setZone, UNUSUAL_ZONES } from '@/testing/zone';
 import { sum, unique } from '../collections';
 import { atClock, clockOf, clockOfMinute, dayOf, dayRange, dayStart, shiftDay } from '../days';
-import { draftOf } from '../entryDraft';
-import { splitByDay } from '../episodes';
-import { sleepHours, spanOf, spansOverlap } from '../sleep';
-import { draftSpan, nudged, withBedClock, withWakeClock } from '../sleepDraft';
+import { splitByDay } from '../diary/episodes';
+import { sleepHours, spanOf, spansOverlap } from '../diary/sleep';
+import { draftOf } from '../drafts/entryDraft';
+import { draftSpan, nudged, withBedClock, withWakeClock } from '../drafts/sleepDraft';
 
 const minutes = (min, max) => fc.integer({ min, max });
 const anyClock = minutes(0, 1439).map(clockOfMinute);

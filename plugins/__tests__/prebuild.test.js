@@ -1,7 +1,7 @@
 import { existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { strFromU8, unzipSync } from 'fflate';
-import { COLORS } from '@/constants/palette';
+import { THEME_COLORS } from '@/constants/palette';
 import { MEDICAL_DISCLAIMER, PRIVACY_NOTE } from '@/constants/privacy';
 import { createScratchProject, runIn } from './scratchProject';
 
@@ -118,10 +118,10 @@ describe('Android', () => {
 		expect(readdirSync(path.join(notifeeRepository(), 'app/notifee'))).toEqual(['core']);
 	});
 
-	test('the splash and the dialogs are dark, and reminders have an icon', () => {
+	test('the splash is dark, dialogs follow the app, and reminders have an icon', () => {
 		const values = (name) => read(`${MAIN}/res/values/${name}.xml`);
-		expect(values('colors')).toContain(`"splashscreen_background">${COLORS.page}`);
-		expect(values('strings')).toMatch(/user_interface_style[^>]*>dark</);
+		expect(values('colors')).toContain(`"splashscreen_background">${THEME_COLORS.dark.page}`);
+		expect(values('strings')).toMatch(/user_interface_style[^>]*>automatic</);
 		expect(values('styles')).toContain('"colorAccent">@color/colorPrimary');
 		expect(values('styles')).not.toContain('Light');
 		expect(readdirSync(inScratch(`${MAIN}/res/drawable-xxxhdpi`))).toContain(
@@ -146,8 +146,8 @@ describe('iOS', () => {
 		expect(plist()).toMatch(/NSHealthShareUsageDescription<\/key>\s*<string>[^<]*step counts/);
 	});
 
-	test('is dark and keeps the diary out of backups', () => {
-		expect(plist()).toMatch(/UIUserInterfaceStyle<\/key>\s*<string>Dark/);
+	test('lets the app choose its scheme, and keeps the diary out of backups', () => {
+		expect(plist()).toMatch(/UIUserInterfaceStyle<\/key>\s*<string>Automatic/);
 		expect(plist()).toMatch(/disableMMKVBackup<\/key>\s*<true\/>/);
 	});
 

@@ -1,5 +1,5 @@
 import { dayRange, shiftDay } from '../../lib/days.js';
-import { entryFields } from '../../lib/entries.js';
+import { entryFields } from '../../lib/diary/entries.js';
 
 const MONDAY = '2026-10-05';
 

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
+import { dayRows } from '../../lib/patterns/dayRows.js';
+import { computeFindings } from '../../lib/patterns/findings.js';
 import { answers, startLanguageModel } from '../../testing/fakes/languageModel.js';
-import { dayRows } from '../findings/dayRows.js';
-import { computeFindings } from '../findings/findings.js';
 import { cheeseDiary, dayAt, item } from './diaries.js';
 import { serve, untilTestEnds } from './serving.js';
 

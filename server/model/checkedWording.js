@@ -1,3 +1,4 @@
+import { foldText } from '../../lib/text.js';
 import { CAVEATS, CLAIMS, NEUTRAL, ORDERING } from './vocabulary.js';
 
 const MAX_TITLE = 120;
@@ -5,7 +6,7 @@ const MAX_DETAIL = 400;
 const MAX_ADDITIONS = 2;
 const UNTESTED = 'The language model noticed this. It was not tested and could be chance.';
 
-const folded = (text) => text.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ').trim();
+const folded = (text) => foldText(text).replace(/\s+/g, ' ').trim();
 
 const asWord = (phrase) =>
 	new RegExp(`(?<!\\w)${folded(phrase).replace(/[^\w ]/g, '\\$&')}s?(?!\\w)`, 'g');

@@ -1,5 +1,5 @@
-import { dayVerdict } from '../../lib/pain.js';
-import { influenceNames } from '../findings/dayRows.js';
+import { dayVerdict } from '../../lib/diary/symptoms.js';
+import { influenceNames } from '../../lib/patterns/dayRows.js';
 import { CAVEATS, CLAIMS, NEUTRAL, ORDERING } from './vocabulary.js';
 
 // With the rest of the prompt and the reply, about what a context of 4,000 tokens holds.

@@ -1,6 +1,6 @@
 import { emptyStore, readDiary } from '@/testing/storedDiary';
 import { deleteAnalysis, failPendingAnalyses, finishAnalysis, startAnalysis } from '../analyses';
-import { eraseDiary } from '../settings';
+import { eraseDiary } from '../erase';
 
 const RANGE = { rangeStart: '2026-12-01', rangeEnd: '2027-01-05', entryCount: 40 };
 const DONE = { status: 'done', observations: [{ title: 'T', detail: 'D', confidence: 'low' }] };

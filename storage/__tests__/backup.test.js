@@ -12,7 +12,8 @@ import {
 import { finishAnalysis, startAnalysis } from '../analyses';
 import { buildBackup } from '../backup';
 import { readDays } from '../days';
-import { eraseDiary, readSettings, updateSettings } from '../settings';
+import { eraseDiary } from '../erase';
+import { readSettings, updateSettings } from '../settings';
 
 const DAY = '2027-01-05';
 const TEA = stored(fieldsAt(`${DAY}T08:00Z`, 'drink', { name: 'Tea' }));

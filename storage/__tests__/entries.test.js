@@ -1,10 +1,10 @@
-import { sleepHours } from '@/lib/sleep';
+import { sleepHours } from '@/lib/diary/sleep';
 import { fieldsAt, sleepFields } from '@/testing/entries';
 import { emptyStore, putRaw } from '@/testing/storedDiary';
 import { setZone } from '@/testing/zone';
 import { readDays } from '../days';
 import { deleteEntry, findEntry, readLatestEntries, saveEntries } from '../entries';
-import { eraseDiary } from '../settings';
+import { eraseDiary } from '../erase';
 import * as store from '../store';
 
 const coffee = (time, values) => fieldsAt(time, 'drink', { name: 'Coffee', ...values });

@@ -1,12 +1,12 @@
 import * as fc from 'fast-check';
 import { MINUTE } from '@/constants/time';
+import { WriteError } from '@/lib/errors';
 import { emptyStore, readDiary } from '@/testing/storedDiary';
 import { failAfter, heal } from '@/testing/storeFaults';
 import { updateSettings } from '../settings';
 import { ACTIONS, newModel } from './diaryModel';
 
 const ALL_BUT_THE_DATE = ['nextTick', 'queueMicrotask', 'setImmediate', 'setTimeout'];
-const STORE_FAILURE = /refused a write|killed|QuotaExceeded|Abort|InvalidState/;
 
 const anyAction = fc.oneof(
 	...Object.entries(ACTIONS).map(([name, { inputs }]) => fc.tuple(fc.constant(name), ...inputs)),
@@ -19,7 +19,7 @@ async function take(model, [name, ...inputs], fault) {
 	jest.setSystemTime(Date.now() + MINUTE);
 	if (fault) failAfter(...fault);
 	await ACTIONS[name].run(model, ...inputs).catch((error) => {
-		if (!fault || !STORE_FAILURE.test(`${error.name} ${error.message}`)) throw error;
+		if (!fault || !(error instanceof WriteError)) throw error;
 	});
 	heal();
 	// Undo lives in memory only.

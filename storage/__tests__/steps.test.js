@@ -1,7 +1,8 @@
 import { importedSteps, manualSteps } from '@/testing/entries';
 import { emptyStore, readDiary } from '@/testing/storedDiary';
 import { onStoreChange } from '../changes';
-import { eraseDiary, readSettings, updateSettings } from '../settings';
+import { eraseDiary } from '../erase';
+import { readSettings, updateSettings } from '../settings';
 import { deleteSteps, importSteps, preferImportedSteps, saveManualSteps } from '../steps';
 
 const DAY = '2027-01-01';

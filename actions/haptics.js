@@ -1,0 +1,1 @@
+export { hapticTap } from '@/device/haptics';

@@ -1,0 +1,23 @@
+import { QueryCache, QueryClient } from '@tanstack/react-query';
+import { logUnexpected } from '@/lib/errors';
+import { onStoreChange } from '@/storage/changes';
+
+// Stored data is stale only when a write says so, and reading it never waits for a network.
+export const queryClient = new QueryClient({
+	queryCache: new QueryCache({ onError: logUnexpected }),
+	defaultOptions: {
+		queries: { staleTime: Infinity, retry: false, networkMode: 'always' },
+		mutations: { retry: false, networkMode: 'always' },
+	},
+});
+
+/** Reads again whatever depends on these stored keys, or everything when `keys` is null. */
+export async function refreshQueries(keys) {
+	const predicate = ({ meta }) => keys === null || (meta?.dependsOn && keys.some(meta.dependsOn));
+	queryClient.removeQueries({ predicate, type: 'inactive' });
+	// A read already under way may have missed the write.
+	await queryClient.cancelQueries({ predicate });
+	await queryClient.invalidateQueries({ predicate });
+}
+
+onStoreChange(refreshQueries);

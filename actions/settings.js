@@ -1,0 +1,4 @@
+import { updateSettings } from '@/storage/settings';
+import { reportingFailure } from './notices';
+
+export const changeSettings = reportingFailure(updateSettings);

@@ -1,1 +1,0 @@
-export { feelTap } from '@/device/haptics';

@@ -1,0 +1,118 @@
+// A bucket is one stored key that holds a JSON array of rows. A kind of bucket is
+// `{ name, isRow }`, and its keys are `name:suffix`, such as `entries:2027-01-05`.
+import { DiaryError, WriteError } from '@/lib/errors';
+import { announceChange } from './changes';
+import * as store from './store';
+
+const FORMAT_VERSION = 1;
+const META = 'meta';
+
+export const bucketKey = (kind, suffix) => `${kind.name}:${suffix}`;
+
+export const isBucketOf = (kind) => (key) => key.startsWith(bucketKey(kind, ''));
+
+/** The sorted suffixes of one kind of bucket among `keys`. */
+export function suffixesIn(keys, kind) {
+	const own = keys.filter(isBucketOf(kind));
+	return own.map((key) => key.slice(kind.name.length + 1)).sort();
+}
+
+function parseOrNull(text) {
+	try {
+		return JSON.parse(text);
+	} catch {
+		return null;
+	}
+}
+
+// `generation` grows when the diary is restored or erased, which outdates every pending Undo.
+function openMeta(text) {
+	const meta = { version: FORMAT_VERSION, generation: 0, ...parseOrNull(text) };
+	if (meta.version > FORMAT_VERSION) {
+		throw new DiaryError(
+			'This diary was saved by a newer version of the app. Update the app to open it. Nothing has been changed.',
+		);
+	}
+	return meta;
+}
+
+// Whatever cannot be read is kept as a row of its own, and is carried through every rewrite.
+function openBucket(kind, text) {
+	const parsed = text === null ? [] : parseOrNull(text);
+	const bucket = { rows: [], unreadable: [] };
+	for (const row of Array.isArray(parsed) ? parsed : [{ unreadable: text }]) {
+		(row && kind.isRow(row) ? bucket.rows : bucket.unreadable).push(row);
+	}
+	return bucket;
+}
+
+const closeBucket = ({ rows, unreadable }) =>
+	rows.length + unreadable.length ? JSON.stringify([...unreadable, ...rows]) : null;
+
+const keysOf = (addresses) => addresses.map(([kind, suffix]) => bucketKey(kind, suffix));
+
+/** Reads `[kind, suffix]` addresses at one moment. Each gives `{ rows, unreadable }`. */
+export async function readBuckets(addresses) {
+	const [meta, ...texts] = await store.read([META, ...keysOf(addresses)]);
+	openMeta(meta);
+	return addresses.map(([kind], index) => openBucket(kind, texts[index]));
+}
+
+// What `decide` throws is a refusal or a bug. Only the store's own failure is a failed write.
+async function updateStore(keys, decide) {
+	let isDeciding = false;
+	try {
+		await store.update(keys, (values) => {
+			isDeciding = true;
+			const writes = decide(values);
+			isDeciding = false;
+			return writes;
+		});
+	} catch (error) {
+		throw isDeciding ? error : new WriteError(error);
+	}
+}
+
+/**
+ * Rewrites addresses atomically. `edit(buckets, generation)` replaces the `rows` of those it changes,
+ * or throws to change nothing. Resolves to its result once the write is confirmed.
+ */
+export async function editBuckets(addresses, edit, { newGeneration = false } = {}) {
+	const keys = keysOf(addresses);
+	const writes = {};
+	let result;
+	await updateStore([META, ...keys], ([metaText, ...texts]) => {
+		const meta = openMeta(metaText);
+		const buckets = addresses.map(([kind], index) => openBucket(kind, texts[index]));
+		const before = buckets.map(closeBucket);
+		result = edit(buckets, meta.generation);
+		buckets.map(closeBucket).forEach((text, index) => {
+			if (text !== before[index]) writes[keys[index]] = text;
+		});
+		if (Object.keys(writes).length === 0) return {};
+
+		const nextMeta = JSON.stringify({ ...meta, generation: meta.generation + +newGeneration });
+		return nextMeta === metaText ? writes : { ...writes, [META]: nextMeta };
+	});
+	if (Object.keys(writes).length) announceChange(newGeneration ? null : Object.keys(writes));
+	return result;
+}
+
+/** Erases every bucket, damaged ones too, and leaves one bucket holding `rows`. */
+export async function eraseBuckets([kind, suffix], rows) {
+	const meta = openMeta((await store.read([META]))[0]);
+	await store
+		.replaceAll({
+			[META]: JSON.stringify({ ...meta, generation: meta.generation + 1 }),
+			[bucketKey(kind, suffix)]: JSON.stringify(rows),
+		})
+		.catch((error) => {
+			throw new WriteError(error);
+		});
+	announceChange(null);
+}
+
+export const lastSuffixes = async (kind, count) =>
+	suffixesIn(await store.lastKeys(bucketKey(kind, ''), count), kind);
+
+export const listBucketKeys = store.listKeys;
