@@ -1,7 +1,18 @@
+import { nameKey } from './names.js';
+
 export const GOOD_DAY_MAX_PAIN = 3;
 export const BAD_DAY_MIN_PAIN = 7;
 
 export const isSymptom = (entry) => entry.category === 'symptom';
+
+/** The name of the symptom entry, rated 0, that marks a fine day. */
+export const NO_SYMPTOMS = 'No symptoms';
+const NO_SYMPTOMS_KEY = nameKey(NO_SYMPTOMS);
+
+export const isFineDayMark = (entry) => isSymptom(entry) && nameKey(entry.name) === NO_SYMPTOMS_KEY;
+
+/** A symptom that can be offered, counted and analysed. */
+export const isRealSymptom = (entry) => isSymptom(entry) && !isFineDayMark(entry);
 
 /** The worst rated symptom among a day's entries, or null when none is rated. */
 export function highestPain(entries) {
@@ -21,3 +32,7 @@ export function dayVerdict(pain) {
 	if (pain <= GOOD_DAY_MAX_PAIN) return 'good';
 	return pain >= BAD_DAY_MIN_PAIN ? 'bad' : null;
 }
+
+/** The step of the palette's severity ramp for an intensity from 1 up. */
+export const severityOf = (intensity) =>
+	({ good: 'mild', bad: 'severe' })[dayVerdict(intensity)] ?? 'moderate';
