@@ -10,6 +10,8 @@ const HEADER =
 const COLUMNS = HEADER.split(',');
 // papaparse's own pattern misses a cell that holds a line break.
 const FORMULA_START = /^[=+\-@\t\r]/;
+// Some spreadsheets split on these as well as on commas.
+const OTHER_SEPARATOR = /[;\t]/;
 
 const entryRow = (date, entry) => ({
 	date,
@@ -39,6 +41,7 @@ export const csvLines = (rows) =>
 		header: false,
 		newline: NEWLINE,
 		escapeFormulae: FORMULA_START,
+		quotes: (cell) => OTHER_SEPARATOR.test(cell),
 	});
 
 /** The file made of chunks from `csvLines`, named for the range that it covers. */

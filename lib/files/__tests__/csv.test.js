@@ -49,3 +49,11 @@ test.each(['=1+1', '+1', '-1', '@SUM(A1)', '\tx', '\rx', '=1\n+2'])(
 	'%j gets an apostrophe, so that a spreadsheet does not run it',
 	(note) => expect(noteReadBack(note)).toBe(`'${note}`),
 );
+
+test.each(['tired;=1+1', 'tired\t=1+1'])(
+	'%j is quoted, so that no spreadsheet splits it',
+	(note) => {
+		const { text } = fileOf([fieldsAt(`${DAY}T08:00`, 'note', { note })]);
+		expect(text.split('\r\n')[1]).toBe(`${DAY},08:00,note,,,,,,,,"${note}"`);
+	},
+);
