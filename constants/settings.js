@@ -9,4 +9,12 @@ export const DEFAULT_SETTINGS = {
 	wentToBedAt: null,
 	// 'dark', 'light' or 'system'. Light hurts many people with migraine.
 	theme: 'dark',
+	// 'daily' or 'asNeeded' by a medicine's name key, where the user has said which it is.
+	medicineKinds: {},
+	// The ids of open episodes that Today no longer asks about.
+	dismissedEpisodes: [],
+	// `{ zone, since }`: the time zone of the last repeated dose, and when it replaced another, or null.
+	doseZone: null,
+	// The day, such as the start of a diet, around which Insights compares symptoms.
+	comparedDay: null,
 };

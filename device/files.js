@@ -25,7 +25,14 @@ export async function shareTextFile({ name, mimeType, text }) {
 	await shareAsync(file.uri, { mimeType, dialogTitle: name });
 }
 
-/** Resolves to `{size, text()}` with the size in bytes and nothing read yet, or null on cancel. */
+/** Shares a file that another package wrote, moving it among the copies so that it is cleared too. */
+export async function shareFileAt(uri, { name, mimeType }) {
+	const file = fileAmongCopies(name);
+	await new File(uri).move(file, { overwrite: true });
+	await shareAsync(file.uri, { mimeType, dialogTitle: name });
+}
+
+/** Resolves to `{ size, bytes() }` with nothing read yet, or null on cancel. */
 export async function pickFile() {
 	// No filter by type: apps that a backup passes through often label it as something else.
 	const { canceled, result: file } = await File.pickFileAsync({ mimeTypes: ['*/*'] });
@@ -33,11 +40,13 @@ export async function pickFile() {
 
 	// iOS hands over a copy of its own making. Android hands over the user's file, which must stay.
 	if (Platform.OS === 'ios') await file.move(fileAmongCopies('picked'), { overwrite: true });
-	return { size: file.size, text: () => file.text() };
+	return { size: file.size, bytes: () => file.bytes() };
 }
 
 /** Call it at launch, not after sharing: the receiving app may read its file later. */
 export async function clearCachedFiles() {
-	const folder = copies();
-	if (folder.exists) folder.delete();
+	// A print that is cut short leaves its file in expo-print's own folder.
+	for (const folder of [copies(), new Directory(Paths.cache, 'Print')]) {
+		if (folder.exists) folder.delete();
+	}
 }

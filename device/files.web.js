@@ -7,6 +7,11 @@ export async function shareTextFile({ name, mimeType, text }) {
 	Object.assign(document.createElement('a'), { href, download: name }).click();
 }
 
+const readable = (file) => ({
+	size: file.size,
+	bytes: async () => new Uint8Array(await file.arrayBuffer()),
+});
+
 /** Browsers open the picker only while a tap is being handled, so await nothing before this. */
 export function pickFile() {
 	const input = Object.assign(document.createElement('input'), { type: 'file', hidden: true });
@@ -15,7 +20,8 @@ export function pickFile() {
 	return new Promise((resolve) => {
 		input.onchange = input.oncancel = () => {
 			input.remove();
-			resolve(input.files[0] ?? null);
+			const [file] = input.files;
+			resolve(file ? readable(file) : null);
 		};
 		input.click();
 	});

@@ -37,7 +37,7 @@ function openMeta(text) {
 }
 
 // Whatever cannot be read is kept as a row of its own, and is carried through every rewrite.
-function openBucket(kind, text) {
+export function openBucket(kind, text) {
 	const parsed = text === null ? [] : parseOrNull(text);
 	const bucket = { rows: [], unreadable: [] };
 	for (const row of Array.isArray(parsed) ? parsed : [{ unreadable: text }]) {
@@ -46,15 +46,21 @@ function openBucket(kind, text) {
 	return bucket;
 }
 
-const closeBucket = ({ rows, unreadable }) =>
+export const closeBucket = ({ rows, unreadable }) =>
 	rows.length + unreadable.length ? JSON.stringify([...unreadable, ...rows]) : null;
 
 const keysOf = (addresses) => addresses.map(([kind, suffix]) => bucketKey(kind, suffix));
 
+/** The stored text, or null, under each key at one moment. */
+export async function readTexts(keys) {
+	const [meta, ...texts] = await store.read([META, ...keys]);
+	openMeta(meta);
+	return texts;
+}
+
 /** Reads `[kind, suffix]` addresses at one moment. Each gives `{ rows, unreadable }`. */
 export async function readBuckets(addresses) {
-	const [meta, ...texts] = await store.read([META, ...keysOf(addresses)]);
-	openMeta(meta);
+	const texts = await readTexts(keysOf(addresses));
 	return addresses.map(([kind], index) => openBucket(kind, texts[index]));
 }
 
@@ -74,27 +80,40 @@ async function updateStore(keys, decide) {
 }
 
 /**
+ * Rewrites keys atomically. `decide(texts, generation)` gives the new text, or null, by key, or
+ * throws to change nothing. Resolves to the generation that it saw, once the write is confirmed.
+ */
+export async function editTexts(keys, decide, { newGeneration = false } = {}) {
+	let changedKeys, generation;
+	await updateStore([META, ...keys], ([metaText, ...texts]) => {
+		const meta = openMeta(metaText);
+		const writes = decide(texts, meta.generation);
+		generation = meta.generation;
+		changedKeys = Object.keys(writes);
+		if (changedKeys.length === 0) return {};
+
+		const nextMeta = JSON.stringify({ ...meta, generation: generation + +newGeneration });
+		return nextMeta === metaText ? writes : { ...writes, [META]: nextMeta };
+	});
+	if (changedKeys.length) announceChange(newGeneration ? null : changedKeys);
+	return generation;
+}
+
+/**
  * Rewrites addresses atomically. `edit(buckets, generation)` replaces the `rows` of those it changes,
  * or throws to change nothing. Resolves to its result once the write is confirmed.
  */
-export async function editBuckets(addresses, edit, { newGeneration = false } = {}) {
+export async function editBuckets(addresses, edit, options) {
 	const keys = keysOf(addresses);
-	const writes = {};
 	let result;
-	await updateStore([META, ...keys], ([metaText, ...texts]) => {
-		const meta = openMeta(metaText);
+	function decide(texts, generation) {
 		const buckets = addresses.map(([kind], index) => openBucket(kind, texts[index]));
 		const before = buckets.map(closeBucket);
-		result = edit(buckets, meta.generation);
-		buckets.map(closeBucket).forEach((text, index) => {
-			if (text !== before[index]) writes[keys[index]] = text;
-		});
-		if (Object.keys(writes).length === 0) return {};
-
-		const nextMeta = JSON.stringify({ ...meta, generation: meta.generation + +newGeneration });
-		return nextMeta === metaText ? writes : { ...writes, [META]: nextMeta };
-	});
-	if (Object.keys(writes).length) announceChange(newGeneration ? null : Object.keys(writes));
+		result = edit(buckets, generation);
+		const after = buckets.map((bucket, index) => [keys[index], closeBucket(bucket)]);
+		return Object.fromEntries(after.filter(([, text], index) => text !== before[index]));
+	}
+	await editTexts(keys, decide, options);
 	return result;
 }
 

@@ -1,10 +1,10 @@
-import { DEFAULT_SETTINGS } from '@/constants/settings';
+import { checkedSettings } from '@/lib/settings';
 import { editBuckets, readBuckets } from './buckets';
 
-export const SETTINGS = { name: 'settings', isRow: (row) => typeof row.onboarded === 'boolean' };
+export const SETTINGS = { name: 'settings', isRow: (row) => row.unreadable === undefined };
 export const SETTINGS_BUCKET = [SETTINGS, 'device'];
 
-export const settingsOn = (bucket) => ({ ...DEFAULT_SETTINGS, ...bucket.rows[0] });
+export const settingsOn = (bucket) => checkedSettings(bucket.rows[0]);
 
 export const readSettings = async () => settingsOn((await readBuckets([SETTINGS_BUCKET]))[0]);
 

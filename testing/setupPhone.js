@@ -7,6 +7,7 @@ jest.mock('react-native-mmkv-storage', () => require('./fakes/mmkv'));
 
 jest.mock('expo-file-system', () => require('./fakes/files'));
 jest.mock('expo-sharing', () => require('./fakes/files'));
+jest.mock('expo-print', () => require('./fakes/print'));
 // For these only the native half is faked, so the libraries' own JavaScript runs.
 Object.defineProperties(require('react-native').NativeModules, {
 	AppleHealthKit: { value: require('./fakes/healthKit').AppleHealthKit },
@@ -31,6 +32,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.fn() }));
 jest.mock('expo-localization', () => ({
+	getLocales: jest.fn(() => [{ regionCode: 'GB' }]),
 	getCalendars: () => [
 		{ timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone, uses24hourClock: true },
 	],

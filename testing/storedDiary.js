@@ -38,4 +38,4 @@ export const restoreRows = (tables) =>
 	restoreBackup({ entries: [], dailySteps: [], analyses: [], ...tables });
 
 export const restoreText = async (text) =>
-	restoreBackup(await readBackupFile({ size: text.length, text: async () => text }));
+	restoreBackup(await readBackupFile({ size: text.length, bytes: async () => Buffer.from(text) }));

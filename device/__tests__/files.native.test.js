@@ -25,12 +25,12 @@ test('shares nothing when the file cannot be written', async () => {
 	expect(phoneFiles.shared).toEqual([]);
 });
 
-test('a picked file gives its size in bytes and its text, each time', async () => {
+test('a picked file gives its size and its bytes, each time', async () => {
 	phoneFiles.willPick = BACKUP;
 	await pickFile();
 	const file = await pickFile();
 	expect(file.size).toBe(8);
-	expect(await file.text()).toBe('{"é":1}');
+	expect(Buffer.from(await file.bytes()).toString()).toBe('{"é":1}');
 });
 
 test('a cancelled pick gives null', async () => {

@@ -5,6 +5,7 @@ import { entrySchema } from '../../schemas/entry.js';
 import { dayOf, toIso } from '../days.js';
 import { DiaryError } from '../errors.js';
 import { inSlices } from '../slices.js';
+import { decodeText } from './decodeText.js';
 
 const APP = 'symptom-trigger-log';
 const VERSION = 1;
@@ -32,13 +33,14 @@ export function backupFile(tables, now) {
 	};
 }
 
-const refusal = (cause) => new DiaryError(`${cause} Nothing was changed.`);
+const UNCHANGED = 'Nothing was changed.';
+const AS_SAVED = 'Choose the backup as the app saved it, or save this one again as UTF-8.';
+const refusal = (cause) => new DiaryError(`${cause} ${UNCHANGED}`);
 const NOT_A_BACKUP = 'This file is not a Symptom Trigger Log backup.';
 
 function parseJson(text) {
 	if (text === '') throw refusal('This file is empty.');
-	if (text.includes('\0'))
-		throw refusal('This file is not UTF-8 text. Choose the backup as the app saved it.');
+	if (text.includes('\0')) throw refusal(`This file is not UTF-8 text. ${AS_SAVED}`);
 	if (!text.startsWith('{'))
 		throw refusal(`${NOT_A_BACKUP} A backup is a .json file; a CSV cannot be restored.`);
 	try {
@@ -68,14 +70,14 @@ function checkedRow(table, row, index) {
 	);
 }
 
-/** Checks the whole of a picked `{ size, text() }` and gives its tables, or throws the cause. */
+/** Checks the whole of a picked `{ size, bytes() }` and gives its tables, or throws the cause. */
 export async function readBackupFile(file, onProgress) {
 	if (file.size > LARGEST_BYTES)
 		throw refusal(
 			`This file is larger than ${LIMITS.backupMegabytes} MB, so it is not a backup that the app can restore.`,
 		);
-	// `trim` also drops a byte-order mark.
-	const backup = parseJson((await file.text()).trim());
+	const text = decodeText(await file.bytes(), `${AS_SAVED} ${UNCHANGED}`);
+	const backup = parseJson(text.trim());
 	checkHeader(backup);
 
 	const tables = {};

@@ -61,8 +61,8 @@ export class File {
 	get size() {
 		return phoneFiles.files.get(this.uri).length;
 	}
-	async text() {
-		return phoneFiles.files.get(this.uri).toString();
+	async bytes() {
+		return new Uint8Array(phoneFiles.files.get(this.uri));
 	}
 	write(content) {
 		put(this.uri, Buffer.from(content));

@@ -7,7 +7,7 @@ const STEPS = { date: '2027-01-05', count: 0, source: 'manual', syncedAt: null }
 const TABLES = { entries: [TEA, SLEEP], dailySteps: [STEPS], analyses: [] };
 
 const { text: TEXT } = backupFile(TABLES, Date.parse('2027-01-06T10:00Z'));
-const read = (text) => readBackupFile({ size: text.length, text: async () => text });
+const read = (text) => readBackupFile({ size: text.length, bytes: async () => Buffer.from(text) });
 const changed = (changes) => JSON.stringify({ ...JSON.parse(TEXT), ...changes });
 
 test('a backup is the documented JSON and nothing more', () => {
@@ -38,7 +38,8 @@ test.each([
 	['a list', '[]', /not a Symptom Trigger Log backup/],
 	['from another app', changed({ app: 'other' }), /not a Symptom Trigger Log backup/],
 	['cut off', TEXT.slice(0, -20), /cut off/],
-	['UTF-16', Buffer.from(TEXT, 'utf16le').toString(), /UTF-8/],
+	['UTF-16', Buffer.from(`\ufeff${TEXT}`, 'utf16le'), /not UTF-8/],
+	['Latin-1', Buffer.from(TEXT, 'latin1'), /not UTF-8/],
 	['newer', changed({ version: 2 }), /newer version/],
 	['without a version', changed({ version: undefined }), /version/],
 	['without a table', changed({ dailySteps: null }), /dailySteps/],
@@ -72,8 +73,8 @@ test.each([
 });
 
 test('a file over 100 MB is refused without being read', async () => {
-	const text = jest.fn(async () => TEXT);
-	await expect(readBackupFile({ size: 100_000_001, text })).rejects.toThrow('100 MB');
-	expect(text).not.toHaveBeenCalled();
-	expect(await readBackupFile({ size: 100_000_000, text })).toEqual(TABLES);
+	const bytes = jest.fn(async () => Buffer.from(TEXT));
+	await expect(readBackupFile({ size: 100_000_001, bytes })).rejects.toThrow('100 MB');
+	expect(bytes).not.toHaveBeenCalled();
+	expect(await readBackupFile({ size: 100_000_000, bytes })).toEqual(TABLES);
 });
