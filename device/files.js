@@ -32,15 +32,16 @@ export async function shareFileAt(uri, { name, mimeType }) {
 	await shareAsync(file.uri, { mimeType, dialogTitle: name });
 }
 
-/** Resolves to `{ size, bytes() }` with nothing read yet, or null on cancel. */
+/** Resolves to `{ name, size, bytes() }` with nothing read yet, or null on cancel. */
 export async function pickFile() {
 	// No filter by type: apps that a backup passes through often label it as something else.
 	const { canceled, result: file } = await File.pickFileAsync({ mimeTypes: ['*/*'] });
 	if (canceled) return null;
 
+	const { name } = file;
 	// iOS hands over a copy of its own making. Android hands over the user's file, which must stay.
 	if (Platform.OS === 'ios') await file.move(fileAmongCopies('picked'), { overwrite: true });
-	return { size: file.size, bytes: () => file.bytes() };
+	return { name, size: file.size, bytes: () => file.bytes() };
 }
 
 /** Call it at launch, not after sharing: the receiving app may read its file later. */

@@ -8,6 +8,7 @@ export async function shareTextFile({ name, mimeType, text }) {
 }
 
 const readable = (file) => ({
+	name: file.name,
 	size: file.size,
 	bytes: async () => new Uint8Array(await file.arrayBuffer()),
 });

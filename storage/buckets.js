@@ -26,6 +26,7 @@ function parseOrNull(text) {
 }
 
 // `generation` grows when the diary is restored or erased, which outdates every pending Undo.
+// `erasedIn` is the generation that the last erase began.
 function openMeta(text) {
 	const meta = { version: FORMAT_VERSION, generation: 0, ...parseOrNull(text) };
 	if (meta.version > FORMAT_VERSION) {
@@ -83,10 +84,11 @@ async function updateStore(keys, decide) {
  * Rewrites keys atomically. `decide(texts, generation)` gives the new text, or null, by key, or
  * throws to change nothing. Resolves to the generation that it saw, once the write is confirmed.
  */
-export async function editTexts(keys, decide, { newGeneration = false } = {}) {
+export async function editTexts(keys, decide, { newGeneration = false, checkMeta } = {}) {
 	let changedKeys, generation;
 	await updateStore([META, ...keys], ([metaText, ...texts]) => {
 		const meta = openMeta(metaText);
+		checkMeta?.(meta);
 		const writes = decide(texts, meta.generation);
 		generation = meta.generation;
 		changedKeys = Object.keys(writes);
@@ -117,12 +119,27 @@ export async function editBuckets(addresses, edit, options) {
 	return result;
 }
 
+const readMeta = async () => openMeta((await store.read([META]))[0]);
+
+/**
+ * An `editBuckets` for a job of many writes. Once the diary has been erased, in any tab, it refuses
+ * with `stoppedMessage`, so that the job puts nothing into a diary that was meant to be empty.
+ */
+export async function editsUntilErased(stoppedMessage) {
+	const { erasedIn } = await readMeta();
+	function checkMeta(meta) {
+		if (meta.erasedIn !== erasedIn) throw new DiaryError(stoppedMessage);
+	}
+	return (addresses, edit, options) => editBuckets(addresses, edit, { ...options, checkMeta });
+}
+
 /** Erases every bucket, damaged ones too, and leaves one bucket holding `rows`. */
 export async function eraseBuckets([kind, suffix], rows) {
-	const meta = openMeta((await store.read([META]))[0]);
+	const meta = await readMeta();
+	const generation = meta.generation + 1;
 	await store
 		.replaceAll({
-			[META]: JSON.stringify({ ...meta, generation: meta.generation + 1 }),
+			[META]: JSON.stringify({ ...meta, generation, erasedIn: generation }),
 			[bucketKey(kind, suffix)]: JSON.stringify(rows),
 		})
 		.catch((error) => {

@@ -58,6 +58,9 @@ export class File {
 	constructor(...parts) {
 		this.uri = join(parts);
 	}
+	get name() {
+		return this.uri.split('/').at(-1);
+	}
 	get size() {
 		return phoneFiles.files.get(this.uri).length;
 	}
