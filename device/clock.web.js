@@ -3,5 +3,7 @@ export function readClockSettings() {
 	return { zone: timeZone, uses24Hours: !hour12 };
 }
 
+export const readRegion = () => new Intl.Locale(navigator.language).maximize().region;
+
 /** A browser's `Date` follows the new zone by itself. */
 export const adoptNewZone = async () => {};
