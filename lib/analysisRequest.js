@@ -1,16 +1,16 @@
 import { ANALYSIS } from '../constants/analysis.js';
 import { STEPS } from '../constants/categories.js';
 import { MINUTE } from '../constants/time.js';
-import { clockOfMinute, shiftDay, toIso } from './days.js';
+import { clockOfMinute, offsetAt, shiftDay, toIso, wallTime } from './days.js';
 import { entryFields } from './diary/entries.js';
 
 const TIME_FIELDS = ['occurredAt', 'sleepStart', 'sleepEnd'];
 
 /** An instant as the device's wall time and offset, such as 2027-01-05T08:00:00+01:00. */
 function withOffset(instant) {
-	const offset = -new Date(instant).getTimezoneOffset();
-	const wallTime = toIso(Date.parse(instant) + offset * MINUTE).replace(/(\.000)?Z$/, '');
-	return `${wallTime}${offset < 0 ? '-' : '+'}${clockOfMinute(Math.abs(offset))}`;
+	const offset = offsetAt(instant) / MINUTE;
+	const shown = toIso(wallTime(instant)).replace(/(\.000)?Z$/, '');
+	return `${shown}${offset < 0 ? '-' : '+'}${clockOfMinute(Math.abs(offset))}`;
 }
 
 function entryItem(entry, includeNotes) {

@@ -1,6 +1,9 @@
 // A "day" is a calendar date written YYYY-MM-DD, a "clock" is a wall time written HH:mm, and an
 // "instant" is anything `new Date` accepts. Days and clocks are in the device's current zone.
 import { DAY, EARLIEST_DAY, HOUR, LATEST_DAY, MINUTE } from '../constants/time.js';
+import { offsetAt } from './utcOffset.js';
+
+export { offsetAt };
 
 const twoDigits = (number) => (number < 10 ? `0${number}` : `${number}`);
 
@@ -8,21 +11,24 @@ export const toIso = (instant) => new Date(instant).toISOString();
 
 export const utcDayOf = (instant) => toIso(instant).slice(0, 10);
 
-// These two run for every entry of a search or export, where date-fns' `format` is too slow.
-export function dayOf(instant) {
-	const date = new Date(instant);
-	return `${date.getFullYear()}-${twoDigits(date.getMonth() + 1)}-${twoDigits(date.getDate())}`;
+/** An instant moved by its offset, so that its UTC fields are what the device's clocks showed. */
+export function wallTime(instant) {
+	const time = new Date(instant).getTime();
+	return time + offsetAt(time);
 }
 
-export function clockOf(instant) {
-	const date = new Date(instant);
-	return `${twoDigits(date.getHours())}:${twoDigits(date.getMinutes())}`;
+// These run for every entry of a search or export, where date-fns' `format` is too slow.
+export function dayOf(instant) {
+	const date = new Date(wallTime(instant));
+	return `${date.getUTCFullYear()}-${twoDigits(date.getUTCMonth() + 1)}-${twoDigits(date.getUTCDate())}`;
 }
 
 export function minuteOfDay(instant) {
-	const date = new Date(instant);
-	return date.getHours() * 60 + date.getMinutes();
+	const wall = wallTime(instant);
+	return Math.floor((wall - Math.floor(wall / DAY) * DAY) / MINUTE);
 }
+
+export const clockOf = (instant) => clockOfMinute(minuteOfDay(instant));
 
 export const clockOfMinute = (minute) =>
 	`${twoDigits(Math.floor(minute / 60))}:${twoDigits(minute % 60)}`;
@@ -52,8 +58,14 @@ export const isDay = (text) =>
 	utcDayOf(text) === text;
 
 /** How far the clocks went forward (positive) or back between two instants, in milliseconds. */
-export const clockShift = (from, to) =>
-	(new Date(from).getTimezoneOffset() - new Date(to).getTimezoneOffset()) * MINUTE;
+export const clockShift = (from, to) => offsetAt(to) - offsetAt(from);
+
+function firstShowing(wall) {
+	const byEarlierOffset = wall - offsetAt(wall - DAY);
+	if (wallTime(byEarlierOffset) === wall) return byEarlierOffset;
+	const byLaterOffset = wall - offsetAt(wall + DAY);
+	return wallTime(byLaterOffset) === wall ? byLaterOffset : byEarlierOffset;
+}
 
 /**
  * The instant at which a day shows a clock time. A time that the clocks skip moves forward. A time
@@ -62,7 +74,7 @@ export const clockShift = (from, to) =>
 export function atClock(day, clock, near) {
 	const [year, month, date] = day.split('-').map(Number);
 	const [hours, minutes] = clock.split(':').map(Number);
-	const first = new Date(year, month - 1, date, hours, minutes).getTime();
+	const first = firstShowing(Date.UTC(year, month - 1, date, hours, minutes));
 	if (!near) return first;
 
 	const repeat = -clockShift(first, near);

@@ -1,6 +1,6 @@
 // Dates and times as text.
 import { format } from 'date-fns/format';
-import { atClock, clockOf, dayOf, daysBetween } from './days.js';
+import { clockOf, dayOf, daysBetween } from './days.js';
 
 export function formatClock(clock, uses24Hours) {
 	if (uses24Hours) return clock;
@@ -10,8 +10,8 @@ export function formatClock(clock, uses24Hours) {
 
 export const formatTime = (instant, uses24Hours) => formatClock(clockOf(instant), uses24Hours);
 
-/** A day written with a date-fns pattern. */
-export const formatDayAs = (day, pattern) => format(atClock(day, '12:00'), pattern);
+/** A day written with a date-fns pattern. `Date` reads and writes it, so its offset cancels out. */
+export const formatDayAs = (day, pattern) => format(new Date(`${day}T12:00`), pattern);
 
 /** "Tue 5 Jan", with the year when it is not this one. */
 export const formatDate = (day, today) =>
