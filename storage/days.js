@@ -2,23 +2,44 @@
 import { DAY, EARLIEST_DAY, LATEST_DAY } from '@/constants/time';
 import { unique } from '@/lib/collections';
 import { dayOf, dayRange, dayStart, isDay, monthEnd, shiftDay, utcDayOf } from '@/lib/days';
-import { emptyDay } from '@/lib/diary/day';
-import { inTimeOrder } from '@/lib/diary/entries';
+import { daysFrom } from '@/lib/diary/day';
+import { LONGEST_EPISODE_DAYS } from '@/lib/diary/episodes';
 import { yieldToScreen } from '@/lib/slices';
-import { suffixesIn, listBucketKeys, readBuckets, bucketKey } from './buckets';
+import { suffixesIn, listBucketKeys, readBuckets, bucketKey, isBucketOf } from './buckets';
 import { ENTRIES } from './entries';
 import { DAILY_STEPS } from './steps';
 
 const FIRST_SLICE = 6;
 const LARGEST_SLICE = 48;
+// How many days either side of a range are read, in turn, until its episodes are whole.
+const MARGINS = [1, 4, LONGEST_EPISODE_DAYS + 1];
 
-/** The first and last local day on which a stored key can hold something, or null for other keys. */
-export function daysUnder(key) {
+const widened = ([from, to], margin) => [shiftDay(from, -margin), shiftDay(to, margin)];
+
+/** The first and last local day on which a stored key's rows can be dated, or null for other keys. */
+function datesUnder(key) {
 	const [utcDay] = suffixesIn([key], ENTRIES);
 	if (isDay(utcDay)) return [dayOf(Date.parse(utcDay)), dayOf(Date.parse(utcDay) + DAY - 1)];
 
 	const [month] = suffixesIn([key], DAILY_STEPS);
 	return isDay(`${month}-01`) ? [`${month}-01`, monthEnd(month)] : null;
+}
+
+/** The first and last local day that a stored key's rows can reach or touch, or null for other keys. */
+export function daysUnder(key) {
+	const dates = datesUnder(key);
+	// The second day after is for a whole 24 hours that span a 23-hour day.
+	return dates && isBucketOf(ENTRIES)(key)
+		? [shiftDay(dates[0], -1), shiftDay(dates[1], 2)]
+		: dates;
+}
+
+/** Whether a write to a key can change a range of days, if only by the far end of an episode. */
+export function canChangeDays(key, from, to) {
+	const dates = datesUnder(key);
+	if (!dates) return false;
+	const [first, last] = widened(dates, isBucketOf(ENTRIES)(key) ? MARGINS.at(-1) : 0);
+	return first <= to && last >= from;
 }
 
 const listStored = async () => {
@@ -31,37 +52,56 @@ const utcBounds = (from, to) => [utcDayOf(dayStart(from)), utcDayOf(dayStart(shi
 const between = (suffixes, first, last) =>
 	suffixes.filter((suffix) => suffix >= first && suffix <= last);
 
-async function readFrom({ utcDays, months }, from, to) {
-	const addresses = [
-		...between(utcDays, ...utcBounds(from, to)).map((suffix) => [ENTRIES, suffix]),
-		...between(months, from.slice(0, 7), to.slice(0, 7)).map((suffix) => [DAILY_STEPS, suffix]),
-	];
-	const days = new Map();
-	const dayAt = (day) => days.get(day) ?? days.set(day, emptyDay(day)).get(day);
-
-	(await readBuckets(addresses)).forEach(({ rows, unreadable }, index) => {
-		const [kind, suffix] = addresses[index];
-		for (const row of rows) {
-			if (kind === ENTRIES) dayAt(dayOf(row.occurredAt)).entries.push(row);
-			else dayAt(row.date).steps = row;
-		}
-		if (unreadable.length === 0) return;
-		for (const day of dayRange(...daysUnder(bucketKey(kind, suffix)))) dayAt(day).damaged = true;
-	});
-
-	const found = between([...days.keys()], from, to)
-		.sort()
-		.map(dayAt);
-	for (const { entries } of found) entries.sort(inTimeOrder);
-	return found;
+async function readRows(addresses) {
+	const buckets = await readBuckets(addresses);
+	const rowsOf = (kind) =>
+		buckets.flatMap(({ rows }, index) => (addresses[index][0] === kind ? rows : []));
+	const damagedDays = addresses
+		.filter((_, index) => buckets[index].unreadable.length > 0)
+		.flatMap((address) => dayRange(...datesUnder(bucketKey(...address))));
+	return { entries: rowsOf(ENTRIES), dailySteps: rowsOf(DAILY_STEPS), damagedDays };
 }
 
-/** The days that hold anything in an inclusive range, oldest first. */
+/** Without a list of what is `stored`, every key that could exist is tried. */
+async function readFrom(stored, from, to) {
+	const months = stored
+		? between(stored.months, from.slice(0, 7), to.slice(0, 7))
+		: unique(dayRange(from, to).map((day) => day.slice(0, 7)));
+
+	for (const margin of MARGINS) {
+		const [first, last] = widened(utcBounds(from, to), margin);
+		const utcDays = stored ? between(stored.utcDays, first, last) : dayRange(first, last);
+		const rows = await readRows([
+			...utcDays.map((suffix) => [ENTRIES, suffix]),
+			...months.map((suffix) => [DAILY_STEPS, suffix]),
+		]);
+		const days = daysFrom(rows).filter(({ day }) => day >= from && day <= to);
+		const [earliest, latest] = [Date.parse(first) + DAY, Date.parse(last) + DAY];
+		const isWhole = ({ start, end }) => start >= earliest && end < latest;
+		if (margin === MARGINS.at(-1) || days.every((day) => day.episodes.every(isWhole))) return days;
+	}
+}
+
+/** The days in an inclusive range that hold anything or that a symptom reaches, oldest first. */
 export async function readDays(from, to) {
 	// Past a few months, asking which keys exist is quicker than trying each one.
-	if (to > shiftDay(from, 100)) return readFrom(await listStored(), from, to);
-	const months = unique(dayRange(from, to).map((day) => day.slice(0, 7)));
-	return readFrom({ utcDays: dayRange(...utcBounds(from, to)), months }, from, to);
+	return readFrom(to > shiftDay(from, 100) ? await listStored() : null, from, to);
+}
+
+/** `{ from, to, days }` for all that a write to a key changed: its days, and its episodes' other days. */
+export async function readChangedDays(key) {
+	const near = daysUnder(key);
+	const days = await readDays(...near);
+	const ends = days.flatMap((day) => day.episodes).flatMap(({ start, end }) => [start, end]);
+	const bounds = [...near, ...ends.map(dayOf)].sort();
+	const [from, to] = [bounds[0], bounds.at(-1)];
+	return { from, to, days: from === near[0] && to === near[1] ? days : await readDays(from, to) };
+}
+
+/** The whole episode of which a stored entry is a piece, or null if it is not a symptom's. */
+export async function readEpisodeOf({ id, occurredAt }) {
+	const [day] = await readDays(dayOf(occurredAt), dayOf(occurredAt));
+	return day?.episodes.find(({ entries }) => entries.some((piece) => piece.id === id)) ?? null;
 }
 
 /**

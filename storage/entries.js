@@ -34,23 +34,29 @@ function checked(entry) {
 }
 
 /**
- * Saves entries, all or none. With `existing`, the first set of fields replaces its own; every
- * other set becomes a new entry. Resolves to `{ entries, undo }`; `undo` is null if nothing changed.
+ * Puts sets of fields in the place of `stored` entries, all or none. They pair up in order: a set left
+ * over becomes a new entry, and an entry left over is deleted. Resolves to `{ entries, undo }`;
+ * `undo` is null if nothing changed.
  */
-export async function saveEntries(fieldSets, existing = null) {
+export async function replaceEntries(stored, fieldSets) {
 	const now = Date.now();
-	const swaps = fieldSets.map((fields, index) =>
-		existing && index === 0
-			? { before: existing, after: revised(existing, fields, now) }
-			: {
-					before: null,
-					after: { id: newId(), ...fields, createdAt: toIso(now), updatedAt: toIso(now) },
-				},
+	const entries = fieldSets.map((fields, index) =>
+		checked(
+			stored[index]
+				? revised(stored[index], fields, now)
+				: { id: newId(), ...fields, createdAt: toIso(now), updatedAt: toIso(now) },
+		),
 	);
-	const entries = swaps.map(({ after }) => checked(after));
-	const changes = swaps.filter(({ before, after }) => before !== after);
+	const changes = [
+		...entries.map((after, index) => ({ before: stored[index] ?? null, after })),
+		...stored.slice(entries.length).map((before) => ({ before, after: null })),
+	].filter(({ before, after }) => before !== after);
 	return { entries, undo: changes.length ? await swapRows(ENTRIES, changes) : null };
 }
+
+/** Saves new entries. With `existing`, the first set of fields replaces its own. */
+export const saveEntries = (fieldSets, existing = null) =>
+	replaceEntries(existing ? [existing] : [], fieldSets);
 
 /** Resolves to the function that undoes it. */
 export const deleteEntry = (entry) => swapRows(ENTRIES, [{ before: entry, after: null }]);

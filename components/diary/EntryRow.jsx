@@ -1,27 +1,41 @@
 import { View } from 'react-native';
 import { openEntry } from '@/actions/navigation';
+import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { TABULAR, Text } from '@/components/ui/Text';
 import { CATEGORIES } from '@/constants/categories';
 import { useUses24Hours } from '@/hooks/useClock';
 import { classNames } from '@/lib/classNames';
-import { detailsOf, figureOf, titleOf } from '@/lib/diary/describe';
-import { dayVerdict } from '@/lib/diary/symptoms';
+import { figureOf, joinDetails, rowDetails, titleOf } from '@/lib/diary/describe';
+import { isFineDayMark, isRealSymptom } from '@/lib/diary/symptoms';
 import { formatTime } from '@/lib/format';
 import { CategoryIcon } from './CategoryIcon';
+import { SeverityBadge } from './SeverityBadge';
 
-export function EntryRow({ entry, className }) {
+const ICON_SIZE = 18;
+
+function RowIcon({ entry, isContinuing }) {
+	if (isContinuing) return <Icon name="return-down-forward" tint="symptom" size={ICON_SIZE} />;
+	if (isFineDayMark(entry)) return <Icon name="happy-outline" tint="good" size={ICON_SIZE} />;
+	return <CategoryIcon category={entry.category} size={ICON_SIZE} />;
+}
+
+/** Draws a Row of lib/diary/rows.js, whose fields are its props. It is one line when that fits. */
+export function EntryRow({ entry, episode, isContinuing, dayIntensity, className }) {
 	const uses24Hours = useUses24Hours();
 	const time = formatTime(entry.occurredAt, uses24Hours);
-	const details = detailsOf(entry, uses24Hours);
+	const details = rowDetails({ entry, episode, isContinuing, dayIntensity }, uses24Hours);
+	const note = entry.note?.replace(/\s+/g, ' ');
 	const figure = figureOf(entry);
 	const kind = entry.name && CATEGORIES[entry.category].label;
+	const standsOut = isRealSymptom(entry);
+	const spoken = [time, titleOf(entry), figure, joinDetails([...details, note]), kind];
 
 	return (
 		<Tappable
-			aria-label={[time, titleOf(entry), figure, details, kind].filter(Boolean).join(', ')}
+			aria-label={spoken.filter(Boolean).join(', ')}
 			className={classNames(
-				'min-h-14 flex-row flex-wrap content-center items-center gap-x-2 py-2',
+				'flex-row flex-wrap content-center items-center gap-x-2 py-1.5',
 				className,
 			)}
 			onPress={() => openEntry(entry)}
@@ -33,29 +47,25 @@ export function EntryRow({ entry, className }) {
 			>
 				{time}
 			</Text>
-			<View className="shrink grow basis-[10.6rem] flex-row items-center gap-2.5">
-				<CategoryIcon category={entry.category} />
-				<View className="flex-1">
-					<View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
-						<Text variant="strong" className="max-w-full">
-							{titleOf(entry)}
+			<View className="shrink grow basis-[10.6rem] flex-row items-center gap-2">
+				<RowIcon entry={entry} isContinuing={isContinuing} />
+				<View className="flex-1 flex-row flex-wrap items-baseline gap-x-2">
+					<Text variant={standsOut ? 'strong' : 'body'} className="max-w-full">
+						{titleOf(entry)}
+					</Text>
+					{details.length > 0 && (
+						<Text variant="secondary" className="max-w-full">
+							{joinDetails(details)}
 						</Text>
-						{figure && (
-							<Text
-								variant="strong"
-								style={TABULAR}
-								className={dayVerdict(entry.intensity) === 'bad' && 'text-danger'}
-							>
-								{figure}
-							</Text>
-						)}
-					</View>
-					{details !== '' && (
-						<Text variant="secondary" numberOfLines={entry.note ? 3 : undefined}>
-							{details}
+					)}
+					{Boolean(note) && (
+						<Text variant="secondary" numberOfLines={2} className="w-full">
+							{note}
 						</Text>
 					)}
 				</View>
+				{figure && standsOut && <SeverityBadge intensity={entry.intensity} />}
+				{figure && !standsOut && <Text style={TABULAR}>{figure}</Text>}
 			</View>
 		</Tappable>
 	);

@@ -5,7 +5,8 @@ import { Hint } from '@/components/ui/Hint';
 import { hasField } from '@/constants/categories';
 import { LIMITS } from '@/constants/limits';
 import { useNow } from '@/hooks/useClock';
-import { couldEndNow, minutesSince, splitByDay } from '@/lib/diary/episodes';
+import { couldEndNow, minutesSince } from '@/lib/diary/episodes';
+import { piecesOf } from '@/lib/diary/pieces';
 import { formatMinutes } from '@/lib/words';
 
 /** Fills in the duration of something still going on, or splits one too long for a single entry. */
@@ -30,10 +31,13 @@ export function EndedNow({ draft, saveAs, onChange }) {
 
 	function saveSplit() {
 		setEndedAt(null);
-		saveAs((entries) => entries.flatMap((fields) => splitByDay(fields, endedAt)))();
+		saveAs((entries) =>
+			entries.flatMap((fields) => piecesOf({ ...fields, durationMin: minutes })),
+		)();
 	}
 
-	const count = minutes > LIMITS.durationMin && splitByDay({ occurredAt: start }, endedAt).length;
+	const count =
+		minutes > LIMITS.durationMin && piecesOf({ occurredAt: start, durationMin: minutes }).length;
 	return (
 		<>
 			<Button label="Ended now" icon="stop-circle-outline" variant="secondary" onPress={end} />

@@ -1,8 +1,10 @@
 import { CATEGORIES, SLEEP_QUALITY_WORDS } from '../../constants/categories.js';
 import { LIMITS } from '../../constants/limits.js';
-import { formatTime } from '../format.js';
+import { dayOf } from '../days.js';
+import { formatDayAs, formatTime } from '../format.js';
 import { formatHours, formatMinutes } from '../words.js';
 import { isSleep, sleepHours } from './sleep.js';
+import { isRealSymptom } from './symptoms.js';
 
 export const joinDetails = (parts) => parts.filter(Boolean).join(' · ');
 
@@ -26,12 +28,25 @@ export const amountText = (entry) =>
 export const withAmount = (entry) => [entry.name, amountText(entry)].filter(Boolean).join(' ');
 
 /** The number that sums an entry up, if it has one: a sleep's hours or a symptom's intensity. */
-export const figureOf = (entry) =>
-	isSleep(entry) ? formatHours(sleepHours([entry])) : intensityText(entry);
+export function figureOf(entry) {
+	if (isSleep(entry)) return formatHours(sleepHours([entry]));
+	return isRealSymptom(entry) ? intensityText(entry) : null;
+}
 
-export function detailsOf(entry, uses24Hours) {
-	const own = isSleep(entry)
-		? [sleepTimesText(entry, uses24Hours), SLEEP_QUALITY_WORDS[entry.sleepQuality]]
-		: [amountText(entry)];
-	return joinDetails([...own, entry.note?.replace(/\s+/g, ' ')]);
+/** What a row says after its name, apart from its figure and its note. */
+export function rowDetails({ entry, episode, isContinuing, dayIntensity = null }, uses24Hours) {
+	if (isSleep(entry)) {
+		return [sleepTimesText(entry, uses24Hours), SLEEP_QUALITY_WORDS[entry.sleepQuality]].filter(
+			Boolean,
+		);
+	}
+	const length = durationText(entry);
+	const isMilderHere = dayIntensity !== null && dayIntensity < entry.intensity;
+	return [
+		isContinuing && `Continuing from ${formatDayAs(dayOf(entry.occurredAt), 'EEE d MMM')}`,
+		entry.amount,
+		entry.bodyArea,
+		length && (episode?.isOpen ? `at least ${length}` : length),
+		isMilderHere && `${intensityText({ intensity: dayIntensity })} on this day`,
+	].filter(Boolean);
 }

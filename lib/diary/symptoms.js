@@ -20,9 +20,13 @@ export function highestPain(entries) {
 	return rated.length ? Math.max(...rated.map((entry) => entry.intensity)) : null;
 }
 
-/** A day's pain for the chart and the analysis: 0 on a logged day with no symptom, null if unknown. */
+/**
+ * A day's pain: 0 on a logged day with no symptom, null if unknown. A real symptom outranks
+ * "No symptoms", even one that was not rated.
+ */
 export function dayPain(entries) {
-	if (entries.some(isSymptom)) return highestPain(entries);
+	const symptoms = entries.filter(isRealSymptom);
+	if (symptoms.length) return highestPain(symptoms);
 	return entries.length ? 0 : null;
 }
 

@@ -8,7 +8,7 @@ import { dayOf, toIso } from '../days.js';
 import { entryFields, isTooFarAhead } from '../diary/entries.js';
 import { nameKey, repeatOf } from '../diary/names.js';
 import { isSleep, spanOf } from '../diary/sleep.js';
-import { typedText, typedWholeNumber } from '../typed.js';
+import { typedDuration, typedText } from '../typed.js';
 import { momentAt } from './momentDraft.js';
 import { draftSpan, sleepDraft } from './sleepDraft.js';
 
@@ -105,7 +105,7 @@ export const fieldSetsOf = (draft) =>
 			name: typedText(item.name),
 			amount: typedText(item.amount),
 			bodyArea: typedText(item.bodyArea),
-			durationMin: typedWholeNumber(item.durationMin),
+			durationMin: typedDuration(item.durationMin),
 			intensity: draft.intensity,
 			sleepQuality: draft.sleepQuality,
 			note: typedText(draft.note),
