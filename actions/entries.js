@@ -1,7 +1,7 @@
 import { hapticSuccess } from '@/device/haptics';
 import { unique } from '@/lib/collections';
 import { dayOf } from '@/lib/days';
-import { figureOf, titleOf } from '@/lib/diary/describe';
+import { figureOf, titleOf, withAmount } from '@/lib/diary/describe';
 import { repeatOf } from '@/lib/diary/names';
 import { followsGoingToBed, isSleep } from '@/lib/diary/sleep';
 import { formatDay } from '@/lib/format';
@@ -10,14 +10,22 @@ import { deleteEntry, saveEntries } from '@/storage/entries';
 import { readSettings, updateSettings } from '@/storage/settings';
 import { notify, reportingFailure } from './notices';
 
-// More would make the toast cover the rows that it is about.
+// More would make the toast cover the rows that it is about. Every dose is named even so.
 const MOST_NAMED = 2;
 
-function savedText(entries, existing, expectedDay) {
+function namesText(entries) {
+	const doses = entries.filter((entry) => entry.category === 'medication');
+	const rest = entries.filter((entry) => !doses.includes(entry));
 	const label = (entry) => [titleOf(entry), figureOf(entry)].filter(Boolean).join(' ');
-	const labels = unique(entries.map(label));
-	const names =
-		labels.length > MOST_NAMED ? countOf(entries.length, 'entry', 'entries') : listOf(labels);
+	const labels = unique(rest.map(label));
+	return listOf([
+		...doses.map(withAmount),
+		...(labels.length > MOST_NAMED ? [countOf(labels.length, 'entry', 'entries')] : labels),
+	]);
+}
+
+function savedText(entries, existing, expectedDay) {
+	const names = namesText(entries);
 	const day = dayOf(entries[0].occurredAt);
 	if (day === expectedDay) return `Saved ${names}`;
 	return `${existing ? 'Moved' : 'Saved'} ${names} to ${formatDay(day, dayOf(Date.now()))}`;

@@ -42,7 +42,7 @@ export const typedDecimal = reader((plain) =>
 
 const UNITS = [
 	['d|days?', 1440],
-	['h|hrs?|hours?', 60],
+	['h|hrs?|hours?|std', 60],
 	['m|mins?|minutes?', 1],
 	['s|secs?|seconds?', 1 / 60],
 ];

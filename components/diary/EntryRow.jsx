@@ -20,8 +20,11 @@ function RowIcon({ entry, isContinuing }) {
 	return <CategoryIcon category={entry.category} size={ICON_SIZE} />;
 }
 
-/** Draws a Row of lib/diary/rows.js, whose fields are its props. It is one line when that fits. */
-export function EntryRow({ entry, episode, isContinuing, dayIntensity, className }) {
+/**
+ * Draws a Row of lib/diary/rows.js, whose fields are its props. It is one line when that fits.
+ * A preview is of an entry that is not stored, so it opens nothing.
+ */
+export function EntryRow({ entry, episode, isContinuing, dayIntensity, isPreview, className }) {
 	const uses24Hours = useUses24Hours();
 	const time = formatTime(entry.occurredAt, uses24Hours);
 	const details = rowDetails({ entry, episode, isContinuing, dayIntensity }, uses24Hours);
@@ -30,15 +33,16 @@ export function EntryRow({ entry, episode, isContinuing, dayIntensity, className
 	const kind = entry.name && CATEGORIES[entry.category].label;
 	const standsOut = isRealSymptom(entry);
 	const spoken = [time, titleOf(entry), figure, joinDetails([...details, note]), kind];
+	const Frame = isPreview ? View : Tappable;
 
 	return (
-		<Tappable
+		<Frame
 			aria-label={spoken.filter(Boolean).join(', ')}
 			className={classNames(
-				'flex-row flex-wrap content-center items-center gap-x-2 py-1.5',
+				'min-h-11 flex-row flex-wrap content-center items-center gap-x-2 py-1.5',
 				className,
 			)}
-			onPress={() => openEntry(entry)}
+			{...(isPreview ? { accessible: true, role: 'group' } : { onPress: () => openEntry(entry) })}
 		>
 			<Text
 				variant="secondary"
@@ -67,6 +71,6 @@ export function EntryRow({ entry, episode, isContinuing, dayIntensity, className
 				{figure && standsOut && <SeverityBadge intensity={entry.intensity} />}
 				{figure && !standsOut && <Text style={TABULAR}>{figure}</Text>}
 			</View>
-		</Tappable>
+		</Frame>
 	);
 }

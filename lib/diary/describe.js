@@ -1,6 +1,7 @@
 import { CATEGORIES, SLEEP_QUALITY_WORDS } from '../../constants/categories.js';
 import { LIMITS } from '../../constants/limits.js';
 import { dayOf } from '../days.js';
+import { isolated } from '../direction.js';
 import { formatDayAs, formatTime } from '../format.js';
 import { formatHours, formatMinutes } from '../words.js';
 import { isSleep, sleepHours } from './sleep.js';
@@ -8,7 +9,7 @@ import { isRealSymptom } from './symptoms.js';
 
 export const joinDetails = (parts) => parts.filter(Boolean).join(' · ');
 
-export const titleOf = (entry) => entry.name ?? CATEGORIES[entry.category].label;
+export const titleOf = (entry) => isolated(entry.name) ?? CATEGORIES[entry.category].label;
 
 const intensityText = ({ intensity }) =>
 	intensity === null ? null : `${intensity}/${LIMITS.intensity}`;
@@ -23,9 +24,10 @@ const durationText = ({ durationMin }) => durationMin !== null && formatMinutes(
 
 /** The amount, dose, body area and duration that an entry has. */
 export const amountText = (entry) =>
-	joinDetails([entry.amount, entry.bodyArea, durationText(entry)]);
+	joinDetails([isolated(entry.amount), isolated(entry.bodyArea), durationText(entry)]);
 
-export const withAmount = (entry) => [entry.name, amountText(entry)].filter(Boolean).join(' ');
+export const withAmount = (entry) =>
+	[isolated(entry.name), amountText(entry)].filter(Boolean).join(' ');
 
 /** The number that sums an entry up, if it has one: a sleep's hours or a symptom's intensity. */
 export function figureOf(entry) {
@@ -44,8 +46,8 @@ export function rowDetails({ entry, episode, isContinuing, dayIntensity = null }
 	const isMilderHere = dayIntensity !== null && dayIntensity < entry.intensity;
 	return [
 		isContinuing && `Continuing from ${formatDayAs(dayOf(entry.occurredAt), 'EEE d MMM')}`,
-		entry.amount,
-		entry.bodyArea,
+		isolated(entry.amount),
+		isolated(entry.bodyArea),
 		length && (episode?.isOpen ? `at least ${length}` : length),
 		isMilderHere && `${intensityText({ intensity: dayIntensity })} on this day`,
 	].filter(Boolean);

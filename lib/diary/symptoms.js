@@ -40,3 +40,10 @@ export function dayVerdict(pain) {
 /** The step of the palette's severity ramp for an intensity from 1 up. */
 export const severityOf = (intensity) =>
 	({ good: 'mild', bad: 'severe' })[dayVerdict(intensity)] ?? 'moderate';
+
+const SEVERITY_WORDS = { mild: 'Mild', moderate: 'Moderate', severe: 'Severe' };
+const END_WORDS = { 0: 'None', 10: 'Worst' };
+
+/** The word that anchors an intensity from 0 to 10. */
+export const intensityWord = (intensity) =>
+	END_WORDS[intensity] ?? SEVERITY_WORDS[severityOf(intensity)];
