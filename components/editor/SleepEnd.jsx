@@ -12,11 +12,11 @@ const NUDGES = [
 	{ minutes: 15, label: '+15', spoken: '15 minutes later' },
 ];
 
-export function SleepEnd({ label, error, onNudge, ...inputs }) {
+export function SleepEnd({ label, error, below, onNudge, ...inputs }) {
 	const today = useToday();
 	const { instant } = inputs.moment;
 	return (
-		<Field error={error}>
+		<Field error={error} below={below}>
 			<View className="flex-row flex-wrap items-center gap-2">
 				<View className="max-w-full grow">
 					<Text variant="strong">{label}</Text>

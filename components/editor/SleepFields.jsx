@@ -1,3 +1,5 @@
+import { useState } from 'react';
+import { Button } from '@/components/ui/Button';
 import { Chip, ChipStrip } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';
 import { MINUTE } from '@/constants/time';
@@ -5,6 +7,7 @@ import { useToday } from '@/hooks/useClock';
 import { dayOf, wholeMinute } from '@/lib/days';
 import { napDraft } from '@/lib/drafts/sleepDefaults';
 import {
+	longReading,
 	nudged,
 	withBedClock,
 	withBedDate,
@@ -17,10 +20,14 @@ import { SleepEnd } from './SleepEnd';
 import { SleepLength } from './SleepLength';
 
 const NAP_MINUTES = [20, 30, 45, 60, 90, 120];
+const LONG_READINGS = { bed: 'Bedtime was the day before', wake: 'Woke up the day after' };
 
 export function SleepFields({ draft, errors, existing, onChange }) {
 	const { sleep } = draft;
-	const isForToday = dayOf(draft.when.instant) === useToday();
+	const today = useToday();
+	// An editor that is open as midnight passes is still for today.
+	const [isForToday] = useState(dayOf(draft.when.instant) === today);
+	const reading = longReading(sleep);
 	const set = (next) => onChange({ sleep: next });
 
 	return (
@@ -40,6 +47,15 @@ export function SleepFields({ draft, errors, existing, onChange }) {
 				moment={sleep.wake}
 				day={sleep.wakeDay}
 				error={(errors.sleepEnd ?? errors.occurredAt)?.message}
+				below={
+					reading && (
+						<Button
+							label={LONG_READINGS[reading.end]}
+							variant="secondary"
+							onPress={() => set(reading?.sleep)}
+						/>
+					)
+				}
 				onDay={(day) => set(withWakeDate(sleep, day))}
 				onClock={(clock) => set(withWakeClock(sleep, clock, Date.now()))}
 				onNudge={(minutes) => set(nudged(sleep, 'wake', minutes))}

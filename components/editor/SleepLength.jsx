@@ -2,7 +2,6 @@ import { View } from 'react-native';
 import { CategoryIcon } from '@/components/diary/CategoryIcon';
 import { Hint } from '@/components/ui/Hint';
 import { Text } from '@/components/ui/Text';
-import { LIMITS } from '@/constants/limits';
 import { MINUTE } from '@/constants/time';
 import { useDays } from '@/hooks/data/useDays';
 import { useUses24Hours } from '@/hooks/useClock';
@@ -37,11 +36,8 @@ function Overlap({ span, ownId }) {
 /** How long the drafted sleep is, and anything surprising about that. */
 export function SleepLength({ sleep, ownId }) {
 	const span = draftSpan(sleep);
-	if (span.end === null) {
-		return (
-			<Hint>{`More than ${LIMITS.sleepHours} hours have passed since you went to bed. When did you wake up?`}</Hint>
-		);
-	}
+	if (span.end === null)
+		return <Hint>It is a while since you went to bed. When did you wake up?</Hint>;
 	const hasLength = span.end > span.start;
 	return (
 		<View className="gap-2">
@@ -54,6 +50,11 @@ export function SleepLength({ sleep, ownId }) {
 					</Text>
 				)}
 			</View>
+			{sleep.usuallyBroken && (
+				<Hint>
+					Your usual night is broken. Save each part by itself to leave out the time awake.
+				</Hint>
+			)}
 			{hasLength && <ClockChange span={span} />}
 			{hasLength && <Overlap span={span} ownId={ownId} />}
 		</View>

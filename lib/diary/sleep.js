@@ -1,7 +1,13 @@
 import { HOUR } from '../../constants/time.js';
 
 const TENTH_OF_HOUR = HOUR / 10;
-const LONGEST_WAIT_FOR_SLEEP = 6 * HOUR;
+const LONGEST_WAIT_FOR_SLEEP = 12 * HOUR;
+
+/** Anything shorter is a nap. */
+export const SHORTEST_NIGHT = 3 * HOUR;
+
+/** Anything longer is more likely a slip than a sleep, so it is never assumed. */
+export const LONGEST_NIGHT = 16 * HOUR;
 
 export const isSleep = (entry) => entry.category === 'sleep';
 
@@ -9,6 +15,8 @@ export const spanOf = (sleep) => ({
 	start: Date.parse(sleep.sleepStart),
 	end: Date.parse(sleep.sleepEnd),
 });
+
+export const lengthOf = ({ start, end }) => end - start;
 
 export const spansOverlap = (a, b) => a.start < b.end && b.start < a.end;
 
@@ -29,13 +37,16 @@ export function sleepHours(entries) {
 	return sleeps.length ? coveredHours(sleeps.map(spanOf)) : null;
 }
 
-export function longestSleep(entries) {
-	const length = (sleep) => spanOf(sleep).end - spanOf(sleep).start;
-	return entries.filter(isSleep).sort((a, b) => length(b) - length(a))[0] ?? null;
+/** Whether a span starts too late to be the sleep that followed going to bed at `instant`. */
+export const isLaterSleep = (span, instant) => span.start >= instant + LONGEST_WAIT_FOR_SLEEP;
+
+/**
+ * Whether a sleep leaves nothing to log for going to bed at `instant`. Only a later nap does not,
+ * unless it is itself the answer to "I'm up".
+ */
+export function endsTimeInBed(span, instant, isUp) {
+	const isLaterNap = !isUp && isLaterSleep(span, instant) && lengthOf(span) < SHORTEST_NIGHT;
+	return span.end > instant && !isLaterNap;
 }
 
-/** Whether a sleep is the one that began with going to bed at `instant`, however late it came. */
-export function followsGoingToBed(sleep, instant) {
-	const { start, end } = spanOf(sleep);
-	return end > instant && start < instant + LONGEST_WAIT_FOR_SLEEP;
-}
+export const followsGoingToBed = (sleep, instant) => endsTimeInBed(spanOf(sleep), instant, false);

@@ -6,7 +6,14 @@ import { clockOf, clockShift, dayOf } from '../../days';
 import { sleepHours } from '../../diary/sleep';
 import { draftOf } from '../entryDraft';
 import { wasSkipped } from '../momentDraft';
-import { nudged, withBedClock, withBedDate, withWakeClock, withWakeDate } from '../sleepDraft';
+import {
+	longReading,
+	nudged,
+	withBedClock,
+	withBedDate,
+	withWakeClock,
+	withWakeDate,
+} from '../sleepDraft';
 
 const OUT_OF_ORDER = { errors: { sleepEnd: 'Wake time must be after bedtime' } };
 
@@ -59,6 +66,40 @@ describe.each(Object.keys(ORDERS))('with no date touched, %s', (order) => {
 		expect(enter(now, bed, wake)).toEqual(expected);
 	});
 
+	test('an editor that was opened before midnight takes the sleep that ended after it', () => {
+		setNow('2026-07-20T23:58');
+		const sleep = offeredSleep();
+		setNow('2026-07-21T00:03');
+		expect(outcome(saveSleep(ORDERS[order](sleep, '22:30', '00:01')))).toEqual([
+			'2026-07-20 22:30',
+			'2026-07-21 00:01',
+			1.5,
+		]);
+	});
+
+	test.each([
+		['20T22:00', '20T23:45', '20 23:50', '21 00:30'],
+		['20T22:00', '20T23:45', '21 00:30', '21 07:00'],
+		['20T23:00', '21T06:30', '21 09:00', '21 16:00'],
+		['21T00:30', '21T07:00', '20 21:00', '20 23:30'],
+		['21T15:00', '21T16:00', '20 23:00', '21 07:30'],
+	])('a sleep stored as %s to %s, with both times changed, is %s to %s', (from, to, bed, wake) => {
+		const result = edit(`2026-07-${from}`, `2026-07-${to}`, (sleep) =>
+			ORDERS[order](sleep, bed.slice(3), wake.slice(3)),
+		);
+		expect(outcome(result).slice(0, 2)).toEqual([`2026-07-${bed}`, `2026-07-${wake}`]);
+	});
+
+	test('14:00 to 07:00 is refused, and can be read as starting the day before', () => {
+		setNow('2026-07-21T08:00');
+		const refused = ORDERS[order](offeredSleep(), '14:00', '07:00');
+		expect(outcome(saveSleep(refused))).toEqual(OUT_OF_ORDER);
+		const { end, sleep } = longReading(refused);
+		expect(end).toBe('bed');
+		expect(outcome(saveSleep(sleep))).toEqual(['2026-07-20 14:00', '2026-07-21 07:00', 17]);
+		expect(longReading(sleep)).toBeNull();
+	});
+
 	test('the wake time falls on the day being viewed', () => {
 		expect(enter('2026-07-21T02:00', '23:00', '06:30', { day: '2026-07-10' })).toEqual([
 			'2026-07-09 23:00',
@@ -81,6 +122,26 @@ describe('a saved sleep', () => {
 	])('from 23:00 to %s, with its bedtime changed to %s, is %j', (wake, bed, expected) => {
 		const result = edit('2026-07-20T23:00', `2026-07-21T${wake}`, (s) => withBedClock(s, bed));
 		expect(outcome(result)).toEqual(expected);
+	});
+
+	test.each([
+		['20T23:45', '00:15', ['2026-07-20 22:00', '2026-07-21 00:15', 2.3]],
+		['21T00:10', '23:50', ['2026-07-20 22:00', '2026-07-20 23:50', 1.8]],
+		['21T06:30', '14:00', ['2026-07-20 22:00', '2026-07-21 14:00', 16]],
+		['21T06:30', '14:01', OUT_OF_ORDER],
+		['21T06:30', '22:00', OUT_OF_ORDER],
+	])('from 22:00 to %s, with its wake time changed to %s, is %j', (wake, clock, expected) => {
+		const result = edit('2026-07-20T22:00', `2026-07-${wake}`, (s) => wakeAt(s, clock));
+		expect(outcome(result)).toEqual(expected);
+	});
+
+	test('with a refused wake time can be read as ending the day after', () => {
+		const result = edit('2026-07-20T22:00', '2026-07-21T06:30', (s) => {
+			const { end, sleep } = longReading(wakeAt(s, '17:00'));
+			expect(end).toBe('wake');
+			return sleep;
+		});
+		expect(outcome(result)).toEqual(['2026-07-20 22:00', '2026-07-21 17:00', 19]);
 	});
 
 	test('moves whole when only its wake date changes', () => {

@@ -9,16 +9,14 @@ afterEach(() => jest.useRealTimers());
 
 test('a forgotten bedtime corrected past midnight stays in its own night', () => {
 	setNow('2027-01-06T12:00');
-	const overdue = offeredSleep({ wentToBedAt: iso('2027-01-03T23:00') });
+	const overdue = offeredSleep({ wentToBedAt: iso('2027-01-03T23:00'), isUp: true });
 	const corrected = withWakeClock(withBedClock(overdue, '00:30'), '07:00', Date.now());
 	expect(draftSpan(corrected)).toEqual(span('2027-01-04T00:30', '2027-01-04T07:00'));
 });
 
 test('a wake time picked after a nudge across midnight stays on the day reached', () => {
 	setNow('2027-01-06T12:00');
-	const stored = sleepDraft(span('2027-01-03T22:00', '2027-01-04T00:10'), {
-		wakeDay: '2027-01-04',
-	});
+	const stored = sleepDraft(span('2027-01-03T22:00', '2027-01-04T00:10'));
 	const picked = withWakeClock(nudged(stored, 'wake', -15), '23:50', Date.now());
 	expect(draftSpan(picked)).toEqual(span('2027-01-03T22:00', '2027-01-03T23:50'));
 });
