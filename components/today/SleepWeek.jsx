@@ -1,48 +1,68 @@
 import { View } from 'react-native';
-import { Text } from '@/components/ui/Text';
+import { TABULAR, Text } from '@/components/ui/Text';
 import { classNames } from '@/lib/classNames';
+import { sum } from '@/lib/collections';
 import { sleepHours } from '@/lib/diary/sleep';
 import { formatDayAs } from '@/lib/format';
-import { formatHours } from '@/lib/words';
+import { countOf, formatHours, formatTenths } from '@/lib/words';
 
-const TALLEST = 34;
 const FULL_BAR_HOURS = 9;
 
-export function SleepWeek({ week }) {
-	const nights = week.map(({ day, entries }) => ({ day, hours: sleepHours(entries) }));
-	const scale = TALLEST / Math.max(FULL_BAR_HOURS, ...nights.map(({ hours }) => hours));
-	const spoken = nights.map(
-		({ day, hours }) =>
-			`${formatDayAs(day, 'EEEE')} ${hours === null ? 'not logged' : formatHours(hours)}`,
-	);
+function barsOf(week, tallest) {
+	const totals = week.map(({ entries }) => sleepHours(entries));
+	const scale = tallest / Math.max(FULL_BAR_HOURS, ...totals);
+	return totals.map((hours, index) => {
+		const fill = index === week.length - 1 ? 'bg-sleep' : 'bg-sleep/60';
+		return {
+			day: week[index].day,
+			hours,
+			fill: hours === null ? 'bg-line' : fill,
+			height: Math.max(2, hours * scale),
+		};
+	});
+}
 
+function spoken(bars) {
+	const hoursText = (hours) => (hours === null ? 'not logged' : formatHours(hours));
+	return bars.map(({ day, hours }) => `${formatDayAs(day, 'EEEE')} ${hoursText(hours)}`).join(', ');
+}
+
+export function SleepSparkline({ week }) {
+	const bars = barsOf(week, 14);
 	return (
 		<View
 			role="img"
-			aria-label={`Last seven days: ${spoken.join(', ')}`}
-			className="flex-row gap-0.5"
+			aria-label={`Last seven days: ${spoken(bars)}`}
+			className="h-3.5 flex-row items-end gap-px min-[360px]:mr-1 min-[360px]:gap-0.5"
 		>
-			{nights.map(({ day, hours }, index) => (
-				<View key={day} className="w-3 items-center gap-0.5 min-[360px]:w-4">
-					<View
-						className="w-full items-center justify-end border-b border-line"
-						style={{ height: TALLEST + 1 }}
-					>
-						{hours !== null && (
-							<View
-								className={classNames(
-									'w-2 rounded-sm',
-									index === nights.length - 1 ? 'bg-sleep' : 'bg-sleep/60',
-								)}
-								style={{ height: Math.max(2, hours * scale) }}
-							/>
-						)}
-					</View>
-					<Text variant="caption" allowFontScaling={false} className="text-[11px] leading-[14px]">
-						{formatDayAs(day, 'EEEEE')}
-					</Text>
-				</View>
+			{bars.map(({ day, fill, height }) => (
+				<View key={day} className={classNames('w-[3px] rounded-sm', fill)} style={{ height }} />
 			))}
 		</View>
+	);
+}
+
+export function SleepWeek({ week }) {
+	const bars = barsOf(week, 44);
+	const logged = bars.flatMap(({ hours }) => hours ?? []);
+	return (
+		<>
+			<View accessible role="img" aria-label={spoken(bars)} className="flex-row items-end">
+				{bars.map(({ day, hours, fill, height }) => (
+					<View key={day} className="flex-1 items-center gap-1">
+						<Text allowFontScaling={false} className="text-[12px] leading-[14px]" style={TABULAR}>
+							{hours === null ? '–' : formatTenths(hours)}
+						</Text>
+						<View className={classNames('w-5 rounded', fill)} style={{ height }} />
+						<Text allowFontScaling={false} className="text-[11px] leading-[14px] text-muted">
+							{formatDayAs(day, 'EEE')}
+						</Text>
+					</View>
+				))}
+			</View>
+			<Text variant="secondary" className="text-center">
+				{`Average ${formatHours(sum(logged) / logged.length)} over ${countOf(logged.length, 'logged day')}`}
+			</Text>
+		</>
 	);
 }
