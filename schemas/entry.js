@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { CATEGORY_FIELDS, CATEGORY_KEYS, hasField } from '../constants/categories.js';
 import { LIMITS } from '../constants/limits.js';
 import { HOUR } from '../constants/time.js';
-import { textUpTo, utcTime, wholeNumber } from './fields.js';
+import { rowId, textUpTo, utcTime, wholeNumber } from './fields.js';
 
 /** Why a sleep between two instants cannot be saved, or null when it can. */
 function sleepSpanProblem(start, end) {
@@ -18,6 +18,10 @@ export const ALONGSIDE_FIELD_ERRORS = {
 	when: ({ value }) => CATEGORY_KEYS.includes(value?.category),
 };
 
+// A field may hold anything here, even an object that throws when it is turned into text.
+const textOf = (value) => (typeof value === 'string' ? value : '');
+const instantOf = (value) => Date.parse(textOf(value));
+
 function checkCategoryRules(entry, context) {
 	const refuse = (field, message) => context.addIssue({ code: 'custom', path: [field], message });
 
@@ -26,15 +30,15 @@ function checkCategoryRules(entry, context) {
 			refuse(field, `Must be empty in a ${entry.category} entry`);
 		}
 	}
-	if (hasField(entry.category, 'name') && !String(entry.name ?? '').trim())
+	if (hasField(entry.category, 'name') && !textOf(entry.name).trim())
 		refuse('name', 'Enter a name');
 	if (entry.category !== 'sleep') return;
 
-	const end = Date.parse(entry.sleepEnd);
-	const problem = sleepSpanProblem(Date.parse(entry.sleepStart), end);
+	const end = instantOf(entry.sleepEnd);
+	const problem = sleepSpanProblem(instantOf(entry.sleepStart), end);
 	if (entry.sleepEnd === null) refuse('sleepEnd', 'Choose the wake time');
 	else if (problem) refuse('sleepEnd', problem);
-	else if (Date.parse(entry.occurredAt) !== end) refuse('occurredAt', 'Must equal the wake time');
+	else if (instantOf(entry.occurredAt) !== end) refuse('occurredAt', 'Must equal the wake time');
 }
 
 /** An entry's own fields with its times read by `time`, and any `extra` fields beside them. */
@@ -57,7 +61,7 @@ export const entryFieldsSchema = (time, extra = {}) =>
 		.superRefine(checkCategoryRules, ALONGSIDE_FIELD_ERRORS);
 
 export const entrySchema = entryFieldsSchema(utcTime, {
-	id: z.uuid(),
+	id: rowId,
 	createdAt: utcTime,
 	updatedAt: utcTime,
 });

@@ -6,11 +6,23 @@ const upTo = (words, limit, unit = '') => ({
 	error: () => `${words} ${limit.toLocaleString('en-US')}${unit}`,
 });
 
+const MOST_UNITS_IN_A_LETTER = 4;
+// No writing needs more than 30 marks on one letter, by Unicode's stream-safe rule.
+const PILE_OF_MARKS = /\p{M}{31}/u;
+
 // An emoji or an accented letter counts once, however the keyboard encoded it.
-const fits = (text, limit) => text.length <= limit || [...text.normalize()].length <= limit;
+function fits(text, limit) {
+	if (text.length <= limit) return true;
+	// These come first because `normalize` takes quadratic time over a pile of marks.
+	if (text.length > limit * MOST_UNITS_IN_A_LETTER || PILE_OF_MARKS.test(text)) return false;
+	return [...text.normalize()].length <= limit;
+}
 
 export const textUpTo = (limit) =>
 	z.string().refine((text) => fits(text, limit), upTo('Use at most', limit, ' characters'));
+
+/** A UUID is the same in either case. */
+export const rowId = z.uuid().toLowerCase();
 
 export function wholeNumber(min, max) {
 	const range = upTo(`Enter a number from ${min} to`, max);
