@@ -2,12 +2,13 @@ import { unique } from '@/lib/collections';
 import { DiaryError } from '@/lib/errors';
 import { editBuckets } from './buckets';
 
-const same = (a, b) => JSON.stringify(a) === JSON.stringify(b);
+const isIdentical = (a, b) => JSON.stringify(a) === JSON.stringify(b);
 
 const STALE = 'This was changed somewhere else. Close it and open it again.';
 const TOO_LATE = "Can't undo, because this has changed since.";
 
 function swap(kind, swaps, conflict, expectedGeneration) {
+	const isSame = kind.isSame ?? isIdentical;
 	const rowsInvolved = swaps.flatMap(({ before, after }) => [before, after]).filter(Boolean);
 	const suffixes = unique(rowsInvolved.map(kind.suffixOf));
 
@@ -21,7 +22,7 @@ function swap(kind, swaps, conflict, expectedGeneration) {
 				const { rows } = bucketOf(before ?? after);
 				const index = rows.findIndex((row) => kind.idOf(row) === kind.idOf(before ?? after));
 				const found = rows[index] ?? null;
-				if (before !== undefined && !same(found, before)) throw new DiaryError(conflict);
+				if (before !== undefined && !isSame(found, before)) throw new DiaryError(conflict);
 
 				if (found && after && bucketOf(after).rows === rows) {
 					rows[index] = after;
@@ -40,7 +41,8 @@ function swap(kind, swaps, conflict, expectedGeneration) {
  * Swaps rows, all or none. In each `{ before, after }`, a null `before` adds and a null `after`
  * deletes. A row that no longer equals `before` refuses the whole write, so neither a stale editor
  * nor an Undo overwrites a later change; leave `before` out to replace whatever is there.
- * `kind` also needs `suffixOf` and `idOf`. Resolves to the function that undoes it.
+ * `kind` also needs `suffixOf` and `idOf`, and may have its own `isSame`.
+ * Resolves to the function that undoes it.
  */
 export async function swapRows(kind, swaps) {
 	const { generation, reversed } = await swap(kind, swaps, STALE);
