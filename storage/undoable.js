@@ -5,7 +5,7 @@ import { editBuckets } from './buckets';
 const isIdentical = (a, b) => JSON.stringify(a) === JSON.stringify(b);
 
 const STALE = 'This was changed somewhere else. Close it and open it again.';
-const TOO_LATE = "Can't undo, because this has changed since.";
+export const TOO_LATE = "Can't undo, because this has changed since.";
 
 function swap(kind, swaps, conflict, expectedGeneration) {
 	const isSame = kind.isSame ?? isIdentical;
