@@ -1,0 +1,167 @@
+// Lays a diary's rows out on one line of days. From here on a `day` is an index into that line, a
+// `clock` is minutes since midnight, and other times are minutes since the line began.
+import { STEPS } from '../../constants/categories.js';
+import { HOUR, MINUTE } from '../../constants/time.js';
+import { groupBy, unique } from '../collections.js';
+import { dayOf, daysBetween, minuteOfDay, shiftDay } from '../days.js';
+import { episodesOf } from '../diary/episodes.js';
+import { nameKey } from '../diary/names.js';
+import { isSleep, longestSleep, sleepHours, spanOf } from '../diary/sleep.js';
+import { isFineDayMark, isSymptom } from '../diary/symptoms.js';
+import { lastLoggedYear, LONGEST_BREAK } from './span.js';
+import { middleOf } from './statistics.js';
+import { DAY_MINUTES } from './thresholds.js';
+
+/**
+ * One food, drink or activity entry.
+ * @typedef {{ entry: object, index: number, day: number, clock: number, at: number, isUntimed: boolean }} Taking
+ *
+ * @typedef {object} LaidOutDay
+ * @property {string} date
+ * @property {number} weekday From 0 for Monday
+ * @property {boolean} isWeekend
+ * @property {boolean} isLogged Whether it has an entry, or an episode reaches it
+ * @property {boolean} isReported Whether it says anything about symptoms
+ * @property {boolean} isKept Whether what it leaves out can be taken not to have happened
+ * @property {boolean} isMarkedFine
+ * @property {Taking[]} takings
+ * @property {object[]} night The entries of the sleep that led into it
+ * @property {?number} sleepHours
+ * @property {?number} sleepQuality
+ * @property {?number} steps
+ *
+ * @typedef {object} LaidOutSymptom
+ * @property {string} key
+ * @property {string} name
+ * @property {{ entry: object, day: number, clock: number, at: number, end: number, isUntimed: boolean }[]} onsets
+ * @property {Map<number, { entry: object, clock: number, isUntimed: boolean }[]>} byDay
+ *
+ * @typedef {{ days: LaidOutDay[], takings: Taking[], symptoms: LaidOutSymptom[] }} LaidOutDiary
+ */
+
+// Never medicines: they are taken because of symptoms, so they would always look like triggers.
+const TAKEN = ['food', 'drink', 'activity'];
+
+// Where an imported row has no time, it is stored at exactly this one.
+const NOON = 12 * 60;
+
+const LONGEST_WAKING = 3 * HOUR;
+const NAMES_IN_A_FULL_DAY = 3;
+const ROWS_PER_STEP = 250;
+
+// A time written with an offset is the sender's wall time, whatever zone this runs in.
+const isStored = (time) => time.endsWith('Z');
+const dateOf = (time) => (isStored(time) ? dayOf(time) : time.slice(0, 10));
+const clockIn = (time) =>
+	isStored(time) ? minuteOfDay(time) : time.slice(11, 13) * 60 + Number(time.slice(14, 16));
+
+function placed(entry, day) {
+	const clock = clockIn(entry.occurredAt);
+	return { entry, day, clock, at: day * DAY_MINUTES + clock, isUntimed: clock === NOON };
+}
+
+const inOrder = (a, b) => a.at - b.at || (a.entry.name > b.entry.name) - (a.entry.name < b.entry.name);
+
+/** The main sleep with any parts close to it. A later nap may be the symptom's doing. */
+function nightIn(entries) {
+	const main = longestSleep(entries);
+	const night = entries.filter(
+		(entry) => isSleep(entry) && spanOf(entry).start < spanOf(main).end + LONGEST_WAKING,
+	);
+	return { night, sleepHours: sleepHours(night), sleepQuality: main?.sleepQuality ?? null };
+}
+
+function dayFrom(date, rows, steps) {
+	const entries = rows.map(({ entry }) => entry);
+	const weekday = (new Date(date).getUTCDay() + 6) % 7;
+	return {
+		date,
+		weekday,
+		isWeekend: weekday >= 5,
+		isLogged: entries.length > 0,
+		isReported: entries.some(isSymptom),
+		isKept: false,
+		isMarkedFine: entries.some(isFineDayMark),
+		takings: rows.filter(({ entry }) => TAKEN.includes(entry.category)),
+		...nightIn(entries),
+		steps: steps.get(date) ?? null,
+	};
+}
+
+/** Every date from the first to the last, with long breaks cut short. */
+const lineOf = (dates) =>
+	dates.flatMap((date, index) => {
+		const length = index ? Math.min(LONGEST_BREAK, daysBetween(dates[index - 1], date)) : 1;
+		return length === 1 ? date : Array.from({ length }, (_, at) => shiftDay(date, at + 1 - length));
+	});
+
+function symptomFrom(key, rows, days) {
+	const rowOf = new Map(rows.map((row) => [row.entry, row]));
+	const byDay = new Map();
+	const onsets = episodesOf([...rowOf.keys()]).map(({ entries, start, end }) => {
+		const first = rowOf.get(entries[0]);
+		const onset = { ...first, end: first.at + (end - start) / MINUTE };
+		const lastDay = Math.max(onset.day, Math.floor((onset.end - 60) / DAY_MINUTES));
+		for (const piece of entries.map((entry) => rowOf.get(entry))) {
+			const reached = (piece.at + Math.max(0, piece.entry.durationMin - 1)) / DAY_MINUTES;
+			for (let day = piece.day; day <= Math.min(reached, lastDay, days.length - 1); day++) {
+				const part = day === piece.day ? piece : { ...piece, clock: 0, isUntimed: false };
+				if (!byDay.has(day)) byDay.set(day, []);
+				byDay.get(day).push(part);
+				days[day].isLogged = days[day].isReported = true;
+			}
+		}
+		return onset;
+	});
+	return { key, name: rows.at(-1).entry.name.trim(), onsets, byDay };
+}
+
+/**
+ * For someone who logs their meals, a day with none was simply not written down. For someone who
+ * logs only a suspect or two, it is a day without them. The last day may still be running.
+ */
+function markKeptDays(days) {
+	const variety = days.map(({ takings }) => unique(takings.map(({ entry }) => entry.name)).length);
+	const logsEverything = middleOf(variety.filter(Boolean)) >= NAMES_IN_A_FULL_DAY;
+	for (const day of days.slice(0, -1)) {
+		day.isKept = logsEverything ? day.takings.length > 0 : day.isLogged;
+	}
+}
+
+/** @returns {Generator<void, LaidOutDiary>} */
+export function* layOut(items, dailySteps) {
+	const steps = new Map(dailySteps.map(({ date, count }) => [date, count]));
+	const byDate = new Map();
+	for (let index = 0; index < items.length; index++) {
+		const item = items[index];
+		if (index % ROWS_PER_STEP === 0) yield;
+		if (item.category === STEPS.key) {
+			steps.set(item.date, item.count);
+			continue;
+		}
+		const date = dateOf(item.occurredAt);
+		if (!byDate.has(date)) byDate.set(date, []);
+		byDate.get(date).push(item);
+	}
+
+	const days = [];
+	const symptomRows = [];
+	for (const date of lineOf(lastLoggedYear([...byDate.keys()].sort().reverse()).reverse())) {
+		const rows = (byDate.get(date) ?? []).map((entry) => placed(entry, days.length)).sort(inOrder);
+		for (const row of rows) {
+			if (isSymptom(row.entry)) symptomRows.push({ ...row, key: nameKey(row.entry.name) });
+		}
+		days.push(dayFrom(date, rows, steps));
+		yield;
+	}
+
+	const symptoms = [];
+	for (const [key, rows] of groupBy(symptomRows, (row) => row.key)) {
+		if (!isFineDayMark(rows[0].entry)) symptoms.push(symptomFrom(key, rows, days));
+		yield;
+	}
+	markKeptDays(days);
+	const takings = days.flatMap((day) => day.takings);
+	takings.forEach((taking, index) => (taking.index = index));
+	return { days, takings, symptoms: symptoms.sort((a, b) => b.byDay.size - a.byDay.size) };
+}

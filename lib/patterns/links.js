@@ -1,0 +1,130 @@
+// Tests every factor against every symptom, and keeps the links that chance and each other cannot
+// explain.
+import { CONFIDENCES } from '../../constants/analysis.js';
+import { groupBy } from '../collections.js';
+import { tailBeyond } from './statistics.js';
+import { SETTLED_DAYS } from './thresholds.js';
+
+/**
+ * @typedef {object} Link
+ * @property {import('./outcomes.js').Outcome} outcome
+ * @property {import('./questions.js').Question} question
+ * @property {import('./factors.js').Factor} factor
+ * @property {import('./factors.js').Factor[]} twins Others that nearly always come with it
+ * @property {'more'|'less'} direction
+ * @property {import('./dayModel.js').Fit} fit
+ * @property {number} risk The chance of so strong a link anywhere in a diary that holds none
+ * @property {'low'|'medium'|'high'} confidence
+ */
+
+// Medium stops short of the promised 5%, since real diaries fit no model exactly.
+const RISKS = { high: 0.003, medium: 0.035, low: 0.15 };
+const DAYS_FOR_HIGH = 10;
+const WORTH_TESTING = 2;
+const SIGNS = { more: 1, less: -1 };
+const TWIN_OVERLAP = 0.85;
+// The score that a group needs beside its strongest member, to be more than that member.
+const GROUP_ADDS = 2.5;
+
+const shareOf = ({ question, direction }) => question.shares[direction];
+const chanceOf = (link, fit) => (fit ? tailBeyond(SIGNS[link.direction] * fit.z) : 1) / shareOf(link);
+
+/** Every test that might pass, and the weight of all the tests, passing or not. */
+function* testAll(outcomes, factors) {
+	const tests = [];
+	let weight = 0;
+	for (const outcome of outcomes) {
+		for (const question of outcome.questions) {
+			const directions = Object.keys(question.shares);
+			for (const factor of factors) {
+				const glance = question.kinds.includes(factor.kind) ? question.glance(factor) : null;
+				if (glance === null) continue;
+				const fit = glance > WORTH_TESTING && question.fit(factor, []);
+				for (const direction of directions) {
+					weight += question.shares[direction];
+					if (fit) tests.push({ outcome, question, factor, direction, fit, twins: [] });
+				}
+				yield;
+			}
+		}
+	}
+	return { tests, weight };
+}
+
+/** The most that can be said for a link, however strong. */
+function ceilingOf({ factor, fit, tally }) {
+	const sides = [tally.exposed.count, tally.unexposed.count];
+	// What is logged in one go with a symptom is as likely to be an answer to it.
+	if (fit.isWeekendBound || fit.isTogether || factor.kind === 'tag') return 'low';
+	if (sides[0] + sides[1] < SETTLED_DAYS - 1) return 'low';
+	return fit.isUnordered || Math.min(...sides) < DAYS_FOR_HIGH ? 'medium' : 'high';
+}
+
+function confidenceOf(link) {
+	const allowed = CONFIDENCES.slice(0, CONFIDENCES.indexOf(ceilingOf(link)) + 1);
+	return allowed.findLast((confidence) => link.risk <= RISKS[confidence]);
+}
+
+/** Whether the plain counts, which are all that a person sees, point the same way. */
+const showsInCounts = ({ tally: { exposed, unexposed }, direction }) =>
+	exposed.count > 0 && unexposed.count > 0 && SIGNS[direction] * (exposed.mean - unexposed.mean) > 0;
+
+function isTwinOf({ question, factor }, other) {
+	if (factor.kind !== 'item' || other.factor.kind !== 'item' || question !== other.question) {
+		return false;
+	}
+	const [own, its] = [factor, other.factor].map(question.daysTouched);
+	const either = new Set([...own, ...its]).size;
+	return own.length + its.length - either >= TWIN_OVERLAP * either;
+}
+
+function addsToMembers(group, rivals) {
+	const own = new Set(group.factor.takings);
+	const member = rivals.find(
+		({ factor }) => factor.kind === 'item' && factor.takings.some((taking) => own.has(taking)),
+	);
+	if (!member) return true;
+	return SIGNS[group.direction] * group.question.fit(group.factor, [member])?.z > GROUP_ADDS;
+}
+
+/** Of one symptom's candidates, surest first, those that still pass beside the ones before them. */
+function* standing(candidates, weight) {
+	const kept = [];
+	for (const link of candidates) {
+		yield;
+		const named = kept.flatMap(({ factor, twins }) => [factor, ...twins]);
+		if (named.some(({ family }) => family === link.factor.family)) continue;
+		if (link.factor.kind === 'group' && !addsToMembers(link, candidates)) continue;
+		const twin = kept.find((other) => isTwinOf(link, other));
+		if (twin) {
+			twin.twins.push(link.factor);
+			continue;
+		}
+		const rivals = kept.filter(({ factor }) => factor.kind !== 'tag');
+		const risk = Math.max(link.risk, weight * chanceOf(link, link.question.fit(link.factor, rivals)));
+		const confidence = confidenceOf({ ...link, risk });
+		if (confidence) kept.push({ ...link, risk, confidence });
+	}
+	return kept;
+}
+
+const surestFirst = (a, b) => (a.confidence === 'low') - (b.confidence === 'low') || a.risk - b.risk;
+
+/** @returns {Generator<void, Link[]>} Surest first. */
+export function* linksAmong(outcomes, factors) {
+	const { tests, weight } = yield* testAll(outcomes, factors);
+	const candidates = [];
+	for (const test of tests) {
+		const risk = weight * chanceOf(test, test.fit);
+		if (risk > RISKS.low) continue;
+		const link = { ...test, risk, tally: test.question.tally(test.factor) };
+		if (showsInCounts(link)) candidates.push({ ...link, confidence: confidenceOf(link) });
+		yield;
+	}
+	const links = [];
+	for (const own of groupBy(candidates.sort(surestFirst), ({ outcome }) => outcome).values()) {
+		links.push(...(yield* standing(own, weight)));
+	}
+	const rankOf = ({ confidence }) => CONFIDENCES.indexOf(confidence);
+	return links.sort((a, b) => rankOf(b) - rankOf(a) || a.risk - b.risk);
+}

@@ -1,0 +1,84 @@
+// Each symptom as something to be explained: a value for every day, and the moment that it began.
+import { middleOf } from './statistics.js';
+import { SOON_HOURS } from './thresholds.js';
+
+/**
+ * @typedef {object} OutcomeValues
+ * @property {'onset'|'intensity'} measure Attacks are judged by whether one began, and a symptom
+ *   that is there most days by how bad it was
+ * @property {boolean} isDaily
+ * @property {(?number)[]} intensities The worst of each day, 0 without it, null when unknown
+ * @property {(?number)[]} values Each day's `measure`, null when unknown
+ *
+ * @typedef {import('./layOut.js').LaidOutSymptom & OutcomeValues} Outcome
+ */
+
+const DAILY_SHARE = 0.85;
+const UNRATED = 5;
+// A rating this close to the day's worst is taken as the start of the same flare.
+const FLARE_POINTS = 2;
+
+/** Whether the person was writing more that day than a pill or a night's sleep. */
+export const isAttended = (day) => day.isReported || day.takings.length > 0;
+
+/** @returns {Outcome} */
+export function outcomeOf(symptom, days) {
+	const { byDay, onsets } = symptom;
+	const ratings = [...byDay.values()].flat().flatMap(({ entry }) => entry.intensity ?? []);
+	const usual = middleOf(ratings.filter(Boolean)) ?? UNRATED;
+	const ratingOf = ({ entry }) => entry.intensity ?? usual;
+
+	// Someone may begin or stop rating a symptom daily partway through their diary.
+	const rated = [...byDay.keys()];
+	const stretch = days.slice(Math.min(...rated), Math.max(...rated) + 1);
+	const isDaily =
+		byDay.size >= Math.min(21, days.length / 2) &&
+		byDay.size >= DAILY_SHARE * stretch.filter(isAttended).length &&
+		byDay.size > stretch.filter(({ isLogged }) => isLogged).length / 2;
+
+	const intensities = days.map((day, index) => {
+		if (byDay.has(index)) return Math.max(...byDay.get(index).map(ratingOf));
+		const isFree = day.isMarkedFine || (!isDaily && (day.isKept || day.isReported));
+		return isFree && index < days.length - 1 ? 0 : null;
+	});
+	const felt = onsets.filter((onset) => ratingOf(onset) > 0);
+	const begun = new Set(felt.map(({ day }) => day));
+	const knownDays = intensities.filter((value) => value !== null).length;
+	const isGraded = new Set(ratings).size > 1 && (isDaily || begun.size > knownDays / 2);
+
+	const values = intensities.map((intensity, day) => {
+		if (intensity === null || day === days.length - 1) return null;
+		return isGraded ? intensity : Number(begun.has(day));
+	});
+	if (!isGraded) for (const day of daysTakenUp(felt)) if (day < days.length) values[day] = null;
+
+	const measure = isGraded ? 'intensity' : 'onset';
+	function startOn(day) {
+		const floor = isGraded ? intensities[day] - FLARE_POINTS : 0;
+		const isNew = (part) => isGraded || part.day === day;
+		return byDay.get(day)?.find((part) => isNew(part) && ratingOf(part) >= Math.max(floor, 1));
+	}
+	return { ...symptom, onsets: felt, measure, isDaily, intensities, values, startOn };
+}
+
+/** Days on which no attack could begin, since an earlier one ran on past noon. */
+const daysTakenUp = (onsets) =>
+	onsets.flatMap(({ day, end }) =>
+		Array.from({ length: Math.round(end / (24 * 60)) - 1 - day }, (_, index) => day + 1 + index),
+	);
+
+/**
+ * How many minutes before an onset the attack had already begun with another symptom. What is done
+ * about a headache is no trigger of the nausea that follows it.
+ */
+export function headStartOf({ day, clock }, outcome, outcomes) {
+	let longest = 0;
+	for (const other of outcomes) {
+		if (other === outcome || other.isDaily) continue;
+		for (const part of other.byDay.get(day) ?? []) {
+			const lead = clock - part.clock;
+			if (!part.isUntimed && lead <= (SOON_HOURS * 60) / 2) longest = Math.max(longest, lead);
+		}
+	}
+	return longest;
+}

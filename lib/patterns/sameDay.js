@@ -1,0 +1,131 @@
+// Compares days by what had been taken when the symptom began. A day without the symptom borrows
+// that time from a day with it, so that both kinds of day are read up to the same hours.
+import { groupBy } from '../collections.js';
+import { comparableDays, tallyDays } from './byDay.js';
+import { headStartOf, isAttended } from './outcomes.js';
+import { ascending, countBelow, middleOf } from './statistics.js';
+import { DAY_MINUTES, TOGETHER_MINUTES } from './thresholds.js';
+
+// The score above which a diary is taken to be written more fully on its worse days.
+const FULLER_SCORE = 1;
+
+/** Only what is known to have come first. */
+export const IN_ORDER = {
+	countsFrom: ({ clock, isUntimed }) => (isUntimed ? Infinity : clock + TOGETHER_MINUTES),
+	admitsUntimed: false,
+};
+
+/** Also what was logged together with the symptom, or where either has no time. */
+export const IN_ANY_ORDER = {
+	countsFrom: ({ clock, isUntimed }) => (isUntimed ? -1 : clock - TOGETHER_MINUTES - 1),
+	admitsUntimed: true,
+};
+
+/** @returns {?import('./questions.js').Comparison} */
+export function sameDay(diary, outcome, { countsFrom, admitsUntimed }) {
+	const { days, outcomes } = diary;
+	const starts = days.map((_, day) => outcome.startOn(day));
+	const table = comparableDays(
+		diary,
+		outcome,
+		0,
+		(day, index) => day.isKept && isAttended(day) && (admitsUntimed || !starts[index]?.isUntimed),
+	);
+	if (!table) return null;
+	const { rows, rowsOf, columnOf, columnsOfLinks, isEnough } = table;
+
+	function momentOn(day) {
+		const { clock, isUntimed } = starts[day];
+		return isUntimed ? DAY_MINUTES : clock - headStartOf({ day, clock }, outcome, outcomes);
+	}
+	const moments = [];
+	const own = rows.filter((day) => starts[day]).map((day) => (moments[day] = momentOn(day)));
+	rows.filter((day) => !starts[day]).forEach((day, at) => (moments[day] = own[at % own.length]));
+
+	const isCounted = diary.takings.map((taking) => countsFrom(taking) < moments[taking.day]);
+	const counted = (takings) => takings.filter(({ index }) => isCounted[index]);
+
+	function daysTouched({ takings }) {
+		const found = [];
+		for (let at = 0, latest = -1; at < takings.length; at++) {
+			const { day, index } = takings[at];
+			if (day !== latest && isCounted[index]) found.push((latest = day));
+		}
+		return found;
+	}
+
+	/** How many of these takings an average day has had by each row's moment. */
+	function usualBy(takings) {
+		const clocks = ascending(takings.filter(({ day }) => day in moments).map(countsFrom));
+		return rows.map((day) => countBelow(clocks, moments[day]) / rows.length);
+	}
+	const usualInAll = usualBy(diary.takings);
+	const countedInAll = rows.map((day) => counted(days[day].takings).length);
+
+	/** How much else had been written on each row, as a share above or below the usual. */
+	function fullnessBeside({ takings }) {
+		const usual = usualBy(takings);
+		const others = [...countedInAll];
+		for (const row of rowsOf(counted(takings).map(({ day }) => day))) others[row]--;
+		return others.map((count, row) => (count + 0.25) / (usualInAll[row] - usual[row] + 0.25) - 1);
+	}
+
+	function fit(factor, links) {
+		const column = columnOf(rowsOf(daysTouched(factor)));
+		const chances = usualBy(factor.takings.filter(({ day }, at, all) => day !== all[at - 1]?.day));
+		const beside = [chances, ...columnsOfLinks(links)];
+		const plain = table.fit(column, beside);
+		if (!plain) return null;
+
+		// Where everything is logged more on bad days, a factor must be logged more than that.
+		const needed = factor.kind === 'often' ? factor.limit : 1;
+		const surplus = fullnessBeside(factor).map((share, row) => share * needed * chances[row]);
+		if (!(table.fit(surplus, beside)?.z > FULLER_SCORE)) return plain;
+		const discounted = table.fit(
+			column.map((value, row) => value - surplus[row]),
+			beside,
+		);
+		return discounted && { ...plain, z: Math.min(plain.z, discounted.z) };
+	}
+
+	/** The share of a factor's days with the symptom on which `isSo(taking, start)` for all of it. */
+	function shareWhere({ takings }, isSo) {
+		const met = counted(takings).filter(({ day }) => starts[day]);
+		const eachDay = [...groupBy(met, ({ day }) => day)];
+		const so = eachDay.filter(([day, all]) => all.every((taking) => isSo(taking, starts[day])));
+		return so.length / (eachDay.length || 1);
+	}
+	const isTogether = (taking, start) => Math.abs(taking.clock - start.clock) <= TOGETHER_MINUTES;
+	const isUnordered = (taking, start) =>
+		taking.isUntimed || start.isUntimed || isTogether(taking, start);
+
+	function tally(factor) {
+		// A person counts every day with it that stayed free, not only those up to a borrowed hour.
+		const touched = new Set(daysTouched(factor));
+		const exposed = rowsOf(factor.days)
+			.map((row) => rows[row])
+			.filter((day) => touched.has(day) || !starts[day]);
+		const gaps = counted(factor.takings).flatMap(({ day, clock }) =>
+			starts[day] ? starts[day].clock - clock : [],
+		);
+		return {
+			...tallyDays(diary, outcome, factor, { rows, exposed, lag: 0 }),
+			usualMinutes: admitsUntimed ? null : middleOf(gaps),
+		};
+	}
+
+	return {
+		daysTouched,
+		tally,
+		glance(factor) {
+			const present = rowsOf(daysTouched(factor));
+			if (!isEnough(present)) return null;
+			return admitsUntimed && shareWhere(factor, isUnordered) < 1 / 3 ? null : table.glance(present);
+		},
+		fit(factor, links) {
+			const result = fit(factor, links);
+			if (!result || !admitsUntimed) return result;
+			return { ...result, isUnordered: true, isTogether: shareWhere(factor, isTogether) >= 1 / 3 };
+		},
+	};
+}
