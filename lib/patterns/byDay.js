@@ -80,13 +80,27 @@ export function byDay(diary, outcome, { lag, source }) {
 	if (!table) return null;
 	const { rows, rowsOf, columnOf, columnsOfLinks, isEnough } = table;
 	const daysTouched = (factor) => rowsOf(factor.days, lag).map((row) => rows[row]);
+
+	// Something done because of an attack can happen to recur monthly. Its own days then prove nothing.
+	function answeredDays({ kind, takings }) {
+		if (kind !== 'cycle') return [];
+		const answers = takings.filter(({ day, clock }) => clock >= outcome.startOn(day)?.clock);
+		return answers.length > takings.length / 2
+			? [columnOf(rowsOf(takings.map(({ day }) => day)))]
+			: [];
+	}
 	return {
 		daysTouched,
 		glance(factor) {
 			const present = rowsOf(factor.days, lag);
 			return isEnough(present) ? table.glance(present) : null;
 		},
-		fit: (factor, links) => table.fit(columnOf(rowsOf(factor.days, lag)), columnsOfLinks(links)),
-		tally: (factor) => tallyDays(diary, outcome, factor, { rows, exposed: daysTouched(factor), lag }),
+		fit: (factor, links) =>
+			table.fit(columnOf(rowsOf(factor.days, lag)), [
+				...answeredDays(factor),
+				...columnsOfLinks(links),
+			]),
+		tally: (factor) =>
+			tallyDays(diary, outcome, factor, { rows, exposed: daysTouched(factor), lag }),
 	};
 }

@@ -36,7 +36,8 @@ export function* byHour({ days, takings, outcomes }, outcome) {
 	for (const { day, isUntimed } of onsets) if (isUntimed) isKnown[day] = false;
 	const timed = onsets.filter(({ day }) => isKnown[day]);
 	const isDailyRating = outcome.isDaily && onsets.length < 1.1 * outcome.byDay.size;
-	if (timed.length < MIN_DAYS || (isDailyRating && outcome.byDay.size > days.length / 2)) return null;
+	if (timed.length < MIN_DAYS || (isDailyRating && outcome.byDay.size > days.length / 2))
+		return null;
 
 	const [onsetTimes, takingTimes] = [onsets, takings].map((rows) => rows.map(({ at }) => at));
 	const onsetBefore = (time) => onsets[countBelow(onsetTimes, time) - 1];
@@ -63,7 +64,11 @@ export function* byHour({ days, takings, outcomes }, outcome) {
 				(before?.day === day) === (previous?.day === onset.day);
 			if (!isAlike) continue;
 
-			for (let at = countBelow(takingTimes, opens + shift); takingTimes[at] < closes + shift; at++) {
+			for (
+				let at = countBelow(takingTimes, opens + shift);
+				takingTimes[at] < closes + shift;
+				at++
+			) {
 				if (!takings[at].isUntimed) windowsOf[at].push(windows.length);
 			}
 			windows.push({ of: found, isOwn: shift === 0 });
@@ -161,7 +166,9 @@ export function* byHour({ days, takings, outcomes }, outcome) {
 	}
 
 	const daysTouched = (factor) =>
-		unique(factor.takings.flatMap(({ at, day }) => [day, Math.floor((at + SOON / 2) / DAY_MINUTES)]));
+		unique(
+			factor.takings.flatMap(({ at, day }) => [day, Math.floor((at + SOON / 2) / DAY_MINUTES)]),
+		);
 
 	return { glance, fit, tally, daysTouched };
 }

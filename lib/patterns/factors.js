@@ -17,7 +17,8 @@ import { MIN_DAYS } from './thresholds.js';
  */
 
 const DAILY_SHARE = 0.7;
-const CYCLE = { shortest: 21, longest: 40, longestRun: 10, fewest: 3, window: [-2, -1, 0, 1, 2] };
+const CYCLE = { shortest: 21, longest: 40, slack: 7, longestRun: 10, fewest: 3 };
+const AROUND = [-2, -1, 0, 1, 2];
 
 // Nobody knows where their own short night begins, so a few places are tried.
 const EXTREME_SHARES = [0.15, 0.25, 0.4];
@@ -99,9 +100,13 @@ function cycleOf(item, days) {
 	if (item.takings.some(({ entry }) => entry.category !== 'activity')) return [];
 	const starts = [];
 	for (const day of item.days) if (!(day - starts.at(-1) < CYCLE.longestRun)) starts.push(day);
-	const gap = middleOf(starts.slice(1).map((day, index) => day - starts[index]));
-	if (starts.length < CYCLE.fewest || gap < CYCLE.shortest || gap > CYCLE.longest) return [];
-	const around = starts.flatMap((start) => CYCLE.window.map((offset) => start + offset));
+	const gaps = starts.slice(1).map((day, index) => day - starts[index]);
+	const usual = middleOf(gaps);
+	if (starts.length < CYCLE.fewest || usual < CYCLE.shortest || usual > CYCLE.longest) return [];
+	// A start that was not logged leaves a double gap.
+	const isRegular = (gap) => [usual, 2 * usual].some((due) => Math.abs(gap - due) <= CYCLE.slack);
+	if (gaps.filter(isRegular).length < 0.75 * gaps.length) return [];
+	const around = starts.flatMap((start) => AROUND.map((offset) => start + offset));
 	return [{ ...item, kind: 'cycle', days: around.filter((day) => days[day]) }];
 }
 
@@ -110,7 +115,7 @@ export const waysToCount = (item, days) => [item, ...oftenOf(item, days), ...cyc
 
 const daysWhere = (days, holds) => days.flatMap((day, index) => (holds(day) ? index : []));
 
-function extremesOf(kind, days) {
+export function extremesOf(kind, days) {
 	const { name, sign } = MEASURED[kind];
 	const values = ascending(days.flatMap((day) => (day[kind] === null ? [] : sign * day[kind])));
 	const furthest = values.findLast((value) => value < values.at(-1));

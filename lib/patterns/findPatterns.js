@@ -6,9 +6,10 @@ import { listOf } from '../words.js';
 import { factorsIn } from './factors.js';
 import { layOut } from './layOut.js';
 import { linksAmong } from './links.js';
-import { outcomeOf } from './outcomes.js';
+import { hasOnlyBadDays, outcomeOf } from './outcomes.js';
 import { questionsFor } from './questions.js';
 import { summariesOf } from './summaries.js';
+import { checkSuspect } from './suspects.js';
 import { MIN_DAYS } from './thresholds.js';
 
 /**
@@ -36,6 +37,7 @@ import { MIN_DAYS } from './thresholds.js';
  * @property {?string} from
  * @property {?string} to
  * @property {number} loggedDays
+ * @property {boolean} hasOnlyBadDays
  * @property {import('./summaries.js').Summary} overall
  * @property {import('./summaries.js').Summary[]} symptoms Commonest first
  */
@@ -45,7 +47,9 @@ const SLICE_MS = 12;
 
 function findingOf({ outcome, question, factor, twins, direction, confidence, fit, tally }) {
 	const names = [factor, ...twins].map(({ name }) => name);
-	const distinct = names.filter((name) => !names.some((n) => n !== name && ` ${n} `.includes(` ${name} `)));
+	const distinct = names.filter(
+		(name) => !names.some((n) => n !== name && ` ${n} `.includes(` ${name} `)),
+	);
 	const isGroup = factor.kind === 'group';
 	return {
 		id: `${outcome.key} ${factor.family}`,
@@ -80,18 +84,26 @@ function* examine({ entries, dailySteps = [], groups = [], dayTags = [] }) {
 		const isCommon = outcome.byDay.size >= MIN_DAYS;
 		outcome.questions = isCommon ? yield* questionsFor(diary, outcome, factors) : [];
 	}
-	const links = yield* linksAmong(diary.outcomes, factors);
+	diary.hasOnlyBadDays = hasOnlyBadDays(diary.days, diary.outcomes);
+	const { links, compared } = yield* linksAmong(diary.outcomes, factors);
 	const isAmongSurest = (link) =>
 		links.filter(({ outcome }) => outcome === link.outcome).indexOf(link) < FINDINGS_PER_SYMPTOM;
-	const summaries = yield* summariesOf(diary);
-	return {
+	const summaries = yield* summariesOf(diary, compared);
+	const patterns = {
 		findings: links.filter(isAmongSurest).map(findingOf),
 		from: diary.days[0]?.date ?? null,
 		to: diary.days.at(-1)?.date ?? null,
 		loggedDays: diary.days.filter(({ isLogged }) => isLogged).length,
 		goodAgainstBad: summaries.overall.goodAgainstBad,
+		hasOnlyBadDays: diary.hasOnlyBadDays,
 		...summaries,
 	};
+	const check = (symptomKey, text) =>
+		checkSuspect({ diary, links }, symptomKey, text).map(({ link, ...answer }) => ({
+			...answer,
+			finding: link && findingOf(link),
+		}));
+	return { patterns, check };
 }
 
 /**
@@ -107,14 +119,17 @@ export function findPatterns(rows) {
 	const work = examine(rows);
 	for (;;) {
 		const { done, value } = work.next();
-		if (done) return value;
+		if (done) return value.patterns;
 	}
 }
 
-/** `findPatterns`, without ever holding up the screen. */
-export async function findPatternsInSlices(rows, signal) {
+/**
+ * The same without ever holding up the screen, as `{ patterns, check }`. `check(symptomKey, text)`
+ * gives the answers about a suspect, each with any `finding` in place of its link.
+ */
+export async function studyInSlices(rows, signal) {
 	const work = examine(rows);
-	for (let resumedAt = performance.now(); ; ) {
+	for (let resumedAt = performance.now(); ;) {
 		const { done, value } = work.next();
 		if (done) return value;
 		if (performance.now() - resumedAt < SLICE_MS) continue;
@@ -123,3 +138,6 @@ export async function findPatternsInSlices(rows, signal) {
 		resumedAt = performance.now();
 	}
 }
+
+export const findPatternsInSlices = async (rows, signal) =>
+	(await studyInSlices(rows, signal)).patterns;

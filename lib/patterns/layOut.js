@@ -6,7 +6,7 @@ import { groupBy, unique } from '../collections.js';
 import { dayOf, daysBetween, minuteOfDay, shiftDay } from '../days.js';
 import { episodesOf } from '../diary/episodes.js';
 import { nameKey } from '../diary/names.js';
-import { isSleep, longestSleep, sleepHours, spanOf } from '../diary/sleep.js';
+import { isSleep, lengthOf, SHORTEST_NIGHT, sleepHours, spanOf } from '../diary/sleep.js';
 import { isFineDayMark, isSymptom } from '../diary/symptoms.js';
 import { lastLoggedYear, LONGEST_BREAK } from './span.js';
 import { middleOf } from './statistics.js';
@@ -36,7 +36,7 @@ import { DAY_MINUTES } from './thresholds.js';
  * @property {{ entry: object, day: number, clock: number, at: number, end: number, isUntimed: boolean }[]} onsets
  * @property {Map<number, { entry: object, clock: number, isUntimed: boolean }[]>} byDay
  *
- * @typedef {{ days: LaidOutDay[], takings: Taking[], symptoms: LaidOutSymptom[] }} LaidOutDiary
+ * @typedef {{ days: LaidOutDay[], takings: Taking[], symptoms: LaidOutSymptom[], medicines: string[] }} LaidOutDiary
  */
 
 // Never medicines: they are taken because of symptoms, so they would always look like triggers.
@@ -60,15 +60,21 @@ function placed(entry, day) {
 	return { entry, day, clock, at: day * DAY_MINUTES + clock, isUntimed: clock === NOON };
 }
 
-const inOrder = (a, b) => a.at - b.at || (a.entry.name > b.entry.name) - (a.entry.name < b.entry.name);
+const inOrder = (a, b) =>
+	a.at - b.at || (a.entry.name > b.entry.name) - (a.entry.name < b.entry.name);
 
 /** The main sleep with any parts close to it. A later nap may be the symptom's doing. */
-function nightIn(entries) {
-	const main = longestSleep(entries);
-	const night = entries.filter(
-		(entry) => isSleep(entry) && spanOf(entry).start < spanOf(main).end + LONGEST_WAKING,
+function nightIn(rows) {
+	const sleeps = rows.flatMap((row) =>
+		isSleep(row.entry) ? { ...row, ...spanOf(row.entry) } : [],
 	);
-	return { night, sleepHours: sleepHours(night), sleepQuality: main?.sleepQuality ?? null };
+	const [main] = sleeps
+		.filter((sleep) => sleep.clock <= NOON || lengthOf(sleep) >= SHORTEST_NIGHT)
+		.sort((a, b) => lengthOf(b) - lengthOf(a));
+	const night = sleeps.flatMap(({ entry, start }) =>
+		start < main?.end + LONGEST_WAKING ? entry : [],
+	);
+	return { night, sleepHours: sleepHours(night), sleepQuality: main?.entry.sleepQuality ?? null };
 }
 
 function dayFrom(date, rows, steps) {
@@ -83,7 +89,7 @@ function dayFrom(date, rows, steps) {
 		isKept: false,
 		isMarkedFine: entries.some(isFineDayMark),
 		takings: rows.filter(({ entry }) => TAKEN.includes(entry.category)),
-		...nightIn(entries),
+		...nightIn(rows),
 		steps: steps.get(date) ?? null,
 	};
 }
@@ -146,10 +152,12 @@ export function* layOut(items, dailySteps) {
 
 	const days = [];
 	const symptomRows = [];
+	const medicines = new Set();
 	for (const date of lineOf(lastLoggedYear([...byDate.keys()].sort().reverse()).reverse())) {
 		const rows = (byDate.get(date) ?? []).map((entry) => placed(entry, days.length)).sort(inOrder);
 		for (const row of rows) {
 			if (isSymptom(row.entry)) symptomRows.push({ ...row, key: nameKey(row.entry.name) });
+			if (row.entry.category === 'medication') medicines.add(row.entry.name);
 		}
 		days.push(dayFrom(date, rows, steps));
 		yield;
@@ -163,5 +171,6 @@ export function* layOut(items, dailySteps) {
 	markKeptDays(days);
 	const takings = days.flatMap((day) => day.takings);
 	takings.forEach((taking, index) => (taking.index = index));
-	return { days, takings, symptoms: symptoms.sort((a, b) => b.byDay.size - a.byDay.size) };
+	symptoms.sort((a, b) => b.byDay.size - a.byDay.size);
+	return { days, takings, symptoms, medicines: [...medicines] };
 }

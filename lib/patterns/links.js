@@ -27,18 +27,21 @@ const TWIN_OVERLAP = 0.85;
 const GROUP_ADDS = 2.5;
 
 const shareOf = ({ question, direction }) => question.shares[direction];
-const chanceOf = (link, fit) => (fit ? tailBeyond(SIGNS[link.direction] * fit.z) : 1) / shareOf(link);
+const chanceOf = (link, fit) =>
+	(fit ? tailBeyond(SIGNS[link.direction] * fit.z) : 1) / shareOf(link);
 
 /** Every test that might pass, and the weight of all the tests, passing or not. */
 function* testAll(outcomes, factors) {
 	const tests = [];
 	let weight = 0;
+	const compared = new Map(outcomes.map((outcome) => [outcome, new Set()]));
 	for (const outcome of outcomes) {
 		for (const question of outcome.questions) {
 			const directions = Object.keys(question.shares);
 			for (const factor of factors) {
 				const glance = question.kinds.includes(factor.kind) ? question.glance(factor) : null;
 				if (glance === null) continue;
+				compared.get(outcome).add(factor.family);
 				const fit = glance > WORTH_TESTING && question.fit(factor, []);
 				for (const direction of directions) {
 					weight += question.shares[direction];
@@ -48,7 +51,7 @@ function* testAll(outcomes, factors) {
 			}
 		}
 	}
-	return { tests, weight };
+	return { tests, weight, compared };
 }
 
 /** The most that can be said for a link, however strong. */
@@ -67,7 +70,9 @@ function confidenceOf(link) {
 
 /** Whether the plain counts, which are all that a person sees, point the same way. */
 const showsInCounts = ({ tally: { exposed, unexposed }, direction }) =>
-	exposed.count > 0 && unexposed.count > 0 && SIGNS[direction] * (exposed.mean - unexposed.mean) > 0;
+	exposed.count > 0 &&
+	unexposed.count > 0 &&
+	SIGNS[direction] * (exposed.mean - unexposed.mean) > 0;
 
 function isTwinOf({ question, factor }, other) {
 	if (factor.kind !== 'item' || other.factor.kind !== 'item' || question !== other.question) {
@@ -101,18 +106,22 @@ function* standing(candidates, weight) {
 			continue;
 		}
 		const rivals = kept.filter(({ factor }) => factor.kind !== 'tag');
-		const risk = Math.max(link.risk, weight * chanceOf(link, link.question.fit(link.factor, rivals)));
+		const risk = Math.max(
+			link.risk,
+			weight * chanceOf(link, link.question.fit(link.factor, rivals)),
+		);
 		const confidence = confidenceOf({ ...link, risk });
 		if (confidence) kept.push({ ...link, risk, confidence });
 	}
 	return kept;
 }
 
-const surestFirst = (a, b) => (a.confidence === 'low') - (b.confidence === 'low') || a.risk - b.risk;
+const surestFirst = (a, b) =>
+	(a.confidence === 'low') - (b.confidence === 'low') || a.risk - b.risk;
 
-/** @returns {Generator<void, Link[]>} Surest first. */
+/** Gives the `links`, surest first, and for each outcome the families of factors `compared`. */
 export function* linksAmong(outcomes, factors) {
-	const { tests, weight } = yield* testAll(outcomes, factors);
+	const { tests, weight, compared } = yield* testAll(outcomes, factors);
 	const candidates = [];
 	for (const test of tests) {
 		const risk = weight * chanceOf(test, test.fit);
@@ -126,5 +135,5 @@ export function* linksAmong(outcomes, factors) {
 		links.push(...(yield* standing(own, weight)));
 	}
 	const rankOf = ({ confidence }) => CONFIDENCES.indexOf(confidence);
-	return links.sort((a, b) => rankOf(b) - rankOf(a) || a.risk - b.risk);
+	return { links: links.sort((a, b) => rankOf(b) - rankOf(a) || a.risk - b.risk), compared };
 }

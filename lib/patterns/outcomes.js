@@ -1,6 +1,7 @@
 // Each symptom as something to be explained: a value for every day, and the moment that it began.
+import { dayVerdict } from '../diary/symptoms.js';
 import { middleOf } from './statistics.js';
-import { SOON_HOURS } from './thresholds.js';
+import { DAY_MINUTES, MIN_DAYS, SETTLED_DAYS, SOON_HOURS } from './thresholds.js';
 
 /**
  * @typedef {object} OutcomeValues
@@ -32,7 +33,7 @@ export function outcomeOf(symptom, days) {
 	const rated = [...byDay.keys()];
 	const stretch = days.slice(Math.min(...rated), Math.max(...rated) + 1);
 	const isDaily =
-		byDay.size >= Math.min(21, days.length / 2) &&
+		byDay.size >= Math.min(SETTLED_DAYS, days.length / 2) &&
 		byDay.size >= DAILY_SHARE * stretch.filter(isAttended).length &&
 		byDay.size > stretch.filter(({ isLogged }) => isLogged).length / 2;
 
@@ -64,7 +65,7 @@ export function outcomeOf(symptom, days) {
 /** Days on which no attack could begin, since an earlier one ran on past noon. */
 const daysTakenUp = (onsets) =>
 	onsets.flatMap(({ day, end }) =>
-		Array.from({ length: Math.round(end / (24 * 60)) - 1 - day }, (_, index) => day + 1 + index),
+		Array.from({ length: Math.round(end / DAY_MINUTES) - 1 - day }, (_, index) => day + 1 + index),
 	);
 
 /**
@@ -81,4 +82,14 @@ export function headStartOf({ day, clock }, outcome, outcomes) {
 		}
 	}
 	return longest;
+}
+
+/** Whether the diary is opened only when something hurts, which leaves nothing to compare with. */
+export function hasOnlyBadDays(days, outcomes) {
+	const isMild = (part) => dayVerdict(part.entry.intensity) === 'good';
+	const isGood = (index) => outcomes.every(({ byDay }) => byDay.get(index)?.every(isMild) ?? true);
+	const counted = days.flatMap((day, index) => (day.isKept || day.isReported ? index : []));
+	const hasGaps = counted.length < 0.7 * days.length;
+	const goodDays = counted.filter(isGood).length;
+	return hasGaps && counted.length >= 3 && goodDays < Math.min(MIN_DAYS, counted.length / 5);
 }

@@ -45,7 +45,11 @@ export function* questionsFor(diary, outcome, factors) {
 		ask(yield* byHour(diary, outcome), { delay: 'hours', kinds, shares: { more: 4 } });
 		for (const order of [IN_ORDER, IN_ANY_ORDER]) {
 			yield;
-			ask(sameDay(diary, outcome, order), { delay: 'sameDay', kinds: TAKEN, shares: { more: 1.5 } });
+			ask(sameDay(diary, outcome, order), {
+				delay: 'sameDay',
+				kinds: TAKEN,
+				shares: { more: 1.5 },
+			});
 		}
 	}
 	for (const { lag, source, kinds = [source], ...about } of WHOLE_DAYS) {

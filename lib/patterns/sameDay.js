@@ -120,7 +120,9 @@ export function sameDay(diary, outcome, { countsFrom, admitsUntimed }) {
 		glance(factor) {
 			const present = rowsOf(daysTouched(factor));
 			if (!isEnough(present)) return null;
-			return admitsUntimed && shareWhere(factor, isUnordered) < 1 / 3 ? null : table.glance(present);
+			return admitsUntimed && shareWhere(factor, isUnordered) < 1 / 3
+				? null
+				: table.glance(present);
 		},
 		fit(factor, links) {
 			const result = fit(factor, links);

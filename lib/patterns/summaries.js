@@ -1,4 +1,5 @@
 // Plain descriptions of a diary. None of them is a test.
+import { unique } from '../collections.js';
 import { dayVerdict } from '../diary/symptoms.js';
 import { sideOf } from './byDay.js';
 import { meanOf } from './statistics.js';
@@ -14,6 +15,7 @@ import { DAY_MINUTES } from './thresholds.js';
  * @property {'onset'|'intensity'} measure
  * @property {number} days Those with it
  * @property {number} freeDays Those known to be without it
+ * @property {number} compared How many things could be tested against it
  * @property {number[]} quarters Timed onsets in each six hours from midnight
  * @property {Side[]} weekdays From Monday
  * @property {{ good: DayKind, bad: DayKind }} goodAgainstBad
@@ -28,10 +30,14 @@ function kindOfDay(days) {
 		const known = days.flatMap((day) => day[field] ?? []);
 		return known.length < FEWEST_FOR_A_MEAN ? null : meanOf(known);
 	}
-	return { days: days.map(({ date }) => date), sleepHours: mean('sleepHours'), steps: mean('steps') };
+	return {
+		days: days.map(({ date }) => date),
+		sleepHours: mean('sleepHours'),
+		steps: mean('steps'),
+	};
 }
 
-function summaryOf(days, outcomes, { key = null, name = null }) {
+function summaryOf(days, outcomes, compared, { key = null, name = null }) {
 	const quarters = [0, 0, 0, 0];
 	for (const { clock, isUntimed } of outcomes.flatMap(({ onsets }) => onsets)) {
 		if (!isUntimed) quarters[Math.floor((clock * quarters.length) / DAY_MINUTES)]++;
@@ -54,6 +60,7 @@ function summaryOf(days, outcomes, { key = null, name = null }) {
 		measure,
 		days: hits,
 		freeDays: count - hits,
+		compared: unique(outcomes.flatMap((outcome) => [...compared.get(outcome)])).length,
 		quarters,
 		weekdays: weekdays.map(sideOf),
 		goodAgainstBad: { good: kindOfDay(verdicts.good), bad: kindOfDay(verdicts.bad) },
@@ -61,11 +68,11 @@ function summaryOf(days, outcomes, { key = null, name = null }) {
 }
 
 /** @returns {Generator<void, { overall: Summary, symptoms: Summary[] }>} */
-export function* summariesOf({ days, outcomes }) {
+export function* summariesOf({ days, outcomes }, compared) {
 	const symptoms = [];
 	for (const outcome of outcomes) {
-		symptoms.push(summaryOf(days, [outcome], outcome));
+		symptoms.push(summaryOf(days, [outcome], compared, outcome));
 		yield;
 	}
-	return { overall: summaryOf(days, outcomes, {}), symptoms };
+	return { overall: summaryOf(days, outcomes, compared, {}), symptoms };
 }

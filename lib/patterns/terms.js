@@ -45,7 +45,13 @@ function runsIn(phrase) {
 		else if (folded === 'with') isAbsent = false;
 
 		const run = runs.at(-1);
-		if (isAbsent || !folded || JOINING.has(folded) || MEASURES.has(folded) || QUANTITY.test(folded)) {
+		if (
+			isAbsent ||
+			!folded ||
+			JOINING.has(folded) ||
+			MEASURES.has(folded) ||
+			QUANTITY.test(folded)
+		) {
 			runs.push([]);
 		} else if (folded === 'free' && run.length > 0) {
 			const lacking = run.pop();
@@ -58,7 +64,11 @@ function runsIn(phrase) {
 }
 
 const runsOf = (name) =>
-	name.toLowerCase().replace(/\bw\/o\b/g, 'without').split(BETWEEN_PHRASES).flatMap(runsIn);
+	name
+		.toLowerCase()
+		.replace(/\bw\/o\b/g, 'without')
+		.split(BETWEEN_PHRASES)
+		.flatMap(runsIn);
 
 /** A name's meaningful words, each as `{ key, text }`. Equal keys are the same thing. */
 export const wordsOf = (name) => runsOf(name).flat();

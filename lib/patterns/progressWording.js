@@ -1,0 +1,54 @@
+import { NO_SYMPTOMS } from '../diary/symptoms.js';
+import { isolated } from '../direction.js';
+import { countOf } from '../words.js';
+import { MIN_DAYS, SETTLED_DAYS } from './thresholds.js';
+
+/**
+ * What to say where there is no finding: the plain counts, and whether anything could be tested.
+ * @param {import('./findPatterns.js').Patterns} patterns
+ * @param {import('./summaries.js').Summary} summary
+ * @returns {{ title: string, detail: string, progress?: { done: number, goal: number, unit: string } }}
+ */
+export function wordProgress({ loggedDays, hasOnlyBadDays }, { name, days, freeDays, compared }) {
+	const counts = `${isolated(name) ?? 'Symptoms'} on ${days} of ${countOf(loggedDays, 'logged day')}.`;
+	if (days === 0) {
+		return {
+			title: 'Nothing to explain yet',
+			detail:
+				'Log symptoms beside food, drink, activity and sleep, and what goes with them shows here.',
+		};
+	}
+	if (hasOnlyBadDays) {
+		return {
+			title: 'Only bad days are logged',
+			detail: `${counts} What you ate or did on them may be just as common on good days. When a day is fine, tap "${NO_SYMPTOMS}" on Today and log it as usual.`,
+		};
+	}
+	if (loggedDays < SETTLED_DAYS) {
+		return {
+			title: 'Too early to tell',
+			detail: `${counts} A strong pattern can show after ${SETTLED_DAYS} logged days. Most take two months or more.`,
+			progress: { done: loggedDays, goal: SETTLED_DAYS, unit: 'days logged' },
+		};
+	}
+	if (days < MIN_DAYS) {
+		return {
+			title: 'Too little to tell',
+			detail: `${counts} Nothing is compared until there are ${MIN_DAYS} such days.`,
+		};
+	}
+	if (compared === 0) {
+		const need =
+			freeDays < MIN_DAYS
+				? 'That takes some days that are better than others, and'
+				: `That takes one symptom on ${MIN_DAYS} days, and`;
+		return {
+			title: 'Nothing could be compared yet',
+			detail: `${counts} ${need} a food, drink, activity or kind of night with ${MIN_DAYS} days that have it and ${MIN_DAYS} that do not.`,
+		};
+	}
+	return {
+		title: 'No clear pattern so far',
+		detail: `${counts} Of ${countOf(compared, 'thing')} compared, none stood out from chance. A weak or rare link can still be hidden.`,
+	};
+}

@@ -1,0 +1,67 @@
+import { NO_SYMPTOMS } from '../diary/symptoms.js';
+import { isolated } from '../direction.js';
+import { countOf, formatTenths, listOf } from '../words.js';
+
+const VERDICTS = { linked: 'Linked', noLink: 'No link seen', unsure: 'Too little to tell' };
+
+const DELAYS = {
+	sameDay: 'that day',
+	nextDay: 'the next day',
+	twoDays: 'two days later',
+	around: 'in the five days around it',
+};
+
+function stretchOf(days) {
+	if (days <= 21) return countOf(days, 'more day');
+	return days <= 70
+		? `${Math.round(days / 7)} more weeks`
+		: `${Math.min(12, Math.round(days / 30))} more months`;
+}
+
+const needs = (days, which) => `Comparing needs ${countOf(days, 'more day')} ${which}.`;
+
+const LACKS = {
+	entries: ({ suspect, days }) =>
+		`No food, drink or activity in these months has this name. ${needs(days, `with ${suspect}`)}`,
+	medicine: () =>
+		'Medicines are not tested. They are taken because of symptoms, so they would always look linked.',
+	with: ({ suspect, days }) => needs(days, `with ${suspect}`),
+	without: ({ suspect, days }) => needs(days, `without ${suspect}`),
+	symptomDays: ({ symptom, days }) => needs(days, `with ${symptom}`),
+	freeDays: ({ symptom, days }) =>
+		`${needs(days, `without ${symptom}`)} When a day is fine, tap "${NO_SYMPTOMS}" on Today.`,
+	length: ({ days }) =>
+		`The diary can neither show a link nor rule one out. About ${stretchOf(days)} of logging may settle it.`,
+	weekdays: ({ suspect }) =>
+		`It cannot be told from the weekend. A few more days with ${suspect} at other times of the week would settle it.`,
+	times: ({ suspect, symptom }) =>
+		`Logging ${suspect} and ${symptom} each at its own time would show which comes first.`,
+	mixing: ({ suspect }) =>
+		`It came in one stretch, or always beside something else. A few weeks with ${suspect} on some days and not on others would settle it.`,
+};
+
+function noLink({ suspect, symptom, sides, delays, measure, hidden }) {
+	const when = listOf(
+		Object.keys(DELAYS).flatMap((key) => (delays.includes(key) ? DELAYS[key] : [])),
+	);
+	const size =
+		measure === 'onset'
+			? `${countOf(Math.ceil(hidden * 10), 'extra time')} in 10`
+			: `${formatTenths(Math.ceil(hidden * 10) / 10)} points`;
+	return `Over ${sides[0]} days with ${suspect} and ${sides[1]} without, it made no clear difference to ${symptom} ${when}. A link of up to ${size} could still be hidden.`;
+}
+
+/**
+ * @param {import('./suspects.js').Answer} answer
+ * @returns {{ title: string, detail: ?string }} A link needs no detail: its finding is shown.
+ */
+export function wordAnswer(answer, symptom) {
+	const { verdict, lack } = answer;
+	const named = {
+		...answer,
+		suspect: isolated(answer.suspect),
+		symptom: isolated(symptom.toLowerCase()),
+	};
+	const explain = verdict === 'noLink' ? noLink : LACKS[lack];
+	return { title: VERDICTS[verdict], detail: explain?.(named) ?? null };
+}

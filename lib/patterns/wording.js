@@ -1,0 +1,101 @@
+// Findings in a patient's words. They say what went together, and never diagnose or advise.
+import { SLEEP_QUALITY_WORDS } from '../../constants/categories.js';
+import { isolated } from '../direction.js';
+import { countOf, formatCount, formatTenths } from '../words.js';
+import { wordProgress } from './progressWording.js';
+import { wordRhythms } from './rhythmWording.js';
+
+export const NOT_A_CAUSE = 'A pattern is not proof of a cause.';
+
+const SURENESS = { low: 'Low confidence', medium: 'Medium confidence', high: 'High confidence' };
+
+const CAVEATS = {
+	weekend: (factor) =>
+		`It cannot be told from the weekend, since ${factor} keeps to the same days of the week.`,
+	order: () => 'The order is unknown: they were logged together or without a time.',
+	twins: () => 'These nearly always came together, so it could be any of them.',
+};
+
+export const capitalised = (text) => text.charAt(0).toUpperCase() + text.slice(1);
+
+const EXACTLY = {
+	often: (name, limit) => `${name} ${limit} or more times a day`,
+	sleepHours: (_, limit) => `nights of ${formatTenths(limit)} hours or less`,
+	sleepQuality: (_, limit) =>
+		`nights rated ${SLEEP_QUALITY_WORDS[limit]}${limit > 1 ? ' or worse' : ''}`,
+	steps: (_, limit) => `${formatCount(limit)} steps or more`,
+};
+
+const WHEN = { nextDay: 'the day after', twoDays: 'two days after', around: 'around' };
+
+function whenOf({ delay, kind, caveats }) {
+	const isUnordered = caveats.includes('order') || kind === 'steps' || kind === 'tag';
+	return WHEN[delay] ?? (isUnordered ? 'on days with' : 'after');
+}
+
+function usually(minutes) {
+	if (minutes === null) return '';
+	const time =
+		minutes < 55
+			? `${Math.round(minutes / 5) * 5} minutes`
+			: countOf(Math.round(minutes / 60), 'hour');
+	return `, usually after ${time}`;
+}
+
+const outOf = ({ hits, count }, unit) => `${hits} of ${countOf(count, unit)}`;
+
+function sentenceOf(finding, symptom, factor) {
+	const { delay, kind, measure, exposed, unexposed, direction } = finding;
+	const when = delay === 'around' ? 'in the five days around' : whenOf(finding);
+	const otherwise = kind in EXACTLY || delay === 'around' ? 'Otherwise' : 'Without it';
+	if (measure === 'intensity') {
+		const [first, second] = [exposed, unexposed].map(({ mean }) => formatTenths(mean));
+		return `${symptom} averaged ${first} ${when} ${factor}, over ${exposed.count} days. ${otherwise}: ${second}, over ${unexposed.count}.`;
+	}
+	const only = direction === 'less' ? 'only ' : '';
+	const lead = when === 'after' ? `followed ${factor}` : `came ${when} ${factor}`;
+	const pause = kind in EXACTLY ? ',' : '';
+	const times = outOf(exposed, delay === 'around' ? 'day' : 'time');
+	return `${symptom} ${lead}${pause} ${delay === 'around' ? 'on ' : ''}${only}${times}${usually(finding.usualMinutes)}. ${otherwise}: ${unexposed.hits} of ${unexposed.count}.`;
+}
+
+/**
+ * @param {import('./findPatterns.js').Finding} finding
+ * @returns {{ title: string, sentence: string, sureness: string, doubts: string[], notes: string[], detail: string }}
+ *   `doubts` are particular to the finding, and `notes` add what is true of every one.
+ */
+export function wordFinding(finding) {
+	const { kind, limit, direction, confidence, caveats, measure } = finding;
+	const [symptom, name] = [capitalised(finding.symptom), finding.factor].map(isolated);
+	const sentence = sentenceOf(finding, symptom, EXACTLY[kind]?.(name, limit) ?? name);
+	const doubts = caveats.map((caveat) => CAVEATS[caveat](name));
+	if (confidence === 'low' && doubts.length === 0) doubts.push('This could still be chance.');
+	const change = {
+		more: { onset: '', intensity: 'worse ' },
+		less: { onset: 'rarer ', intensity: 'milder ' },
+	};
+	return {
+		title: `${symptom} ${change[direction][measure]}${whenOf(finding)} ${kind === 'often' ? 'more ' : ''}${name}`,
+		sentence,
+		sureness: SURENESS[confidence],
+		doubts,
+		notes: [...doubts, NOT_A_CAUSE],
+		detail: [sentence, ...doubts, NOT_A_CAUSE].join(' '),
+	};
+}
+
+/** All that an analysis has to say, as `{ title, detail, confidence, finding? }`. */
+export function observationsOf(patterns) {
+	const found = patterns.findings.map((finding) => {
+		const { title, detail } = wordFinding(finding);
+		return { title, detail, confidence: finding.confidence, finding };
+	});
+	const plain = [
+		found.length === 0 && wordProgress(patterns, patterns.overall),
+		...Object.values(wordRhythms(patterns.overall)),
+	];
+	return [
+		...found,
+		...plain.filter(Boolean).map(({ title, detail }) => ({ title, detail, confidence: 'low' })),
+	];
+}
