@@ -3,6 +3,7 @@ import { withHealthConnectRationale } from './plugins/withHealthConnectRationale
 import { withHealthKitFix } from './plugins/withHealthKitFix.js';
 import { withNotifee } from './plugins/withNotifee.js';
 import { withoutDeviceTransfer } from './plugins/withoutDeviceTransfer.js';
+import { withoutHealthRecords } from './plugins/withoutHealthRecords.js';
 import { withPickerAccent } from './plugins/withPickerAccent.js';
 
 const APP_ID = 'app.symptomtriggerlog.diary';
@@ -57,8 +58,17 @@ export default {
 				backgroundColor: THEME_COLORS.dark.page,
 			},
 		],
-		// Health Connect's client library needs Android 8.
-		['expo-build-properties', { android: { minSdkVersion: 26 } }],
+		[
+			'expo-build-properties',
+			{
+				// Health Connect's client library needs Android 8.
+				android: { minSdkVersion: 26 },
+				// Built with the iOS 27 SDK, an app without scenes crashes at launch.
+				ios: { enableSceneSupport: true },
+			},
+		],
+		// Plugins change a file from last to first, so each of ours stands before the one it corrects.
+		withoutHealthRecords,
 		[
 			'react-native-health',
 			{
@@ -69,7 +79,6 @@ export default {
 			},
 		],
 		withHealthKitFix,
-		// Plugins change the manifest from last to first, and this one edits the next one's entries.
 		withHealthConnectRationale,
 		'react-native-health-connect',
 		[withNotifee, { icon: './assets/notification-icon.png' }],

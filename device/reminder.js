@@ -79,28 +79,30 @@ export const scheduleReminder = (clock) =>
 
 export const cancelReminder = () => inTurn(() => notifee.cancelAllNotifications());
 
+const tapListeners = new Set();
+const reportTap = () => tapListeners.forEach((listener) => listener());
+const handleEvent = async ({ type }) => type === EventType.PRESS && reportTap();
+
+/** For start-up, outside any component: Android delivers a reminder to an app that has no screen. */
+export const listenInBackground = () => notifee.onBackgroundEvent(handleEvent);
+
 let hasCheckedLaunch = false;
 
 /** Calls `listener` when a reminder is tapped, the tap that launched the app included. */
 export function onReminderTap(listener) {
-	let isListening = true;
-	const report = () => isListening && listener();
-	const handleEvent = async ({ type }) => type === EventType.PRESS && report();
-
-	// There is one background handler and no way to remove it, so the app subscribes only once.
-	notifee.onBackgroundEvent(handleEvent);
+	tapListeners.add(listener);
 	const unsubscribe = notifee.onForegroundEvent(handleEvent);
 	// iOS sends the launching tap as an event.
 	if (IS_ANDROID && !hasCheckedLaunch) {
 		hasCheckedLaunch = true;
 		notifee.getInitialNotification().then(
-			(launch) => launch && report(),
+			(launch) => launch && reportTap(),
 			() => {},
 		);
 	}
 
 	return () => {
-		isListening = false;
+		tapListeners.delete(listener);
 		unsubscribe();
 	};
 }

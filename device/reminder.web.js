@@ -6,4 +6,5 @@ export const requestReminderAccess = () => getReminderAccess();
 export const openReminderSettings = nothingToDo;
 export const scheduleReminder = nothingToDo;
 export const cancelReminder = nothingToDo;
+export const listenInBackground = nothingToDo;
 export const onReminderTap = () => () => {};

@@ -136,14 +136,20 @@ describe('iOS', () => {
 	test('has HealthKit without clinical records, and explains no other permission', () => {
 		const entitlements = read(`${IOS}/SymptomTriggerLog.entitlements`);
 		expect(entitlements.match(/<dict>(.*)<\/dict>/s)[1].replace(/\s/g, '')).toBe(
-			'<key>com.apple.developer.healthkit</key><true/>' +
-				'<key>com.apple.developer.healthkit.access</key><array/>',
+			'<key>com.apple.developer.healthkit</key><true/>',
 		);
 		expect(plist().match(/\w+UsageDescription/g)).toEqual([
 			'NSHealthShareUsageDescription',
 			'NSHealthUpdateUsageDescription',
 		]);
 		expect(plist()).toMatch(/NSHealthShareUsageDescription<\/key>\s*<string>[^<]*step counts/);
+	});
+
+	test('starts from a scene, as the iOS 27 SDK requires', () => {
+		expect(plist()).toMatch(/UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate/);
+		const appDelegate = read(`${IOS}/AppDelegate.swift`);
+		expect(appDelegate).toContain('ExpoReactNativeFactoryProvider');
+		expect(appDelegate).not.toContain('UIWindow(frame:');
 	});
 
 	test('lets the app choose its scheme, and keeps the diary out of backups', () => {

@@ -1,0 +1,4 @@
+import 'expo-router/entry';
+import { listenInBackground } from './device/reminder';
+
+listenInBackground();
