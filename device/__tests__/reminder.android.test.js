@@ -4,6 +4,7 @@ import { notifications, resetNotifications } from '@/testing/fakes/notifee';
 import { setZone } from '@/testing/zone';
 import {
 	getReminderAccess,
+	listenInBackground,
 	onReminderTap,
 	openReminderSettings,
 	scheduleReminder,
@@ -74,6 +75,7 @@ test('the tap that launched the app is reported once, and so is one in the backg
 		return unsubscribe;
 	};
 
+	listenInBackground();
 	(await subscribe())();
 	await subscribe();
 	expect(listener).toHaveBeenCalledTimes(1);

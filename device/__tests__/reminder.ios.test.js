@@ -3,7 +3,12 @@ import { DeviceEventEmitter, Linking } from 'react-native';
 import { clockOf } from '@/lib/days';
 import { notifications } from '@/testing/fakes/notifee';
 import { setZone } from '@/testing/zone';
-import { onReminderTap, openReminderSettings, scheduleReminder } from '../reminder';
+import {
+	listenInBackground,
+	onReminderTap,
+	openReminderSettings,
+	scheduleReminder,
+} from '../reminder';
 
 // iOS keeps only the wall time of a daily trigger, so 02:30 must not be sent as that night's 03:30.
 test.each(['20:00', '02:30'])(
@@ -22,6 +27,7 @@ test.each(['20:00', '02:30'])(
 
 test('a tap that arrives while the app is in the background is reported', () => {
 	const listener = jest.fn();
+	listenInBackground();
 	onReminderTap(listener);
 	DeviceEventEmitter.emit('app.notifee.notification-event-background', { type: EventType.PRESS });
 	expect(listener).toHaveBeenCalledTimes(1);

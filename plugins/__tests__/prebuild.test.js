@@ -155,6 +155,8 @@ describe('iOS', () => {
 	test('lets the app choose its scheme, and keeps the diary out of backups', () => {
 		expect(plist()).toMatch(/UIUserInterfaceStyle<\/key>\s*<string>Automatic/);
 		expect(plist()).toMatch(/disableMMKVBackup<\/key>\s*<true\/>/);
+		// An app group would move the store out of the folder that this key marks.
+		expect(plist()).not.toContain('appGroupId');
 	});
 
 	test('the compile fix is applied, can be applied again, and refuses a changed source', () => {
