@@ -1,36 +1,56 @@
-import { requestAnalysis } from '@/api/analysis';
 import { STEPS } from '@/constants/categories';
 import { buildAnalysisRequest, firstAnalysedDay } from '@/lib/analysisRequest';
 import { dayOf } from '@/lib/days';
-import { explain } from '@/lib/errors';
-import { deleteAnalysis, finishAnalysis, isPending, startAnalysis } from '@/storage/analyses';
+import { DiaryError } from '@/lib/errors';
+import { deleteAnalysis, isPending, recordAnalysis } from '@/storage/analyses';
 import { readDays } from '@/storage/days';
-import { updateSettings } from '@/storage/settings';
-import { reportingFailure } from './notices';
+import { readSettings, updateSettings } from '@/storage/settings';
+import { attempt } from './attempt';
+import { notify, reportingFailure } from './notices';
+import { holdRestart } from './restart';
 
 let underWay = null;
 
 export const abandonAnalysis = () => underWay?.abort();
 
-export const analyse = reportingFailure(async ({ includeNotes, retriedId }) => {
-	await updateSettings({ aiConsentGiven: true });
-	const today = dayOf(Date.now());
-	const body = buildAnalysisRequest(await readDays(firstAnalysedDay(today), today), {
-		today,
-		includeNotes,
+async function outcomeOf(body) {
+	const controller = (underWay = new AbortController());
+	const { result, failure } = await attempt(async () => {
+		const { requestAnalysis } = await import('@/api/analysis');
+		return requestAnalysis(body, controller);
 	});
-	const entryCount = body.entries.filter(({ category }) => category !== STEPS.key).length;
-	const id = await startAnalysis({ ...body, entryCount }, retriedId);
+	return failure
+		? { status: 'failed', errorMessage: failure }
+		: { ...result, status: 'done', errorMessage: null };
+}
 
-	underWay = new AbortController();
-	const outcome = await requestAnalysis(body, underWay).then(
-		(reply) => ({ ...reply, status: 'done', errorMessage: null }),
-		(error) => ({ status: 'failed', errorMessage: explain(error, 'The analysis failed.') }),
+/** The only way by which the diary is sent. It goes by the stored consent, never by a screen's. */
+export const analyse = reportingFailure(async ({ includeNotes, retriedId }) => {
+	const today = dayOf(Date.now());
+	const days = await readDays(firstAnalysedDay(today), today);
+	if (!(await readSettings()).aiConsentGiven) {
+		throw new DiaryError('Nothing was sent, because you have not agreed to it.');
+	}
+	const body = buildAnalysisRequest(days, { today, includeNotes });
+	const entryCount = body.entries.filter(({ category }) => category !== STEPS.key).length;
+	await recordAnalysis({ ...body, entryCount, retriedId }, () => outcomeOf(body)).finally(
+		holdRestart(),
 	);
-	await finishAnalysis(id, outcome);
+});
+
+/** Stores the user's agreement, and calls `proceed` once that is confirmed. */
+export const giveConsent = reportingFailure(async (proceed) => {
+	await updateSettings({ aiConsentGiven: true });
+	proceed?.();
+});
+
+export const withdrawConsent = reportingFailure(async () => {
+	abandonAnalysis();
+	await updateSettings({ aiConsentGiven: false });
 });
 
 export const removeAnalysis = reportingFailure(async (analysis) => {
-	await deleteAnalysis(analysis.id);
+	const undo = await deleteAnalysis(analysis.id);
 	if (isPending(analysis)) abandonAnalysis();
+	await notify('Deleted the analysis', { undo });
 });

@@ -1,27 +1,15 @@
-import axios from 'axios';
-import { Platform } from 'react-native';
-import { ANALYSIS } from '@/constants/analysis';
+import axios, { isCancel } from 'axios';
+import { ANALYSIS, STOPPED } from '@/constants/analysis';
 import { DiaryError } from '@/lib/errors';
 import { analysisReplySchema } from '@/schemas/analysisReply';
-import { analysisEndpoint } from './serverAddress';
+import { refusalText } from './refusals';
+import { findEndpoint } from './serverAddress';
 
-const LONGEST_SERVER_MESSAGE = 200;
-
-export const findEndpoint = () =>
-	analysisEndpoint(
-		process.env.EXPO_PUBLIC_API_URL || (Platform.OS === 'web' && window.location.origin),
-		!__DEV__,
-	);
-
-function failureText({ response }, hasTimedOut) {
+function failureText(error, hasTimedOut) {
 	if (hasTimedOut) return `No answer came within ${ANALYSIS.timeoutMs / 1000} seconds.`;
-	if (!response) return "Couldn't reach the analysis server.";
-	const reason = response.data?.error;
-	const detail =
-		response.status < 500 && typeof reason === 'string'
-			? ` ${reason.slice(0, LONGEST_SERVER_MESSAGE)}`
-			: '';
-	return `The analysis server answered with an error (${response.status}).${detail}`;
+	if (isCancel(error)) return STOPPED;
+	if (error.response) return refusalText(error.response);
+	return "Couldn't reach the analysis server. Check your connection.";
 }
 
 /** Resolves to the reply, or throws a DiaryError. `controller` lets the caller give up early. */

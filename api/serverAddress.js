@@ -16,3 +16,10 @@ export function analysisEndpoint(base, isRelease) {
 	}
 	return { url: `${base.replace(/\/+$/, '')}${ANALYSIS.path}` };
 }
+
+/** This build's endpoint. A web build that names no server uses the one that it came from. */
+export const findEndpoint = () =>
+	analysisEndpoint(
+		process.env.EXPO_PUBLIC_API_URL || (process.env.EXPO_OS === 'web' && window.location.origin),
+		!__DEV__,
+	);

@@ -9,3 +9,7 @@ export const ANALYSIS = {
 };
 
 export const CONFIDENCES = ['low', 'medium', 'high'];
+
+export const STATUSES = ['pending', 'done', 'failed'];
+
+export const STOPPED = 'It was stopped before the answer came.';

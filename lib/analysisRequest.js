@@ -27,24 +27,39 @@ const itemsOf = ({ day, entries, steps }, includeNotes) => [
 /** The oldest day that an analysis run today can cover. */
 export const firstAnalysedDay = (today) => shiftDay(today, 1 - ANALYSIS.maxDays);
 
+// Whole days, from the newest until one does not fit. One that is so large that it would waste most
+// of the room is passed over instead.
+function daysThatFit(newestFirst) {
+	const fitting = [];
+	let room = ANALYSIS.maxItems;
+	for (const day of newestFirst) {
+		const size = day.entries.length + (day.steps ? 1 : 0);
+		if (size > room && room <= ANALYSIS.maxItems / 2) break;
+		if (size > room || size === 0) continue;
+		fitting.unshift(day);
+		room -= size;
+	}
+	return fitting;
+}
+
+const hasEntries = ({ entries }) => entries.length > 0;
+
+const latestPartOf = ({ day, entries }) => ({ day, entries: entries.slice(-ANALYSIS.maxItems) });
+
 /**
- * The body of the analysis call, from `days` in oldest-first order. Whole oldest days are dropped
- * until both caps hold, and the range runs from the first day really sent to the last.
+ * The body of the analysis call, from `days` in oldest-first order. Both caps hold, and the range
+ * runs from the first day really sent to the last. A day is cut only if no whole one fits.
  */
 export function buildAnalysisRequest(days, { today, includeNotes }) {
 	const firstDay = firstAnalysedDay(today);
-	const sent = [];
-	let room = ANALYSIS.maxItems;
-	for (const recent of days.filter(({ day }) => day >= firstDay && day <= today).reverse()) {
-		const items = itemsOf(recent, includeNotes);
-		room -= items.length;
-		if (room < 0) break;
-		if (items.length > 0) sent.unshift({ day: recent.day, items });
-	}
+	const recent = days.filter(({ day }) => day >= firstDay && day <= today).reverse();
+	const fitting = daysThatFit(recent);
+	const newest = recent.find(hasEntries);
+	const sent = newest && !fitting.some(hasEntries) ? [latestPartOf(newest)] : fitting;
 	return {
 		rangeStart: sent[0]?.day ?? today,
 		rangeEnd: sent.at(-1)?.day ?? today,
-		entries: sent.flatMap(({ items }) => items),
+		entries: sent.flatMap((day) => itemsOf(day, includeNotes)),
 		includeNotes,
 	};
 }

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { CONFIDENCES } from '../constants/analysis.js';
+import { CONFIDENCES, STATUSES } from '../constants/analysis.js';
 import { localDate, utcTime } from './fields.js';
 
 const observationSchema = z.object({
@@ -14,7 +14,7 @@ export const analysisSchema = z.object({
 	rangeStart: localDate,
 	rangeEnd: localDate,
 	entryCount: z.int().min(0),
-	status: z.enum(['pending', 'done', 'failed']),
+	status: z.enum(STATUSES),
 	observations: z.array(observationSchema),
 	errorMessage: z.string().nullable(),
 	// True when no language model took part.

@@ -1,70 +1,84 @@
 import { useState } from 'react';
+import { giveConsent } from '@/actions/analyses';
+import { AnalysisConsent } from '@/components/diary/AnalysisConsent';
 import { ReadError } from '@/components/diary/ReadError';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { Hint } from '@/components/ui/Hint';
 import { Heading, Text } from '@/components/ui/Text';
 import { Toggle } from '@/components/ui/Toggle';
 import { ANALYSIS } from '@/constants/analysis';
 import { useAnalyses } from '@/hooks/data/useAnalyses';
 import { useSettings } from '@/hooks/data/useSettings';
+import { formatCount } from '@/lib/words';
 import { AnalysisCard } from './AnalysisCard';
 
-const consentText = (includeNotes) =>
-	[
-		`Up to ${ANALYSIS.maxDays} days of your diary will leave this device: names, times, amounts and doses, intensities, durations, body areas, sleep and step counts.`,
-		includeNotes
-			? 'Your notes go too, because you ticked “Include notes”.'
-			: 'Your notes stay here unless you tick “Include notes”.',
-		'The server stores none of it, but may pass it to a language model, whose provider has its own terms. Nothing is sent unless you ask for an analysis.',
-	].join('\n\n');
+const FIRST_SHOWN = 3;
+const MORE_SHOWN = 20;
 
-export function AnalysisSection({ days }) {
+/** `onReveal(node)` scrolls a view of this section into sight. */
+export function AnalysisSection({ onReveal }) {
 	const { aiConsentGiven } = useSettings().data;
-	const { query, obstacle, isRunning, run } = useAnalyses(days);
+	const { query, obstacle, canRun, askedAt, run } = useAnalyses();
 	const [includeNotes, setIncludeNotes] = useState(false);
 	const [awaitingConsent, setAwaitingConsent] = useState(null);
-	const isBlocked = Boolean(obstacle) || isRunning;
+	const [shownCount, setShownCount] = useState(FIRST_SHOWN);
+	const analyses = query.data?.analyses ?? [];
 
-	function send(request) {
-		setAwaitingConsent(null);
-		run(request);
-	}
 	const ask = (retriedId) =>
-		(aiConsentGiven ? send : setAwaitingConsent)({ includeNotes, retriedId });
+		(aiConsentGiven ? run : setAwaitingConsent)({ includeNotes, retriedId });
+
+	function agree() {
+		setAwaitingConsent(null);
+		giveConsent(() => run(awaitingConsent));
+	}
+
+	const wasAskedHere = ({ createdAt }) => askedAt > 0 && Date.parse(createdAt) >= askedAt;
 
 	return (
 		<>
-			<Card className="gap-2 p-3">
-				<Heading variant="strong">Look for patterns</Heading>
+			<Card className="gap-1 p-3">
+				<Heading variant="strong">Look further with AI</Heading>
+				<Text variant="secondary">
+					{`Sends your last ${ANALYSIS.maxDays} days to be checked for what foods and activities have in common, such as dairy in latte and cheese.`}
+				</Text>
 				<Toggle
 					role="checkbox"
 					label="Include notes"
 					value={includeNotes}
 					onChange={setIncludeNotes}
 				/>
-				<Button label="Analyse with AI" disabled={isBlocked} onPress={() => ask()} />
-				{obstacle && <Text variant="secondary">{obstacle}</Text>}
+				<Button label="Analyse with AI" disabled={!canRun} onPress={() => ask()} />
+				{obstacle && (
+					<Text variant="secondary" className="mt-1">
+						{obstacle}
+					</Text>
+				)}
 			</Card>
 			{query.isError && <ReadError query={query} />}
 			{query.data?.damaged && <Hint>Some past analyses could not be read.</Hint>}
-			{query.data?.analyses.map((analysis, index) => (
+			{analyses.slice(0, shownCount).map((analysis, index) => (
 				<AnalysisCard
 					key={analysis.id}
 					analysis={analysis}
 					isLatest={index === 0}
-					canRetry={!isBlocked}
+					canRetry={canRun}
 					onRetry={() => ask(analysis.id)}
+					onNews={index === 0 && wasAskedHere(analysis) ? onReveal : undefined}
 				/>
 			))}
+			{analyses.length > shownCount && (
+				<Button
+					label={`Show older analyses (${formatCount(analyses.length - shownCount)})`}
+					variant="plain"
+					onPress={() => setShownCount(shownCount + MORE_SHOWN)}
+				/>
+			)}
 			{awaitingConsent && (
-				<ConfirmDialog
-					title="Send your entries for analysis?"
-					message={consentText(includeNotes)}
+				<AnalysisConsent
+					includeNotes={includeNotes}
 					confirmLabel="Agree and send"
-					variant="primary"
-					onConfirm={() => send(awaitingConsent)}
+					onConfirm={agree}
 					onCancel={() => setAwaitingConsent(null)}
 				/>
 			)}

@@ -80,6 +80,16 @@ test('drops whole oldest days, and no more than it must, to stay within 2,000 it
 	);
 });
 
+test.each([
+	['today is over the cap', [3, 4, 2001], 7],
+	['yesterday is over the cap', [3, 2500, 4], 7],
+	['yesterday only just misses', [3, 1999, 4], 7],
+	['every day is over the cap', [2001, 2001], 2000],
+])('there is still something to analyse when %s', (_, counts, sent) => {
+	const days = counts.map((n, index) => busyDay(shiftDay(TODAY, index + 1 - counts.length), n));
+	expect(analysisRequestSchema.parse(build(days)).entries).toHaveLength(sent);
+});
+
 test.each(UNUSUAL_ZONES)('in %s the server reads the same instant and the same day', (zone) => {
 	setZone(zone);
 	const instants = fc.integer({ min: Date.UTC(2026, 0), max: Date.UTC(2028, 0) });
