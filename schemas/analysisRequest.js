@@ -10,8 +10,11 @@ import { localDate, textUpTo, zonedTime } from './fields.js';
 /** The sender's own calendar day: a time written with its offset begins with it. */
 export const dayOfItem = (item) => item.date ?? item.occurredAt.slice(0, 10);
 
+// A stored time ends in Z and is read in the local zone, but here Z is the sender's own offset.
+const sendersTime = zonedTime.overwrite((time) => time.replace(/Z$/, '+00:00'));
+
 const itemSchema = z.discriminatedUnion('category', [
-	entryFieldsSchema(zonedTime, { note: textUpTo(LIMITS.noteLength).nullish() }),
+	entryFieldsSchema(sendersTime, { note: textUpTo(LIMITS.noteLength).nullish() }),
 	dailyStepsSchema.pick({ date: true, count: true }).extend({ category: z.literal(STEPS.key) }),
 ]);
 

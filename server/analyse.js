@@ -1,25 +1,28 @@
-import { unique } from '../lib/collections.js';
-import { candidatesIn } from '../lib/patterns/candidates.js';
-import { dayRows } from '../lib/patterns/dayRows.js';
-import { computeFindings } from '../lib/patterns/findings.js';
-import { analysisReplySchema } from '../schemas/analysisReply.js';
 import { askModel } from './model/askModel.js';
-import { checkedWording } from './model/checkedWording.js';
+import { sortingQuestions } from './model/sorting.js';
+import { assistedObservations, plainObservations } from './observations.js';
+import { modelCallBudget } from './rateLimits.js';
 
-async function replyTo({ entries, includeNotes }, model, abortSignal) {
-	const rows = dayRows(entries);
-	const findings = computeFindings(rows);
-	if (!model) return { observations: findings, plainWording: true };
+// With the task and the reply, about what a context of 4,000 tokens holds.
+const TABLE_CHARS = 4000;
 
-	const drafts = await askModel(model, { findings, rows, includeNotes }, abortSignal);
-	const suspects = unique(candidatesIn(rows).map(({ subject }) => subject));
-	return { observations: checkedWording(findings, drafts, suspects) };
+async function withoutModel({ body }, response) {
+	response.json({ observations: await plainObservations(body.entries), plainWording: true });
 }
 
-/** The handler for a valid request. A client that leaves cancels its model call. */
-export const analyse = (model) => async (request, response) => {
-	const leaving = new AbortController();
-	response.on('close', () => leaving.abort());
-	// Parsing keeps only the keys that the app is promised.
-	response.json(analysisReplySchema.parse(await replyTo(request.body, model, leaving.signal)));
-};
+function withModel(model, callsPerDay) {
+	const spend = modelCallBudget(callsPerDay);
+	return async ({ body }, response) => {
+		const questions = sortingQuestions(body, model.tableChars ?? TABLE_CHARS);
+		// One more ranks the findings.
+		spend(questions.length + 1, response);
+		const leaving = new AbortController();
+		response.on('close', () => leaving.abort());
+		const ask = askModel(model, leaving.signal);
+		response.json({ observations: await assistedObservations(body.entries, questions, ask) });
+	};
+}
+
+/** The handler for a valid request. A client that leaves cancels its model calls. */
+export const analyse = ({ model, modelCallsPerDay }) =>
+	model ? withModel(model, modelCallsPerDay) : withoutModel;

@@ -4,7 +4,7 @@ import { analyse } from './analyse.js';
 import { DEFAULTS } from './config.js';
 import { answerErrors, HttpError } from './errors.js';
 import { allowOrigins } from './origins.js';
-import { limitEachClient, limitModelCalls } from './rateLimits.js';
+import { limitEachClient } from './rateLimits.js';
 import { readRequest } from './readRequest.js';
 import { webApp } from './webApp.js';
 
@@ -20,12 +20,7 @@ export function createApp(config = {}) {
 			next();
 		})
 		.all(allowOrigins(settings.allowedOrigins))
-		.post(
-			limitEachClient(settings.rateLimitPerHour),
-			readRequest,
-			settings.model ? limitModelCalls(settings.modelCallsPerDay) : [],
-			analyse(settings.model),
-		)
+		.post(limitEachClient(settings.rateLimitPerHour), readRequest, analyse(settings))
 		.all((request, response) => {
 			response.set('Allow', 'POST');
 			throw new HttpError(405, 'Use POST');

@@ -6,11 +6,13 @@ export class HttpError extends Error {
 	}
 }
 
+export const NOT_UTF_8 = 'The body must be JSON in UTF-8';
+
 // The parser's own messages quote the body.
 function parserMessage({ type, limit }) {
 	if (type === 'entity.parse.failed') return 'The body is not a valid JSON object';
 	if (type === 'entity.too.large') return `The body is too large: send at most ${limit} bytes`;
-	if (type?.endsWith('.unsupported')) return 'The body must be JSON in UTF-8';
+	if (type?.endsWith('.unsupported')) return NOT_UTF_8;
 	return 'The request could not be read';
 }
 

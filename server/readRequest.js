@@ -1,9 +1,12 @@
 import express from 'express';
 import { analysisRequestSchema } from '../schemas/analysisRequest.js';
-import { HttpError } from './errors.js';
+import { MOST_BYTES, refuseExcess } from './bodySize.js';
+import { HttpError, NOT_UTF_8 } from './errors.js';
 
-// Room for the most items, each with its texts at full length in four-byte characters.
-const BODY_LIMIT = '10mb';
+function verify(request, response, bytes, charset) {
+	if (charset !== 'utf-8') throw new HttpError(415, NOT_UTF_8);
+	refuseExcess(bytes);
+}
 
 function validate(request, response, next) {
 	if (request.body === undefined) throw new HttpError(415, 'Send a body as application/json');
@@ -17,4 +20,4 @@ function validate(request, response, next) {
 }
 
 /** Leaves a valid analysis request in `request.body`, or refuses with the cause. */
-export const readRequest = [express.json({ limit: BODY_LIMIT }), validate];
+export const readRequest = [express.json({ limit: MOST_BYTES, verify }), validate];

@@ -7,8 +7,8 @@ export async function start(name, webRoot) {
 	try {
 		const config = readConfig(process.env);
 		const { url } = await listen(createApp({ ...config, webRoot }), config);
-		const wording = config.model ? `analyses worded by ${config.model.name}` : 'no language model';
-		console.log(`${name} is running at ${url} (${wording})`);
+		const model = config.model ? `language model: ${config.model.name}` : 'no language model';
+		console.log(`${name} is running at ${url} (${model})`);
 	} catch (error) {
 		console.error(`${name} could not start.\n${error.message}`);
 		process.exitCode = 1;
