@@ -68,7 +68,7 @@ for (const [timezoneId, occurredAt] of Object.entries({
 			await app.save();
 			expect(await app.stored()).toMatchObject([{ occurredAt }]);
 			await app.tap(/Jump to a date/);
-			await app.tap('Thursday 14 January 2027, logged');
+			await app.tap(/^Thursday 14 January 2027, logged/);
 			await expect(app.button(/^Thu 14 Jan/)).toBeVisible();
 			await app.expectRows(['09:00, Toast']);
 		});

@@ -15,3 +15,11 @@ export const sum = (numbers) => numbers.reduce((total, number) => total + number
 
 export const toggled = (items, item) =>
 	items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
+
+/** The middle number, or null when there is none. */
+export function median(numbers) {
+	if (numbers.length === 0) return null;
+	const sorted = [...numbers].sort((a, b) => a - b);
+	const middle = (sorted.length - 1) / 2;
+	return (sorted[Math.floor(middle)] + sorted[Math.ceil(middle)]) / 2;
+}

@@ -1,3 +1,4 @@
+import { CATEGORY_KEYS, STEPS } from '@/constants/categories';
 import { csvFile, csvLines, csvRows } from '@/lib/files/csv';
 import { walkDays } from './days';
 
@@ -22,4 +23,15 @@ export async function buildCsv({ from, to, categories }, onProgress) {
 	}
 	const file = rowCount ? csvFile(chunks, from ?? first, to ?? last) : null;
 	return { file, rowCount, damagedDays };
+}
+
+/** How many rows each category would give an export of an inclusive range. */
+export async function countCsvRows({ from, to, signal }) {
+	const counts = {};
+	for await (const { days } of walkDays({ from, to, signal })) {
+		for (const { category } of days.flatMap((day) => csvRows(day, [...CATEGORY_KEYS, STEPS.key]))) {
+			counts[category] = (counts[category] ?? 0) + 1;
+		}
+	}
+	return counts;
 }

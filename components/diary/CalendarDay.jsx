@@ -5,40 +5,39 @@ import { Text } from '@/components/ui/Text';
 import { useToday } from '@/hooks/useClock';
 import { classNames } from '@/lib/classNames';
 import { formatDayAs } from '@/lib/format';
+import { levelText } from '@/lib/report/wording';
+import { MARK_LOOKS } from './dayMarks';
 
-export function CalendarDay({ date, marking: { marked, selected = false } = {}, onPress }) {
+export function CalendarDay({ date, marking: { selected = false, ...level } = {}, onPress }) {
 	const today = useToday();
 	const day = date.dateString;
+	const look = MARK_LOOKS[level.mark];
 	return (
 		<Tappable
-			aria-label={`${formatDayAs(day, 'EEEE d MMMM yyyy')}${marked ? ', logged' : ''}`}
+			aria-label={
+				formatDayAs(day, 'EEEE d MMMM yyyy') + (look ? `, logged, ${levelText(level)}` : '')
+			}
 			{...pressedState(selected)}
 			disabled={day > today}
 			className={classNames(
-				'h-11 w-11 items-center justify-center rounded-full',
-				selected && 'bg-accent-fill',
+				'h-11 w-11 items-center justify-center rounded-[13px]',
+				selected && 'border-2 border-accent',
 			)}
 			onPress={() => onPress(date)}
 		>
-			<Text
-				variant={day === today ? 'strong' : 'body'}
-				maxFontSizeMultiplier={1.3}
-				className={classNames(
-					'text-[16px] leading-[20px]',
-					day === today && 'text-accent',
-					selected && 'text-on-fill',
-				)}
-			>
-				{date.day}
-			</Text>
-			{marked && (
-				<View
+			<View className={classNames('h-9 w-9 items-center justify-center rounded-card', look?.shape)}>
+				<Text
+					variant={day === today ? 'strong' : 'body'}
+					maxFontSizeMultiplier={1.3}
 					className={classNames(
-						'absolute bottom-1 h-1.5 w-1.5 rounded-full',
-						selected ? 'bg-on-fill' : 'bg-accent',
+						'text-[16px] leading-[20px]',
+						look?.text ?? 'text-muted',
+						day === today && 'underline',
 					)}
-				/>
-			)}
+				>
+					{date.day}
+				</Text>
+			</View>
 		</Tappable>
 	);
 }

@@ -1,30 +1,115 @@
-import { ScrollView } from 'react-native';
+import { useDeferredValue, useRef, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { openReport } from '@/actions/insights';
 import { ReadError } from '@/components/diary/ReadError';
+import { SymptomChips } from '@/components/diary/SymptomChips';
 import { Screen } from '@/components/frame/Screen';
-import { Hint } from '@/components/ui/Hint';
+import { Button, IconButton } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Progress } from '@/components/ui/Progress';
+import { Segments } from '@/components/ui/Segments';
 import { TitleBar } from '@/components/ui/TitleBar';
-import { useDays } from '@/hooks/data/useDays';
+import { useShortHistory, useSymptomHistory } from '@/hooks/data/useSymptomHistory';
+import { useChosenSymptom } from '@/hooks/useChosenSymptom';
 import { useToday } from '@/hooks/useClock';
-import { firstAnalysedDay } from '@/lib/analysisRequest';
+import { lastDays, lastWholeMonths, wholeDiary } from '@/lib/report/ranges';
 import { AnalysisSection } from './AnalysisSection';
-import { ChartCard } from './ChartCard';
+import { LatestCalendar } from './CalendarSection';
+import { DamageHint } from './DamageHint';
+import { MedicinesCard } from './medicines/MedicinesCard';
+import { MonthsCard } from './MonthsCard';
+import { SummaryCard } from './SummaryCard';
+
+const RANGES = [
+	...[7, 30, 90].map((count) => ({
+		label: `${count} days`,
+		isByDay: true,
+		until: (today) => lastDays(count, today),
+	})),
+	{ label: '12 months', until: (today) => lastWholeMonths(12, today) },
+	{ label: 'All', until: wholeDiary },
+];
+
+function Details({ history, from, keys, onReveal }) {
+	const hasEntries = history.days.length > 0;
+	return (
+		<>
+			<DamageHint history={history} />
+			{hasEntries && <MonthsCard history={history} from={from} keys={keys} />}
+			{hasEntries && (
+				<>
+					<MedicinesCard history={history} keys={keys} />
+					<Button
+						label="Report for your doctor"
+						icon="document-text-outline"
+						variant="secondary"
+						onPress={openReport}
+					/>
+					<LatestCalendar keys={keys} />
+				</>
+			)}
+			<AnalysisSection onReveal={onReveal} />
+		</>
+	);
+}
+
+function Insights() {
+	const today = useToday();
+	const [range, setRange] = useState(RANGES[0]);
+	const { from } = range.until(today);
+	const { query, history, progress, isCovered } = useSymptomHistory(from);
+	const firstLook = useShortHistory(RANGES[0].until(today), !history && range === RANGES[0]);
+	const choice = useChosenSymptom(history);
+	const charted = isCovered ? history : firstLook;
+
+	// The answer at the top is drawn first, and what lies below it a moment later.
+	const details = {
+		history: useDeferredValue(history),
+		from: useDeferredValue(isCovered ? from : today),
+		keys: useDeferredValue(choice.keys),
+	};
+
+	const scroller = useRef(null);
+	const content = useRef(null);
+	const reveal = (node) =>
+		node.measureLayout(content.current, (_x, y) =>
+			scroller.current?.scrollTo({ y, animated: false }),
+		);
+
+	if (query.isError) return <ReadError query={query} />;
+	return (
+		<>
+			<SymptomChips
+				symptoms={choice.symptoms}
+				keys={choice.keys}
+				className="mb-2"
+				onPress={choice.choose}
+			/>
+			<ScrollView ref={scroller}>
+				<View ref={content} collapsable={false} className="gap-3 px-4 pb-16">
+					<Segments label="Range" options={RANGES} value={range} onChange={setRange} />
+					{charted ? (
+						<SummaryCard history={charted} range={range} symptom={choice.symptom} />
+					) : (
+						<Card className="h-[400px] justify-center p-6">
+							{history && <Progress label="Reading your diary" progress={progress} />}
+						</Card>
+					)}
+					{details.history && <Details {...details} onReveal={reveal} />}
+				</View>
+			</ScrollView>
+		</>
+	);
+}
 
 export function InsightsScreen() {
-	const today = useToday();
-	const query = useDays(firstAnalysedDay(today), today);
 	return (
 		<Screen>
-			<TitleBar title="Insights" />
-			{query.isError && <ReadError query={query} />}
-			{query.isSuccess && (
-				<ScrollView contentContainerClassName="gap-3 px-4 pb-16 pt-1">
-					<ChartCard days={query.data} today={today} />
-					{query.data.some((day) => day.damaged) && (
-						<Hint>Some stored data in these months could not be read and is left out.</Hint>
-					)}
-					<AnalysisSection days={query.data} />
-				</ScrollView>
-			)}
+			<TitleBar
+				title="Insights"
+				right={<IconButton label="Report" icon="print-outline" onPress={openReport} />}
+			/>
+			<Insights />
 		</Screen>
 	);
 }

@@ -1,26 +1,43 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Circle, G, Line, Polyline, Rect, Svg, Text } from 'react-native-svg';
+import { Circle, G, Line, Path, Polyline, Svg, Text } from 'react-native-svg';
+import { Legend } from '@/components/diary/MarkLegend';
 import { useColors } from '@/components/ui/ColorScheme';
+import { Text as Caption } from '@/components/ui/Text';
 import { FONTS } from '@/constants/fonts';
+import { groupBy } from '@/lib/collections';
+import { BAD_DAY_MIN_PAIN, GOOD_DAY_MAX_PAIN } from '@/lib/diary/symptoms';
 import { formatDayAs } from '@/lib/format';
-import { chartLayout, chartSummary } from '@/lib/report/chart';
+import { chartLayout } from '@/lib/report/chart';
+import { MARK_WORDS } from '@/lib/report/wording';
 
-const HEIGHT = 190;
-const SHORTEST_BAR = 3;
+const HEIGHT = 176;
 const WIDEST_BAR = 22;
-const BAR_COLORS = { good: 'good', bad: 'danger' };
 const LABEL = { fontFamily: FONTS.regular, fontSize: 11 };
 
-function Axes({ points, layout: { plot, ticks, labelled, xOf } }) {
+// A bar can be too thin to outline, so the marks that calendars leave hollow are grey here.
+const GREY_OPACITY = { fine: 0.3, unrated: 1 };
+
+const legendOf = (points) => [
+	{ label: MARK_WORDS.fine, shape: 'bg-muted/30' },
+	{ label: `Good 1–${GOOD_DAY_MAX_PAIN}`, shape: 'bg-mild' },
+	{ label: `${GOOD_DAY_MAX_PAIN + 1}–${BAD_DAY_MIN_PAIN - 1}`, shape: 'bg-moderate' },
+	{ label: `Bad ${BAD_DAY_MIN_PAIN}+`, shape: 'bg-severe' },
+	points.some(({ daysMarked }) => daysMarked.unrated) && {
+		label: MARK_WORDS.unrated,
+		shape: 'bg-muted',
+	},
+];
+
+function Axes({ unit, points, layout: { plot, ticks, labelled, xOf } }) {
 	const colors = useColors();
 	return (
 		<G fill={colors.muted}>
-			{ticks.map(({ y, pain, hours }) => (
-				<G key={pain}>
+			{ticks.map(({ y, size, hours }) => (
+				<G key={size}>
 					<Line x1={plot.left} x2={plot.right} y1={y} y2={y} stroke={colors.line} />
 					<Text {...LABEL} x={plot.left - 6} y={y + 4} textAnchor="end">
-						{String(pain)}
+						{String(size)}
 					</Text>
 					<Text {...LABEL} x={plot.right + 6} y={y + 4} fill={colors.sleep}>
 						{`${hours} h`}
@@ -29,51 +46,45 @@ function Axes({ points, layout: { plot, ticks, labelled, xOf } }) {
 			))}
 			{labelled.map((index) => (
 				<Text key={index} {...LABEL} x={xOf(index)} y={HEIGHT - 4} textAnchor="middle">
-					{formatDayAs(points[index].day, 'd MMM')}
+					{formatDayAs(points[index].from, unit === 'month' ? 'MMM ’yy' : 'd MMM')}
 				</Text>
 			))}
 		</G>
 	);
 }
 
-function PainBars({ points, layout: { plot, slot, xOf, painY } }) {
+function Bars({ points, layout: { slot, xOf, blocksOf } }) {
 	const colors = useColors();
-	const width = Math.min(WIDEST_BAR, slot * 0.7);
-	return points.map(({ day, pain, verdict }, index) => {
-		if (pain === null) return null;
-		// A day with no pain keeps a stub, which tells it from a day that was not logged.
-		const height = Math.max(SHORTEST_BAR, plot.bottom - painY(pain));
-		return (
-			<Rect
-				key={day}
-				x={xOf(index) - width / 2}
-				y={plot.bottom - height}
-				width={width}
-				height={height}
-				rx={Math.min(2, width / 4)}
-				fill={colors[BAR_COLORS[verdict] ?? 'muted']}
-			/>
-		);
-	});
+	const width = Math.min(WIDEST_BAR, Math.max(slot * 0.7, Math.min(slot - 0.4, 3)));
+	const blocks = points.flatMap((point, index) =>
+		blocksOf(point).map((block) => ({ ...block, x: xOf(index) - width / 2 })),
+	);
+	return [...groupBy(blocks, ({ mark }) => mark)].map(([mark, own]) => (
+		<Path
+			key={mark}
+			d={own.map(({ x, y, height }) => `M${x} ${y}h${width}v${height}h${-width}z`).join('')}
+			fill={colors[mark in GREY_OPACITY ? 'muted' : mark]}
+			fillOpacity={GREY_OPACITY[mark]}
+		/>
+	));
 }
 
-function SleepLine({ points, layout: { slot, sleepRuns, xOf, hoursY } }) {
+function SleepLine({ points, isBold, layout: { sleepRuns, xOf, hoursY } }) {
 	const colors = useColors();
-	const hasRoomForDots = slot > 6;
 	return sleepRuns.map((run) => {
-		const dots = run.map((index) => [xOf(index), hoursY(points[index].hours)]);
+		const dots = run.map((index) => [xOf(index), hoursY(points[index].usualSleep)]);
 		const line = { points: dots.join(' '), fill: 'none', strokeLinejoin: 'round' };
 		return (
 			<G key={run[0]}>
-				<Polyline {...line} stroke={colors.card} strokeWidth={4} />
-				<Polyline {...line} stroke={colors.sleep} strokeWidth={hasRoomForDots ? 2 : 1.5} />
-				{(hasRoomForDots || run.length === 1) &&
+				{isBold && <Polyline {...line} stroke={colors.card} strokeWidth={4} />}
+				<Polyline {...line} stroke={colors.sleep} strokeWidth={isBold ? 2 : 1} />
+				{(isBold || run.length === 1) &&
 					dots.map(([x, y]) => (
 						<Circle
 							key={x}
 							cx={x}
 							cy={y}
-							r={hasRoomForDots ? 3.5 : 2.5}
+							r={isBold ? 3.5 : 2}
 							fill={colors.sleep}
 							stroke={colors.card}
 						/>
@@ -83,36 +94,51 @@ function SleepLine({ points, layout: { slot, sleepRuns, xOf, hoursY } }) {
 	});
 }
 
-export function PainSleepChart({ points, index, onSelect }) {
-	const colors = useColors();
-	const [width, setWidth] = useState(0);
-	const layout = chartLayout(points, width, HEIGHT);
-	const { plot, slot, xOf, indexAt } = layout;
+/** A pointer under the axis, which cannot be taken for a bar. */
+function Selection({ x, plot }) {
+	const { accent } = useColors();
 	return (
-		<View
-			accessible
-			role="img"
-			aria-label={chartSummary(points)}
-			style={{ height: HEIGHT }}
-			onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-			onStartShouldSetResponder={() => true}
-			onResponderRelease={({ nativeEvent }) => onSelect(indexAt(nativeEvent.locationX))}
-		>
-			{width > 0 && (
-				<Svg width={width} height={HEIGHT} pointerEvents="none">
-					<Rect
-						x={xOf(index) - slot / 2}
-						y={plot.top}
-						width={slot}
-						height={plot.bottom - plot.top}
-						fill={colors.ink}
-						opacity={0.12}
-					/>
-					<Axes points={points} layout={layout} />
-					<PainBars points={points} layout={layout} />
-					<SleepLine points={points} layout={layout} />
-				</Svg>
-			)}
+		<>
+			<Line x1={x} x2={x} y1={plot.top} y2={plot.bottom} stroke={accent} strokeDasharray="2 3" />
+			<Path d={`M${x} ${plot.bottom + 3}l5 7h-10z`} fill={accent} />
+		</>
+	);
+}
+
+export function PainSleepChart({ unit, points, index, summary, onSelect }) {
+	const [width, setWidth] = useState(0);
+	const layout = chartLayout(unit, points, width, HEIGHT);
+	// The sleep line crosses wide bars, and passes behind thin ones that it would hide.
+	const areBarsWide = layout.slot > 14;
+	const sleep = <SleepLine points={points} layout={layout} isBold={areBarsWide} />;
+	return (
+		<View className="gap-1">
+			<View className="flex-row flex-wrap justify-between gap-x-3">
+				<Caption variant="caption">
+					{unit === 'day' ? 'Highest pain' : 'Days, by highest pain'}
+				</Caption>
+				<Legend items={[{ label: 'Sleep hours', shape: 'h-0.5 w-4 bg-sleep' }]} />
+			</View>
+			<View
+				accessible
+				role="img"
+				aria-label={summary}
+				style={{ height: HEIGHT }}
+				onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+				onStartShouldSetResponder={() => true}
+				onResponderRelease={({ nativeEvent }) => onSelect(layout.indexAt(nativeEvent.locationX))}
+			>
+				{width > 0 && (
+					<Svg width={width} height={HEIGHT} pointerEvents="none">
+						<Axes unit={unit} points={points} layout={layout} />
+						<Selection x={layout.xOf(index)} plot={layout.plot} />
+						{!areBarsWide && sleep}
+						<Bars points={points} layout={layout} />
+						{areBarsWide && sleep}
+					</Svg>
+				)}
+			</View>
+			<Legend items={legendOf(points)} />
 		</View>
 	);
 }

@@ -1,6 +1,7 @@
 import { cva } from 'class-variance-authority';
 import { Text as NativeText } from 'react-native';
 import { classNames } from '@/lib/classNames';
+import { withoutOverrides } from '@/lib/direction';
 
 const textClasses = cva('text-left font-regular text-ink', {
 	variants: {
@@ -19,8 +20,12 @@ const textClasses = cva('text-left font-regular text-ink', {
 
 export const TABULAR = { fontVariant: ['tabular-nums'] };
 
-export function Text({ variant, className, ...props }) {
-	return <NativeText className={classNames(textClasses({ variant }), className)} {...props} />;
+export function Text({ variant, className, children, ...props }) {
+	return (
+		<NativeText className={classNames(textClasses({ variant }), className)} {...props}>
+			{typeof children === 'string' ? withoutOverrides(children) : children}
+		</NativeText>
+	);
 }
 
 export function Heading({ level = 2, ...props }) {

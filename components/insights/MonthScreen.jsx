@@ -1,0 +1,78 @@
+import { useLocalSearchParams, useNavigation } from 'expo-router';
+import { View } from 'react-native';
+import { openEntry } from '@/actions/navigation';
+import { MonthFigures } from '@/components/diary/MonthFigures';
+import { Card } from '@/components/ui/Card';
+import { Figures } from '@/components/ui/Figures';
+import { FirstFew } from '@/components/ui/FirstFew';
+import { Tappable } from '@/components/ui/Tappable';
+import { Heading, TABULAR, Text } from '@/components/ui/Text';
+import { useToday, useUses24Hours } from '@/hooks/useClock';
+import { isDay } from '@/lib/days';
+import { countDays, lengthOf } from '@/lib/report/counts';
+import { earlier, monthOf, wholeMonth } from '@/lib/report/ranges';
+import { intensityText, lengthText, momentText, monthSentence } from '@/lib/report/wording';
+import { CalendarSection } from './CalendarSection';
+import { InsightsPage } from './InsightsPage';
+
+const EPISODES_AT_ONCE = 15;
+
+function EpisodeRow({ episode }) {
+	const uses24Hours = useUses24Hours();
+	return (
+		<Tappable className="border-t border-line py-2" onPress={() => openEntry(episode.entries[0])}>
+			<View className="flex-row flex-wrap justify-between gap-x-3">
+				<Text variant="strong" className="max-w-full">
+					{episode.name}
+				</Text>
+				<Text style={TABULAR}>{intensityText(episode.intensity)}</Text>
+			</View>
+			<Figures parts={[momentText(episode.start, uses24Hours), lengthText(lengthOf(episode))]} />
+		</Tappable>
+	);
+}
+
+function Month({ history, month, keys }) {
+	const navigation = useNavigation();
+	const { from, to } = wholeMonth(month);
+	const counts = countDays(history, { from, to: earlier(to, history.to), keys });
+	return (
+		<>
+			<CalendarSection
+				month={month}
+				keys={keys}
+				onMonth={(next) => navigation.setParams({ month: next })}
+			/>
+			<Card accessible role="group" aria-label={monthSentence(counts)} className="p-3">
+				<MonthFigures month={counts} />
+			</Card>
+			{counts.episodes.length > 0 && (
+				<Card className="px-3">
+					<Heading variant="strong" className="py-3">
+						Episodes that began this month
+					</Heading>
+					<FirstFew
+						key={month}
+						items={counts.episodes}
+						count={EPISODES_AT_ONCE}
+						moreLabel="More episodes"
+					>
+						{(episode) => <EpisodeRow key={episode.id} episode={episode} />}
+					</FirstFew>
+				</Card>
+			)}
+		</>
+	);
+}
+
+/** The days and episodes behind a month's row. */
+export function MonthScreen() {
+	const asked = useLocalSearchParams().month;
+	const thisMonth = monthOf(useToday());
+	const month = isDay(`${asked}-01`) ? earlier(asked, thisMonth) : thisMonth;
+	return (
+		<InsightsPage title="Month" from={`${month}-01`}>
+			{(history, keys) => <Month history={history} month={month} keys={keys} />}
+		</InsightsPage>
+	);
+}

@@ -1,1 +1,0 @@
-export { JobStatus } from '@/components/ui/JobStatus';

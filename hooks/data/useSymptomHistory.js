@@ -1,0 +1,48 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { useMemo, useState } from 'react';
+import { useToday } from '@/hooks/useClock';
+import { factsOf } from '@/lib/report/dayFacts';
+import { historyOf, historyRange } from '@/lib/report/history';
+import { canChangeDays, walkDays } from '@/storage/days';
+import { useDays } from './useDays';
+import { useSettings } from './useSettings';
+
+// Drawing every slice would take longer than reading it.
+const PROGRESS_STEPS = 10;
+
+async function readFacts(range, signal, onProgress) {
+	const days = [];
+	for await (const slice of walkDays({ ...range, oldestFirst: true, signal })) {
+		days.push(...slice.days.map(factsOf));
+		onProgress(Math.floor(slice.progress * PROGRESS_STEPS) / PROGRESS_STEPS);
+	}
+	return { ...range, days };
+}
+
+/**
+ * The `history` behind figures that start at `from`. Until that `isCovered`, it is the last one
+ * read, if any. A covered screen reads nothing, so that it never slows a save.
+ */
+export function useSymptomHistory(from) {
+	const range = historyRange(from, useToday());
+	const { medicineKinds } = useSettings().data;
+	const [progress, setProgress] = useState(0);
+	const query = useQuery({
+		queryKey: ['history', range],
+		queryFn: ({ signal }) => readFacts(range, signal, setProgress),
+		enabled: useIsFocused(),
+		placeholderData: keepPreviousData,
+		structuralSharing: false,
+		meta: { dependsOn: (key) => canChangeDays(key, range.from, range.to) },
+	});
+	const read = query.data;
+	const history = useMemo(() => read && historyOf(read, medicineKinds), [read, medicineKinds]);
+	return { query, history, progress, isCovered: history?.from <= range.from };
+}
+
+/** A few days as a history, to show while the year is being read. */
+export function useShortHistory(range, enabled) {
+	const { data } = useDays(range.from, range.to, { enabled });
+	return enabled && data ? historyOf({ ...range, days: data.map(factsOf) }) : undefined;
+}

@@ -1,0 +1,111 @@
+import { shiftDay } from '../days.js';
+import { isolated } from '../direction.js';
+import { countOf, formatCount, formatHours, listOf } from '../words.js';
+import { DAYS_COMPARED } from './beforeAfter.js';
+import { countDays, countEach } from './counts.js';
+import { chosen } from './dayFacts.js';
+import { sinceDiaryBegan, symptomsIn } from './history.js';
+import { medicinesIn } from './medicines.js';
+import { periodStarts } from './periods.js';
+import { within } from './ranges.js';
+import * as sections from './sections.js';
+import { intensityText, lengthText } from './wording.js';
+
+/**
+ * @typedef {object} Report
+ * @property {string} from
+ * @property {string} to
+ * @property {string} subject Which symptoms it counts
+ * @property {{ figure: string, label: string }[]} headlines
+ * @property {import('./counts.js').Counts[]} months Their `days` also say if each `startsPeriod`
+ * @property {import('./sections.js').Section[]} sections
+ * @property {string} caveat
+ */
+
+const MOST_NAMED = 5;
+
+function subjectOf(symptoms, keys) {
+	const names = symptoms.map(({ name }) => isolated(name));
+	if (names.length > MOST_NAMED) names.push(countOf(names.splice(MOST_NAMED - 1).length, 'other'));
+	if (keys) return `${listOf(names)} only`;
+	return listOf(names) || 'No symptoms logged';
+}
+
+const headlinesOf = (counts) =>
+	[
+		{
+			figure: `${formatCount(counts.symptomDays)} of ${formatCount(counts.loggedDays)}`,
+			label: 'logged days had symptoms',
+		},
+		{ figure: intensityText(counts.usualIntensity), label: 'usual intensity on those days' },
+		{
+			figure: lengthText(counts.usualMinutes),
+			label: `usual length, of ${countOf(counts.timedEpisodes, 'timed episode')}`,
+		},
+		{
+			figure:
+				counts.medicineDays &&
+				`${formatCount(counts.medicineDays)} of ${formatCount(counts.loggedDays)}`,
+			label: 'logged days had as-needed medicine',
+		},
+		{
+			figure: counts.nights && formatHours(counts.usualSleep),
+			label: `usual sleep, over ${countOf(counts.nights, 'day')}`,
+		},
+	].filter(({ figure }) => figure);
+
+function monthsOf(history, scope) {
+	const starts = periodStarts(history);
+	return countEach('month', history, scope).map((month) => ({
+		...month,
+		days: month.days.map((day) => ({ ...day, startsPeriod: starts.has(day.day) })),
+	}));
+}
+
+function caveatOf(history, range) {
+	const damaged = within(history.damagedDays, range).length;
+	return [
+		'Self-recorded by the patient. This is not a diagnosis.',
+		damaged && `Some data of ${countOf(damaged, 'day')} could not be read and is left out.`,
+	]
+		.filter(Boolean)
+		.join(' ');
+}
+
+/**
+ * @param {import('./history.js').History} history
+ * @param {import('./history.js').Scope} asked
+ * @returns {?Report} Null when nothing was logged in the range
+ */
+export function buildReport(history, asked, extras) {
+	const { findings = [], hasEpisodes, hasNotes, comparedDay, uses24Hours } = extras;
+	const days = within(history.days, asked);
+	if (days.length === 0) return null;
+
+	const scope = sinceDiaryBegan(history, asked);
+	const { from, to, keys } = scope;
+	const counts = countDays(history, scope);
+	const symptoms = symptomsIn(history, scope);
+	const { daily, asNeeded } = medicinesIn(history, scope);
+	const canCompare = comparedDay >= shiftDay(history.from, DAYS_COMPARED) && comparedDay <= to;
+
+	return {
+		from,
+		to,
+		subject: subjectOf(keys ? chosen(history.symptoms, keys) : symptoms, keys),
+		headlines: headlinesOf(counts),
+		months: monthsOf(history, scope),
+		sections: [
+			sections.asNeededSection(asNeeded, scope),
+			sections.dailySection(daily, scope),
+			sections.eachSymptomSection(symptoms, history, scope),
+			sections.beforeAfterSection(daily, canCompare && comparedDay, history, scope),
+			sections.sleepSection(counts, days),
+			sections.togetherSection(history, scope),
+			sections.patternsSection(findings, scope),
+			hasEpisodes && sections.episodesSection(counts.episodes, uses24Hours),
+			hasNotes && sections.notesSection(days, keys, uses24Hours),
+		].filter((section) => section?.rows?.length > 0),
+		caveat: caveatOf(history, asked),
+	};
+}

@@ -1,0 +1,219 @@
+// The report's tables as plain text, which the preview and the printed page both lay out.
+import { SLEEP_QUALITY_WORDS } from '../../constants/categories.js';
+import { median, unique } from '../collections.js';
+import { titleOf } from '../diary/describe.js';
+import { nameKey } from '../diary/names.js';
+import { isRealSymptom } from '../diary/symptoms.js';
+import { isolated } from '../direction.js';
+import { formatDayAs } from '../format.js';
+import { NOT_A_CAUSE, wordFinding } from '../patterns/wording.js';
+import { countOf, formatCount, formatHours } from '../words.js';
+import { compareAround, DAYS_COMPARED } from './beforeAfter.js';
+import { countDays, lengthOf } from './counts.js';
+import { lastWholeMonths, splitRange, within } from './ranges.js';
+import { symptomsTogether } from './together.js';
+import * as words from './wording.js';
+
+/**
+ * @typedef {object} Section
+ * @property {string} title
+ * @property {{ title: string, isFigure?: boolean }[]} columns The first names each row
+ * @property {(Cell|Cell[])[][]} rows A pair in a cell is a figure and what it rests on. In a short
+ *   row, the last cell takes the room that is left.
+ * @property {string} [note]
+ * @typedef {?(string|number)} Cell
+ */
+
+const MOST_MONTH_COLUMNS = 13;
+const MOST_SYMPTOMS = 6;
+const MOST_PAIRS = 5;
+const MOST_PATTERNS = 8;
+const CHANGES_BEFORE_THE_RANGE = 2;
+
+const text = (title) => ({ title });
+const figure = (title) => ({ title, isFigure: true });
+
+/** A column for each month of a scope, or for each year if that would be too many. */
+function periodColumns(scope) {
+	const months = splitRange(scope, 'month');
+	const [periods, pattern] =
+		months.length > MOST_MONTH_COLUMNS ? [splitRange(scope, 'year'), 'yyyy'] : [months, 'MMM'];
+	return periods.map((period) => ({ ...figure(formatDayAs(period.from, pattern)), period }));
+}
+
+export function eachSymptomSection(symptoms, history, scope) {
+	const periods = periodColumns(scope);
+	const rowOf = (name, keys) => {
+		const counts = countDays(history, { ...scope, keys });
+		return [
+			name,
+			...periods.map(({ period }) => countDays(history, { ...period, keys }).symptomDays),
+			formatCount(counts.episodes.length),
+			words.lengthText(counts.usualMinutes),
+			words.intensityText(counts.usualIntensity),
+		];
+	};
+	const rest = symptoms.length > MOST_SYMPTOMS ? symptoms.slice(MOST_SYMPTOMS - 1) : [];
+	const rows = symptoms
+		.slice(0, symptoms.length - rest.length)
+		.map(({ key, name }) => rowOf(isolated(name), [key]));
+	if (rest.length) {
+		const keys = rest.map(({ key }) => key);
+		rows.push(rowOf(countOf(rest.length, 'other'), keys));
+	}
+	return {
+		title: 'Days with each symptom',
+		columns: [
+			text('Symptom'),
+			...periods,
+			...['Episodes', 'Usual length', 'Usual intensity'].map(figure),
+		],
+		// For one symptom, the month table has said it all.
+		rows: symptoms.length > 1 ? rows : [],
+	};
+}
+
+export function asNeededSection(medicines, scope) {
+	const periods = periodColumns(scope);
+	return {
+		title: 'Days with each as-needed medicine',
+		columns: [text('Medicine'), ...periods, text(words.FOLLOWED_TITLE)],
+		rows: medicines.map((medicine) => [
+			[isolated(medicine.name), words.doseText(medicine)],
+			...periods.map(({ period }) => within(medicine.taken, period).length),
+			words.followedText(medicine.followed),
+		]),
+	};
+}
+
+/** A medicine's changes in a scope, and the last few before it, which explain the present dose. */
+const changesToTell = ({ changes }, scope) => [
+	...changes.filter(({ day }) => day < scope.from).slice(-CHANGES_BEFORE_THE_RANGE),
+	...within(changes, scope),
+];
+
+export const dailySection = (medicines, scope) => ({
+	title: 'Daily medicines',
+	columns: ['Medicine', 'Taken on', 'Changes'].map(text),
+	rows: medicines.map((medicine) => [
+		[isolated(medicine.name), words.doseText(medicine)],
+		words.ofLoggedDays(medicine.taken.length, medicine.daysDue),
+		changesToTell(medicine, scope).map(words.changeText).join('\n') || 'None logged',
+	]),
+});
+
+export function sleepSection({ nights, usualSleep }, days) {
+	const hours = days.map(({ sleepHours }) => sleepHours).filter((value) => value !== null);
+	const quality = median(
+		days.flatMap(({ entries }) => entries.map(({ sleepQuality }) => sleepQuality).filter(Boolean)),
+	);
+	const row = () => [
+		`Usually ${formatHours(usualSleep)} a day`,
+		formatHours(Math.min(...hours)),
+		formatHours(Math.max(...hours)),
+		quality && SLEEP_QUALITY_WORDS[Math.round(quality)],
+		formatCount(nights),
+	];
+	return {
+		title: 'Sleep',
+		columns: [
+			text('Length'),
+			...['Shortest', 'Longest', 'Usual quality', 'Days logged'].map(figure),
+		],
+		rows: nights ? [row()] : [],
+	};
+}
+
+export function beforeAfterSection(medicines, comparedDay, history, scope) {
+	const changes = medicines.flatMap((medicine) =>
+		changesToTell(medicine, scope).map((change) => ({
+			day: change.day,
+			label: [isolated(medicine.name), words.changeText(change)],
+		})),
+	);
+	if (comparedDay) {
+		changes.push({
+			day: comparedDay,
+			label: ['Date chosen by the patient', words.dateText(comparedDay)],
+		});
+	}
+	const cellsOf = (side) => [
+		[words.rateText(side), words.ofLoggedDays(side.symptomDays, side.loggedDays)],
+		words.intensityText(side.usualIntensity),
+	];
+	return {
+		title: `Before and after: ${words.RATE_TITLE.toLowerCase()}`,
+		columns: ['Change', 'Before', 'Usual intensity', 'After', 'Usual intensity'].map(text),
+		rows: changes
+			.sort((a, b) => a.day.localeCompare(b.day))
+			.map(({ day, label }) => {
+				const comparison = compareAround(day, history, scope);
+				return comparison.isTooEarly
+					? [label, words.tooEarlyText(comparison)]
+					: [label, ...cellsOf(comparison.before), ...cellsOf(comparison.after)];
+			}),
+		note: `Up to ${DAYS_COMPARED} days on each side. ${words.CHANGE_CAVEAT}`,
+	};
+}
+
+export const togetherSection = (history, scope) => ({
+	title: 'Symptoms that came together',
+	columns: ['Symptoms', 'On the same day'].map(text),
+	rows: symptomsTogether(history, scope)
+		.slice(0, MOST_PAIRS)
+		.map(({ commoner, rarer, dayCount }) => [
+			`${isolated(commoner.name)} and ${isolated(rarer.name)}`,
+			[commoner, rarer]
+				.map((own) => `${dayCount} of ${own.dayCount} days with ${isolated(own.name)}`)
+				.join('; '),
+		]),
+});
+
+export function patternsSection(findings, { from, to, keys }) {
+	const sure = findings.filter(
+		({ confidence, symptomKey }) => confidence !== 'low' && (!keys || keys.includes(symptomKey)),
+	);
+	const span =
+		from < lastWholeMonths(12, to).from ? 'the last twelve months of these dates' : 'these dates';
+	return {
+		title: 'Patterns',
+		columns: ['Pattern', 'Counts'].map(text),
+		rows: sure
+			.slice(0, MOST_PATTERNS)
+			.map(wordFinding)
+			.map(({ title, sureness, sentence, doubts }) => [
+				[title, sureness],
+				[sentence, ...doubts].join(' '),
+			]),
+		note: `Found by the app in the entries of ${span}. ${NOT_A_CAUSE}`,
+	};
+}
+
+export const episodesSection = (episodes, uses24Hours) => ({
+	title: 'Episodes',
+	columns: [...['Began', 'Symptom', 'Body area'].map(text), ...['Length', 'Worst'].map(figure)],
+	rows: episodes.map((episode) => [
+		words.momentText(episode.start, uses24Hours),
+		isolated(episode.name),
+		unique(episode.entries.map(({ bodyArea }) => isolated(bodyArea)).filter(Boolean)).join(', ') ||
+			null,
+		words.lengthText(lengthOf(episode)),
+		words.intensityText(episode.intensity),
+	]),
+});
+
+/** The note of a symptom that was not chosen stays out with it. */
+export function notesSection(days, keys, uses24Hours) {
+	const isChosen = (entry) => !keys || !isRealSymptom(entry) || keys.includes(nameKey(entry.name));
+	return {
+		title: 'Notes',
+		columns: ['When', 'With', 'Note'].map(text),
+		rows: days
+			.flatMap(({ entries }) => entries.filter((entry) => entry.note && isChosen(entry)))
+			.map((entry) => [
+				words.momentText(entry.occurredAt, uses24Hours),
+				titleOf(entry),
+				isolated(entry.note),
+			]),
+	};
+}
