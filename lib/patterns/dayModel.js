@@ -1,6 +1,7 @@
 // What a symptom would have been expected to do anyway, and whether a factor adds to that. The
 // expectation is the same for every factor, so it is worked out once.
 import { LIMITS } from '../../constants/limits.js';
+import { unique } from '../collections.js';
 import {
 	allowingForSkew,
 	axesAdded,
@@ -11,8 +12,8 @@ import {
 	residualOf,
 	skewOf,
 } from './statistics.js';
+import { trendOver } from './trend.js';
 
-const TREND_PIECE_DAYS = 30;
 const FEWEST_SPARE_DAYS = 4;
 
 // Shares of a factor's variation: with less left, it cannot be told from the rest of the model.
@@ -27,25 +28,18 @@ const SCALES = {
 	intensity: { top: LIMITS.intensity, leastNoise: 0.4 },
 };
 
-/** Straight pieces joined end to end, which stop a new habit taking a new medicine's credit. */
-function trendColumns(rows) {
-	const length = rows.at(-1) - rows[0];
-	const pieces = Math.max(1, Math.round(Math.min(length / TREND_PIECE_DAYS, rows.length / 10)));
-	const columns = Array.from({ length: pieces + 1 }, () => new Float64Array(rows.length));
-	rows.forEach((day, row) => {
-		const place = ((day - rows[0]) / length) * pieces;
-		const piece = Math.min(pieces - 1, Math.floor(place));
-		columns[piece][row] = piece + 1 - place;
-		columns[piece + 1][row] = place - piece;
-	});
-	return columns;
-}
-
 /** Each row's value `back` days earlier, as its distance from the mean, which is 0 when unknown. */
 function earlier(values, rows, back) {
-	const column = rows.map((day) => values[day - back] ?? null);
-	const mean = meanOf(column.filter((value) => value !== null));
-	return column.map((value) => (value === null ? 0 : value - mean));
+	let [total, count] = [0, 0];
+	for (let row = 0; row < rows.length; row++) {
+		const value = values[rows[row] - back] ?? null;
+		if (value !== null) count++;
+		total += value;
+	}
+	const mean = total / (count || 1);
+	const column = new Float64Array(rows.length);
+	for (let row = 0; row < rows.length; row++) column[row] = (values[rows[row] - back] ?? mean) - mean;
+	return column;
 }
 
 /** The symptom's own last days, which explain both its carrying over and the remedies for it. */
@@ -66,12 +60,11 @@ function thinness(days, rows) {
 	return counts.map((count) => Math.max(0, 1 - count / enough));
 }
 
-function controlsFor({ days, outcomes }, outcome, rows, lag) {
-	const columns = [...trendColumns(rows), ...carryOverColumns(outcome, rows, lag)];
+function controlsFor({ days, burdens }, outcome, rows, lag) {
+	const columns = carryOverColumns(outcome, rows, lag);
 	if (lag === 0) return columns;
-	const others = outcomes.filter((other) => other !== outcome);
-	const burdenOn = (day) => others.reduce((total, other) => total + other.intensities[day], 0);
-	columns.push(rows.map((day) => burdenOn(day - lag)));
+	// What was done about other symptoms on the factor's day is no trigger either.
+	columns.push(rows.map((day) => burdens[day - lag] - outcome.intensities[day - lag]));
 	return outcome.isDaily ? columns : [...columns, thinness(days, rows)];
 }
 
@@ -87,12 +80,13 @@ function controlsFor({ days, outcomes }, outcome, rows, lag) {
 export function dayModel(diary, outcome, rows, lag) {
 	const { top, leastNoise } = SCALES[outcome.measure];
 	const observed = rows.map((day) => outcome.values[day]);
-	const basis = axesAdded([], controlsFor(diary, outcome, rows, lag));
+	const trend = trendOver(rows);
+	const basis = axesAdded([], controlsFor(diary, outcome, rows, lag).map(trend.without));
 	const weekends = axesAdded(
 		basis,
-		[0, lag].map((back) => rows.map((day) => Number(diary.days[day - back].isWeekend))),
+		unique([0, lag]).map((back) => trend.without(rows.map((day) => Number(diary.days[day - back].isWeekend)))),
 	);
-	const beforeWeekends = residualOf(observed, basis);
+	const beforeWeekends = residualOf(trend.without(observed), basis);
 	const unexplained = residualOf(beforeWeekends, weekends);
 	// A symptom varies most in the stretches when it is neither absent nor constant.
 	const spreads = observed.map((value, row) => {
@@ -102,7 +96,7 @@ export function dayModel(diary, outcome, rows, lag) {
 	const usualSpread = meanOf(spreads);
 
 	function score(x, y, axisCount) {
-		const spare = rows.length - axisCount - 1;
+		const spare = rows.length - trend.size - axisCount - 1;
 		if (spare < FEWEST_SPARE_DAYS) return null;
 		const [xx, xy] = [dot(x, x), dot(x, y)];
 		const yy = Math.max(dot(y, y), spare * leastNoise ** 2);
@@ -121,9 +115,9 @@ export function dayModel(diary, outcome, rows, lag) {
 	/** @returns {?Fit} What `column` adds beside the model and the columns in `beside`. */
 	function fit(column, beside) {
 		const whole = dot(column, column) - rows.length * meanOf(column) ** 2;
-		const alone = residualOf(column, basis);
+		const alone = residualOf(trend.without(column), basis);
 		function scoreBeside(axes) {
-			const all = [...axes, ...axesAdded([...basis, ...axes], beside)];
+			const all = [...axes, ...axesAdded([...basis, ...axes], beside.map(trend.without))];
 			const x = residualOf(alone, all);
 			if (!(dot(x, x) > LEAST_LEFT * whole)) return null;
 			return score(x, residualOf(beforeWeekends, all), basis.length + all.length);
@@ -146,7 +140,7 @@ export function dayModel(diary, outcome, rows, lag) {
 			after += unexplained[present[index]];
 		}
 		const error = noise * Math.sqrt(present.length * (1 - present.length / rows.length));
-		return Math.max(Math.abs(before), Math.abs(after)) / error;
+		return (Math.abs(before) > Math.abs(after) ? before : after) / error;
 	}
 
 	return { fit, glance };

@@ -1,6 +1,6 @@
 // The way in to the statistics. The work is written once, as a generator that pauses often, and is
 // either run straight through or a few milliseconds at a time.
-import { unique } from '../collections.js';
+import { sum, unique } from '../collections.js';
 import { yieldToScreen } from '../slices.js';
 import { listOf } from '../words.js';
 import { factorsIn } from './factors.js';
@@ -80,6 +80,7 @@ function* examine({ entries, dailySteps = [], groups = [], dayTags = [] }) {
 		diary.outcomes.push(outcomeOf(symptom, diary.days));
 		yield;
 	}
+	diary.burdens = diary.days.map((_, day) => sum(diary.outcomes.map(({ intensities }) => intensities[day])));
 	for (const outcome of diary.outcomes) {
 		const isCommon = outcome.byDay.size >= MIN_DAYS;
 		outcome.questions = isCommon ? yield* questionsFor(diary, outcome, factors) : [];

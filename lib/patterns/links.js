@@ -42,7 +42,8 @@ function* testAll(outcomes, factors) {
 				const glance = question.kinds.includes(factor.kind) ? question.glance(factor) : null;
 				if (glance === null) continue;
 				compared.get(outcome).add(factor.family);
-				const fit = glance > WORTH_TESTING && question.fit(factor, []);
+				const isWorthIt = directions.some((direction) => SIGNS[direction] * glance > WORTH_TESTING);
+const fit = isWorthIt && question.fit(factor, []);
 				for (const direction of directions) {
 					weight += question.shares[direction];
 					if (fit) tests.push({ outcome, question, factor, direction, fit, twins: [] });

@@ -3,7 +3,7 @@ import { sum } from '../collections.js';
 
 export const meanOf = (numbers) => (numbers.length ? sum(numbers) / numbers.length : null);
 
-export const ascending = (numbers) => Float64Array.from(numbers).sort();
+export const ascending = (numbers) => new Float64Array(numbers).sort();
 
 /** The value that lies `share` of the way through sorted numbers. */
 export const quantileOf = (sorted, share) => sorted[Math.floor(share * (sorted.length - 1))];
