@@ -8,7 +8,8 @@ import { countBelow, middleOf } from './statistics.js';
 import { DAY_MINUTES, MIN_DAYS, SOON_HOURS, TOGETHER_MINUTES } from './thresholds.js';
 
 const SOON = SOON_HOURS * 60;
-const NEARBY_DAYS = 21;
+const NEARBY_DAYS = 28;
+const WEEKEND_SCORE = 1.5;
 
 // What is taken this soon after an onset is often a remedy, so the episode counts as under way.
 const SHORTEST_EPISODE = 2 * 60;
@@ -27,8 +28,18 @@ function scoreOf(hits, chances) {
 	return Math.sqrt(2 * Math.max(0, gain));
 }
 
-/** @returns {Generator<void, ?import('./questions.js').Comparison>} */
-export function* byHour({ days, takings, outcomes }, outcome) {
+/** Whether onsets lean to weekends, or away from them, enough for it to matter. */
+function heedsWeekends(onsets, knownDays, days) {
+	const share = knownDays.filter(({ isWeekend }) => isWeekend).length / knownDays.length;
+	const excess = onsets.filter(({ day }) => days[day].isWeekend).length - share * onsets.length;
+	return Math.abs(excess) > WEEKEND_SCORE * Math.sqrt(onsets.length * share * (1 - share));
+}
+
+/**
+ * Looks between `soonest` and `latest` minutes before each onset.
+ * @returns {Generator<void, ?import('./questions.js').Comparison>}
+ */
+export function* byHour({ days, takings, outcomes }, outcome, { soonest, latest }) {
 	const { onsets } = outcome;
 	const isKnown = days.map(
 		(day, index) => day.isKept && isAttended(day) && outcome.intensities[index] !== null,
@@ -43,19 +54,22 @@ export function* byHour({ days, takings, outcomes }, outcome) {
 	const onsetBefore = (time) => onsets[countBelow(onsetTimes, time) - 1];
 	const overAt = (onset) => (onset ? Math.max(onset.end, onset.at + SHORTEST_EPISODE) : -Infinity);
 
+	const knownDays = days.filter((_, day) => isKnown[day]);
+	const isSplit = heedsWeekends(timed, knownDays, days);
+
 	// A window is the hours before an onset, or the same hours of a nearby day.
 	const windows = [];
 	const windowsOf = takings.map(() => []);
 	const cases = [];
 	for (const onset of timed) {
 		const previous = onsetBefore(onset.at);
-		const closes = onset.at - headStartOf(onset, outcome, outcomes) - TOGETHER_MINUTES;
-		const opens = Math.max(onset.at - SOON, overAt(previous));
+		const closes = onset.at - headStartOf(onset, outcome, outcomes) - soonest;
+		const opens = Math.max(onset.at - latest, overAt(previous));
 		if (opens >= closes || !isKnown[Math.floor(opens / DAY_MINUTES)]) continue;
 
-		const found = { index: cases.length, day: onset.day, size: 0 };
+		const found = { index: cases.length, day: onset.day, at: onset.at, size: 0 };
 		for (let day = onset.day - NEARBY_DAYS; day <= onset.day + NEARBY_DAYS; day++) {
-			if (!isKnown[day] || days[day].isWeekend !== days[onset.day].isWeekend) continue;
+			if (!isKnown[day] || (isSplit && days[day].isWeekend !== days[onset.day].isWeekend)) continue;
 			const shift = (day - onset.day) * DAY_MINUTES;
 			const before = onsetBefore(onset.at + shift);
 			const isAlike =
@@ -101,11 +115,10 @@ export function* byHour({ days, takings, outcomes }, outcome) {
 		return { hits, chances, seen, expected };
 	}
 	const inAll = read({ takings });
-	const knownDays = sum(isKnown.map(Number));
 
 	function glance(factor) {
 		const present = factor.days.filter((day) => isKnown[day]).length;
-		if (Math.min(present, knownDays - present) < MIN_DAYS) return null;
+		if (Math.min(present, knownDays.length - present) < MIN_DAYS) return null;
 		const { hits, chances } = read(factor);
 		let [excess, variance] = [0, 0];
 		for (let index = 0; index < cases.length; index++) {
@@ -117,7 +130,10 @@ export function* byHour({ days, takings, outcomes }, outcome) {
 
 	function fit(factor, links) {
 		const explained = links.map(({ question, factor: other }) => {
-			if (question.delay === 'hours') return read(other).hits;
+			if (question.delay === 'hours') {
+				const times = other.takings.map(({ at }) => at);
+				return cases.map(({ at }) => countBelow(times, at) > countBelow(times, at - SOON));
+			}
 			const touched = new Set(question.daysTouched(other));
 			return cases.map(({ day }) => touched.has(day));
 		});

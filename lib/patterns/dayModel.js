@@ -38,7 +38,8 @@ function earlier(values, rows, back) {
 	}
 	const mean = total / (count || 1);
 	const column = new Float64Array(rows.length);
-	for (let row = 0; row < rows.length; row++) column[row] = (values[rows[row] - back] ?? mean) - mean;
+	for (let row = 0; row < rows.length; row++)
+		column[row] = (values[rows[row] - back] ?? mean) - mean;
 	return column;
 }
 
@@ -84,7 +85,9 @@ export function dayModel(diary, outcome, rows, lag) {
 	const basis = axesAdded([], controlsFor(diary, outcome, rows, lag).map(trend.without));
 	const weekends = axesAdded(
 		basis,
-		unique([0, lag]).map((back) => trend.without(rows.map((day) => Number(diary.days[day - back].isWeekend)))),
+		unique([0, lag]).map((back) =>
+			trend.without(rows.map((day) => Number(diary.days[day - back].isWeekend))),
+		),
 	);
 	const beforeWeekends = residualOf(trend.without(observed), basis);
 	const unexplained = residualOf(beforeWeekends, weekends);
@@ -105,9 +108,11 @@ export function dayModel(diary, outcome, rows, lag) {
 		const widening = Math.max(1, spread / xx / usualSpread);
 		const explained = Math.min(FULLEST_FIT, (xy * xy) / (xx * yy));
 		const z = Math.sign(xy) * Math.sqrt((-(spare - 0.5) * Math.log(1 - explained)) / widening);
+		const effect = xy / xx;
+		const scatter = outcome.measure === 'onset' ? y : y.map((value, row) => value - effect * x[row]);
 		return {
-			z: allowingForSkew(z, (skewOf(x) * skewOf(y)) / Math.sqrt(rows.length)),
-			effect: xy / xx,
+			z: allowingForSkew(z, (skewOf(x) * skewOf(scatter)) / Math.sqrt(rows.length)),
+			effect,
 			error: Math.sqrt((widening * yy * (1 - explained)) / spare / xx),
 		};
 	}

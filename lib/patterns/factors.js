@@ -13,6 +13,7 @@ import { MIN_DAYS } from './thresholds.js';
  * @property {string} family Shared by ways of counting one thing, of which one at most is reported
  * @property {number[]} days Those that have it, in order
  * @property {import('./layOut.js').Taking[]} takings Its entries, where it is made of any
+ * @property {boolean} [isNarrow] Whether it is a phrase whose words are also tested one by one
  * @property {number} [limit] The times a day, hours, quality or steps at which it begins to count
  */
 
@@ -21,7 +22,7 @@ const CYCLE = { shortest: 21, longest: 40, slack: 7, longestRun: 10, fewest: 3 }
 const AROUND = [-2, -1, 0, 1, 2];
 
 // Nobody knows where their own short night begins, so a few places are tried.
-const EXTREME_SHARES = [0.15, 0.25, 0.4];
+const EXTREME_SHARES = [0.12, 0.19, 0.27, 0.4];
 export const MEASURED = {
 	sleepHours: { name: 'short sleep', sign: 1 },
 	sleepQuality: { name: 'poor sleep', sign: 1 },
@@ -35,7 +36,7 @@ export const factorFrom = (takings, values) => ({
 	takings,
 });
 
-/** A Map from each term's key to `{ key, text, takings }`. */
+/** Every term with its takings. Each taking is also given its own `terms`. */
 function* termsIn(days) {
 	const byName = new Map();
 	const terms = new Map();
@@ -46,7 +47,8 @@ function* termsIn(days) {
 			byName.set(name, found.length ? found : [{ key: nameKey(name), text: name.trim() }]);
 			yield;
 		}
-		for (const { key, text } of byName.get(name)) {
+		taking.terms = byName.get(name);
+		for (const { key, text } of taking.terms) {
 			// Milk is the same in a drink and a dish, but the ice of ice skating is not.
 			const place = category === 'activity' ? `${category}:${key}` : key;
 			if (!terms.has(place)) terms.set(place, { place, words: key.split(' '), text, takings: [] });
@@ -76,7 +78,9 @@ function* itemsIn(days) {
 	const common = (yield* termsIn(days)).filter(({ takings }) => takings.length >= CYCLE.fewest);
 	const items = [];
 	for (const terms of groupBy(common, signatureOf).values()) {
-		items.push(factorFrom(terms[0].takings, { name: nameOfAll(terms), family: terms[0].place }));
+		const [{ takings, place }] = terms;
+		const isNarrow = takings[0].entry.category === 'food' && terms.every(({ words }) => words.length > 1);
+		items.push(factorFrom(takings, { name: nameOfAll(terms), family: place, isNarrow }));
 		yield;
 	}
 	return items;

@@ -18,38 +18,40 @@ import { SETTLED_DAYS } from './thresholds.js';
  */
 
 // Medium stops short of the promised 5%, since real diaries fit no model exactly.
-const RISKS = { high: 0.003, medium: 0.035, low: 0.15 };
+const RISKS = { high: 0.003, medium: 0.045, low: 0.15 };
 const DAYS_FOR_HIGH = 10;
 const WORTH_TESTING = 2;
 const SIGNS = { more: 1, less: -1 };
 const TWIN_OVERLAP = 0.85;
-// The score that a group needs beside its strongest member, to be more than that member.
-const GROUP_ADDS = 2.5;
+// As normal scores. A model's grouping gets less benefit of the doubt than a shared word.
+const ADDED_BY_THE_WHOLE = { item: 1.3, group: 2.5 };
 
-const shareOf = ({ question, direction }) => question.shares[direction];
+/** A test's weight. Little is spent on those that could hardly pass, or that others nearly repeat. */
+const shareOf = ({ question, direction, factor }) =>
+	question.shares[direction] * (factor.isNarrow ? 0.3 : 1) * (factor.days.length < DAYS_FOR_HIGH ? 0.5 : 1);
+
 const chanceOf = (link, fit) =>
 	(fit ? tailBeyond(SIGNS[link.direction] * fit.z) : 1) / shareOf(link);
 
 /** Every test that might pass, and the weight of all the tests, passing or not. */
-function* testAll(outcomes, factors) {
+function* testAll(questions, factors) {
 	const tests = [];
 	let weight = 0;
-	const compared = new Map(outcomes.map((outcome) => [outcome, new Set()]));
-	for (const outcome of outcomes) {
-		for (const question of outcome.questions) {
-			const directions = Object.keys(question.shares);
-			for (const factor of factors) {
-				const glance = question.kinds.includes(factor.kind) ? question.glance(factor) : null;
-				if (glance === null) continue;
-				compared.get(outcome).add(factor.family);
-				const isWorthIt = directions.some((direction) => SIGNS[direction] * glance > WORTH_TESTING);
-const fit = isWorthIt && question.fit(factor, []);
-				for (const direction of directions) {
-					weight += question.shares[direction];
-					if (fit) tests.push({ outcome, question, factor, direction, fit, twins: [] });
-				}
-				yield;
+	const compared = new Map(questions.map(({ outcome }) => [outcome, new Set()]));
+	for (const question of questions) {
+		const { outcome, kinds, shares } = question;
+		const directions = Object.keys(shares);
+		for (const factor of factors) {
+			const glance = kinds.includes(factor.kind) ? question.glance(factor) : null;
+			if (glance === null) continue;
+			compared.get(outcome).add(factor.family);
+			for (const direction of directions) {
+				const test = { outcome, question, factor, direction };
+				weight += shareOf(test);
+				const fit = SIGNS[direction] * glance > WORTH_TESTING && question.fit(factor, []);
+				if (fit) tests.push({ ...test, fit, twins: [] });
 			}
+			yield;
 		}
 	}
 	return { tests, weight, compared };
@@ -84,14 +86,26 @@ function isTwinOf({ question, factor }, other) {
 	return own.length + its.length - either >= TWIN_OVERLAP * either;
 }
 
-function addsToMembers(group, rivals) {
-	const own = new Set(group.factor.takings);
-	const member = rivals.find(
-		({ factor }) => factor.kind === 'item' && factor.takings.some((taking) => own.has(taking)),
-	);
-	if (!member) return true;
-	return SIGNS[group.direction] * group.question.fit(group.factor, [member])?.z > GROUP_ADDS;
+/** Whether something broad, such as tea or dairy, says more than its strongest part does alone. */
+function addsToItsParts({ factor, question, direction }, candidates) {
+	if (!(factor.kind in ADDED_BY_THE_WHOLE)) return true;
+	const own = new Set(factor.takings);
+	const isPart = ({ takings }) =>
+		factor.kind === 'group'
+			? takings.some((taking) => own.has(taking))
+			: takings.length < own.size && takings.every((taking) => own.has(taking));
+	const part = candidates.find((other) => other.factor.kind === 'item' && isPart(other.factor));
+	if (!part || (factor.kind === 'item' && part.confidence === 'low')) return true;
+	return SIGNS[direction] * question.fit(factor, [part])?.z > ADDED_BY_THE_WHOLE[factor.kind];
 }
+
+/** Whether a delayed link merely echoes one that the factor has, as strongly, on its own day. */
+const isEcho = (link, candidates) =>
+	link.question.lag > 0 &&
+	candidates.some(
+		({ factor, question, fit }) =>
+			factor === link.factor && !question.lag && fit.z > 0.95 * Math.abs(link.fit.z),
+	);
 
 /** Of one symptom's candidates, surest first, those that still pass beside the ones before them. */
 function* standing(candidates, weight) {
@@ -100,6 +114,7 @@ function* standing(candidates, weight) {
 		yield;
 		const named = kept.flatMap(({ factor, twins }) => [factor, ...twins]);
 		if (named.some(({ family }) => family === link.factor.family)) continue;
+		if (isEcho(link, candidates)) continue;
 		if (link.factor.kind === 'group' && !addsToMembers(link, candidates)) continue;
 		const twin = kept.find((other) => isTwinOf(link, other));
 		if (twin) {
@@ -121,8 +136,8 @@ const surestFirst = (a, b) =>
 	(a.confidence === 'low') - (b.confidence === 'low') || a.risk - b.risk;
 
 /** Gives the `links`, surest first, and for each outcome the families of factors `compared`. */
-export function* linksAmong(outcomes, factors) {
-	const { tests, weight, compared } = yield* testAll(outcomes, factors);
+export function* linksAmong(questions, factors) {
+	const { tests, weight, compared } = yield* testAll(questions, factors);
 	const candidates = [];
 	for (const test of tests) {
 		const risk = weight * chanceOf(test, test.fit);

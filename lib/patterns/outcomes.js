@@ -7,9 +7,11 @@ import { DAY_MINUTES, MIN_DAYS, SETTLED_DAYS, SOON_HOURS } from './thresholds.js
  * @typedef {object} OutcomeValues
  * @property {'onset'|'intensity'} measure Attacks are judged by whether one began, and a symptom
  *   that is there most days by how bad it was
- * @property {boolean} isDaily
+ * @property {boolean} isDaily Whether a day without it is unknown, not free of it
+ * @property {boolean} isRated
  * @property {(?number)[]} intensities The worst of each day, 0 without it, null when unknown
  * @property {(?number)[]} values Each day's `measure`, null when unknown
+ * @property {(day: number) => object | undefined} startOn The entry with which a day's value began
  *
  * @typedef {import('./layOut.js').LaidOutSymptom & OutcomeValues} Outcome
  */
@@ -22,10 +24,20 @@ const FLARE_POINTS = 2;
 /** Whether the person was writing more that day than a pill or a night's sleep. */
 export const isAttended = (day) => day.isReported || day.takings.length > 0;
 
+/** Whether widely spread ratings stop short at 2 or 3, as when fainter ones go unwritten. */
+function leavesOutFaint(ratings) {
+	const used = new Set(ratings);
+	const lowest = Math.min(...used);
+	const isCommon = ratings.filter((rating) => rating === lowest).length >= ratings.length / 15;
+	return [2, 3].includes(lowest) && used.size >= 5 && isCommon;
+}
+
 /** @returns {Outcome} */
-export function outcomeOf(symptom, days) {
+function outcomeOf(symptom, days) {
 	const { byDay, onsets } = symptom;
-	const ratings = [...byDay.values()].flat().flatMap(({ entry }) => entry.intensity ?? []);
+	const parts = [...byDay.values()].flat();
+	const ratings = parts.flatMap(({ entry }) => entry.intensity ?? []);
+	const isRated = ratings.length >= parts.length / 2;
 	const usual = middleOf(ratings.filter(Boolean)) ?? UNRATED;
 	const ratingOf = ({ entry }) => entry.intensity ?? usual;
 
@@ -37,15 +49,16 @@ export function outcomeOf(symptom, days) {
 		byDay.size >= DAILY_SHARE * stretch.filter(isAttended).length &&
 		byDay.size > stretch.filter(({ isLogged }) => isLogged).length / 2;
 
+	const isSilenceFree = !isDaily || leavesOutFaint(ratings);
 	const intensities = days.map((day, index) => {
 		if (byDay.has(index)) return Math.max(...byDay.get(index).map(ratingOf));
-		const isFree = day.isMarkedFine || (!isDaily && (day.isKept || day.isReported));
+		const isFree = day.isMarkedFine || (isSilenceFree && (day.isKept || day.isReported));
 		return isFree && index < days.length - 1 ? 0 : null;
 	});
 	const felt = onsets.filter((onset) => ratingOf(onset) > 0);
 	const begun = new Set(felt.map(({ day }) => day));
 	const knownDays = intensities.filter((value) => value !== null).length;
-	const isGraded = new Set(ratings).size > 1 && (isDaily || begun.size > knownDays / 2);
+	const isGraded = isRated && new Set(ratings).size > 1 && (isDaily || begun.size > knownDays / 2);
 
 	const values = intensities.map((intensity, day) => {
 		if (intensity === null || day === days.length - 1) return null;
@@ -59,7 +72,7 @@ export function outcomeOf(symptom, days) {
 		const isNew = (part) => isGraded || part.day === day;
 		return byDay.get(day)?.find((part) => isNew(part) && ratingOf(part) >= Math.max(floor, 1));
 	}
-	return { ...symptom, onsets: felt, measure, isDaily, intensities, values, startOn };
+	return { ...symptom, onsets: felt, measure, isDaily, isRated, intensities, values, startOn };
 }
 
 /** Days on which no attack could begin, since an earlier one ran on past noon. */
@@ -85,11 +98,24 @@ export function headStartOf({ day, clock }, outcome, outcomes) {
 }
 
 /** Whether the diary is opened only when something hurts, which leaves nothing to compare with. */
-export function hasOnlyBadDays(days, outcomes) {
+function hasOnlyBadDays(days, outcomes) {
 	const isMild = (part) => dayVerdict(part.entry.intensity) === 'good';
 	const isGood = (index) => outcomes.every(({ byDay }) => byDay.get(index)?.every(isMild) ?? true);
 	const counted = days.flatMap((day, index) => (day.isKept || day.isReported ? index : []));
 	const hasGaps = counted.length < 0.7 * days.length;
 	const goodDays = counted.filter(isGood).length;
 	return hasGaps && counted.length >= 3 && goodDays < Math.min(MIN_DAYS, counted.length / 5);
+}
+
+/** A laid-out diary with `outcomes` for its symptoms, and as `burdens` their sum on each day. */
+export function* withOutcomes({ symptoms, ...diary }) {
+	const { days } = diary;
+	const outcomes = [];
+	const burdens = days.map(() => 0);
+	for (const symptom of symptoms) {
+		outcomes.push(outcomeOf(symptom, days));
+		for (const day of symptom.byDay.keys()) burdens[day] += outcomes.at(-1).intensities[day];
+		yield;
+	}
+	return { ...diary, outcomes, burdens, hasOnlyBadDays: hasOnlyBadDays(days, outcomes) };
 }

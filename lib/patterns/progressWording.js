@@ -3,11 +3,15 @@ import { isolated } from '../direction.js';
 import { countOf } from '../words.js';
 import { MIN_DAYS, SETTLED_DAYS } from './thresholds.js';
 
+/** The summary of a symptom, which may not have come in these months, or of all for a null key. */
+export const summaryFor = ({ overall, symptoms }, symptomKey) =>
+	[overall, ...symptoms].find(({ key }) => key === symptomKey) ?? { days: 0 };
+
 /**
  * What to say where there is no finding: the plain counts, and whether anything could be tested.
  * @param {import('./findPatterns.js').Patterns} patterns
  * @param {import('./summaries.js').Summary} summary
- * @returns {{ title: string, detail: string, progress?: { done: number, goal: number, unit: string } }}
+ * @returns {{ title: string, detail: string, progress?: { share: number, figure: string } }}
  */
 export function wordProgress({ loggedDays, hasOnlyBadDays }, { name, days, freeDays, compared }) {
 	const counts = `${isolated(name) ?? 'Symptoms'} on ${days} of ${countOf(loggedDays, 'logged day')}.`;
@@ -28,7 +32,10 @@ export function wordProgress({ loggedDays, hasOnlyBadDays }, { name, days, freeD
 		return {
 			title: 'Too early to tell',
 			detail: `${counts} A strong pattern can show after ${SETTLED_DAYS} logged days. Most take two months or more.`,
-			progress: { done: loggedDays, goal: SETTLED_DAYS, unit: 'days logged' },
+			progress: {
+				share: loggedDays / SETTLED_DAYS,
+				figure: `${loggedDays} of ${SETTLED_DAYS} days`,
+			},
 		};
 	}
 	if (days < MIN_DAYS) {

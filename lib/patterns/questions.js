@@ -2,6 +2,7 @@
 import { byDay } from './byDay.js';
 import { byHour } from './byHour.js';
 import { IN_ANY_ORDER, IN_ORDER, sameDay } from './sameDay.js';
+import { MIN_DAYS, SOON_HOURS, TOGETHER_MINUTES } from './thresholds.js';
 
 /**
  * One way of setting a symptom against any factor.
@@ -12,7 +13,7 @@ import { IN_ANY_ORDER, IN_ORDER, sameDay } from './sameDay.js';
  * @property {(factor) => number[]} daysTouched The days on which the factor would have acted
  * @property {(factor) => object} tally The counts and entries that a finding shows
  *
- * @typedef {Comparison & { delay: string, kinds: string[], shares: object }} Question
+ * @typedef {Comparison & { outcome: object, delay: string, lag?: number, kinds: string[], shares: object }} Question
  */
 
 const TAKEN = ['item', 'often', 'group'];
@@ -22,39 +23,55 @@ const TAKEN = ['item', 'often', 'group'];
 const WHOLE_DAYS = [
 	{ delay: 'nextDay', lag: 1, source: 'takings', kinds: TAKEN, shares: { more: 3, less: 1 } },
 	{ delay: 'twoDays', lag: 2, source: 'takings', kinds: TAKEN, shares: { more: 0.6 } },
-	{ delay: 'sameDay', lag: 0, source: 'sleepHours', shares: { more: 6 } },
-	{ delay: 'nextDay', lag: 1, source: 'sleepHours', shares: { more: 1 } },
-	{ delay: 'sameDay', lag: 0, source: 'sleepQuality', shares: { more: 6 } },
+	{ delay: 'sameDay', lag: 0, source: 'sleepHours', shares: { more: 14 } },
+	{ delay: 'nextDay', lag: 1, source: 'sleepHours', shares: { more: 0.5 } },
+	{ delay: 'sameDay', lag: 0, source: 'sleepQuality', shares: { more: 4 } },
 	{ delay: 'nextDay', lag: 1, source: 'sleepQuality', shares: { more: 1 } },
-	{ delay: 'sameDay', lag: 0, source: 'steps', shares: { more: 1 } },
-	{ delay: 'nextDay', lag: 1, source: 'steps', shares: { more: 3 } },
-	{ delay: 'twoDays', lag: 2, source: 'steps', shares: { more: 1 } },
+	{ delay: 'sameDay', lag: 0, source: 'steps', shares: { more: 0.5 } },
+	{ delay: 'nextDay', lag: 1, source: 'steps', shares: { more: 2 } },
+	{ delay: 'twoDays', lag: 2, source: 'steps', shares: { more: 0.5 } },
 	{ delay: 'around', lag: 0, source: 'calendar', kinds: ['cycle'], shares: { more: 30 } },
 	{ delay: 'sameDay', lag: 0, source: 'calendar', kinds: ['tag'], shares: { more: 2 } },
 	{ delay: 'nextDay', lag: 1, source: 'calendar', kinds: ['tag'], shares: { more: 2 } },
 ];
 
-/** @returns {Generator<void, Question[]>} Those that the diary has enough days to ask. */
-export function* questionsFor(diary, outcome, factors) {
+// In minutes: a reaction that is nearly immediate, and one that waits for digestion.
+const HOURS = [
+	{ soonest: TOGETHER_MINUTES, latest: 120, shares: { more: 1.5 } },
+	{ soonest: 45, latest: SOON_HOURS * 60, shares: { more: 6 } },
+];
+
+function* questionsFor(diary, outcome, factors) {
 	const questions = [];
-	const ask = (comparison, about) => comparison && questions.push({ ...comparison, ...about });
+	const ask = (comparison, about) =>
+		comparison && questions.push({ ...comparison, ...about, outcome });
 	const isWanted = (kinds) => factors.some(({ kind }) => kinds.includes(kind));
 
 	if (isWanted(TAKEN)) {
-		const kinds = ['item', 'group'];
-		ask(yield* byHour(diary, outcome), { delay: 'hours', kinds, shares: { more: 4 } });
+		for (const { shares, ...window } of HOURS) {
+			ask(yield* byHour(diary, outcome, window), { delay: 'hours', kinds: ['item', 'group'], shares });
+		}
 		for (const order of [IN_ORDER, IN_ANY_ORDER]) {
 			yield;
 			ask(sameDay(diary, outcome, order), {
 				delay: 'sameDay',
 				kinds: TAKEN,
-				shares: { more: 1.5 },
+				shares: { more: outcome.measure === 'intensity' ? 2.5 : 1 },
 			});
 		}
 	}
 	for (const { lag, source, kinds = [source], ...about } of WHOLE_DAYS) {
 		yield;
-		if (isWanted(kinds)) ask(byDay(diary, outcome, { lag, source }), { ...about, kinds });
+		if (isWanted(kinds)) ask(byDay(diary, outcome, { lag, source }), { ...about, kinds, lag });
+	}
+	return questions;
+}
+
+/** @returns {Generator<void, Question[]>} Those that the diary has enough days to ask. */
+export function* questionsAbout(diary, factors) {
+	const questions = [];
+	for (const outcome of diary.outcomes.filter(({ byDay }) => byDay.size >= MIN_DAYS)) {
+		questions.push(...(yield* questionsFor(diary, outcome, factors)));
 	}
 	return questions;
 }

@@ -25,12 +25,12 @@ export const IN_ANY_ORDER = {
 export function sameDay(diary, outcome, { countsFrom, admitsUntimed }) {
 	const { days, outcomes } = diary;
 	const starts = days.map((_, day) => outcome.startOn(day));
-	const table = comparableDays(
-		diary,
-		outcome,
-		0,
+	const tableOf = (isKnown) => comparableDays(diary, outcome, 0, isKnown);
+	const attended = tableOf(
 		(day, index) => day.isKept && isAttended(day) && (admitsUntimed || !starts[index]?.isUntimed),
 	);
+	// Days with only a pill prove little, but they can show that two things are always logged as one.
+	const table = attended ?? (admitsUntimed && tableOf((day) => day.isKept));
 	if (!table) return null;
 	const { rows, rowsOf, columnOf, columnsOfLinks, isEnough } = table;
 
@@ -88,12 +88,12 @@ export function sameDay(diary, outcome, { countsFrom, admitsUntimed }) {
 		return discounted && { ...plain, z: Math.min(plain.z, discounted.z) };
 	}
 
-	/** The share of a factor's days with the symptom on which `isSo(taking, start)` for all of it. */
-	function shareWhere({ takings }, isSo) {
+	/** Whether `isSo(taking, start)` holds on a third of the days with both factor and symptom. */
+	function isOften({ takings }, isSo) {
 		const met = counted(takings).filter(({ day }) => starts[day]);
 		const eachDay = [...groupBy(met, ({ day }) => day)];
 		const so = eachDay.filter(([day, all]) => all.every((taking) => isSo(taking, starts[day])));
-		return so.length / (eachDay.length || 1);
+		return so.length > 0 && so.length >= eachDay.length / 3;
 	}
 	const isTogether = (taking, start) => Math.abs(taking.clock - start.clock) <= TOGETHER_MINUTES;
 	const isUnordered = (taking, start) =>
@@ -120,14 +120,13 @@ export function sameDay(diary, outcome, { countsFrom, admitsUntimed }) {
 		glance(factor) {
 			const present = rowsOf(daysTouched(factor));
 			if (!isEnough(present)) return null;
-			return admitsUntimed && shareWhere(factor, isUnordered) < 1 / 3
-				? null
-				: table.glance(present);
+			const belongs = !admitsUntimed || isOften(factor, attended ? isUnordered : isTogether);
+			return belongs ? table.glance(present) : null;
 		},
 		fit(factor, links) {
 			const result = fit(factor, links);
 			if (!result || !admitsUntimed) return result;
-			return { ...result, isUnordered: true, isTogether: shareWhere(factor, isTogether) >= 1 / 3 };
+			return { ...result, isUnordered: true, isTogether: isOften(factor, isTogether) };
 		},
 	};
 }

@@ -16,6 +16,7 @@ import { DAY_MINUTES } from './thresholds.js';
  * @property {number} days Those with it
  * @property {number} freeDays Those known to be without it
  * @property {number} compared How many things could be tested against it
+ * @property {boolean} isRated Where a symptom is not, every day with it counts as bad
  * @property {number[]} quarters Timed onsets in each six hours from midnight
  * @property {Side[]} weekdays From Monday
  * @property {{ good: DayKind, bad: DayKind }} goodAgainstBad
@@ -50,8 +51,8 @@ function summaryOf(days, outcomes, compared, { key = null, name = null }) {
 		if (known.length === 0) return;
 		const worst = Math.max(...known.map(({ intensities }) => intensities[index]));
 		weekdays[day.weekday].push(measure === 'onset' ? Number(worst > 0) : worst);
-		const isRated = ({ byDay }) => byDay.get(index)?.some(({ entry }) => entry.intensity === worst);
-		if (worst === 0 || known.some(isRated)) verdicts[dayVerdict(worst)]?.push(day);
+		const isUnrated = known.some(({ isRated, intensities }) => !isRated && intensities[index] > 0);
+		verdicts[isUnrated ? 'bad' : dayVerdict(worst)]?.push(day);
 	});
 	const { count, hits } = sideOf(weekdays.flat());
 	return {
@@ -60,7 +61,8 @@ function summaryOf(days, outcomes, compared, { key = null, name = null }) {
 		measure,
 		days: hits,
 		freeDays: count - hits,
-		compared: unique(outcomes.flatMap((outcome) => [...compared.get(outcome)])).length,
+		compared: unique(outcomes.flatMap((outcome) => [...(compared.get(outcome) ?? [])])).length,
+		isRated: outcomes.every(({ isRated }) => isRated),
 		quarters,
 		weekdays: weekdays.map(sideOf),
 		goodAgainstBad: { good: kindOfDay(verdicts.good), bad: kindOfDay(verdicts.bad) },

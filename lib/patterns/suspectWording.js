@@ -1,6 +1,7 @@
 import { NO_SYMPTOMS } from '../diary/symptoms.js';
 import { isolated } from '../direction.js';
 import { countOf, formatTenths, listOf } from '../words.js';
+import { capitalised } from './wording.js';
 
 const VERDICTS = { linked: 'Linked', noLink: 'No link seen', unsure: 'Too little to tell' };
 
@@ -25,6 +26,7 @@ const LACKS = {
 		`No food, drink or activity in these months has this name. ${needs(days, `with ${suspect}`)}`,
 	medicine: () =>
 		'Medicines are not tested. They are taken because of symptoms, so they would always look linked.',
+	symptom: () => 'One symptom is not tested against another.',
 	with: ({ suspect, days }) => needs(days, `with ${suspect}`),
 	without: ({ suspect, days }) => needs(days, `without ${suspect}`),
 	symptomDays: ({ symptom, days }) => needs(days, `with ${symptom}`),
@@ -53,15 +55,14 @@ function noLink({ suspect, symptom, sides, delays, measure, hidden }) {
 
 /**
  * @param {import('./suspects.js').Answer} answer
- * @returns {{ title: string, detail: ?string }} A link needs no detail: its finding is shown.
+ * @returns {{ subject: string, title: string, detail: ?string }} A link's detail is its finding.
  */
-export function wordAnswer(answer, symptom) {
-	const { verdict, lack } = answer;
-	const named = {
-		...answer,
-		suspect: isolated(answer.suspect),
-		symptom: isolated(symptom.toLowerCase()),
+export function wordAnswer(answer) {
+	const [suspect, symptom] = [answer.suspect, answer.symptom?.toLowerCase()].map(isolated);
+	const explain = answer.verdict === 'noLink' ? noLink : LACKS[answer.lack];
+	return {
+		subject: capitalised(listOf([suspect, symptom].filter(Boolean))),
+		title: VERDICTS[answer.verdict],
+		detail: explain?.({ ...answer, suspect, symptom }) ?? null,
 	};
-	const explain = verdict === 'noLink' ? noLink : LACKS[lack];
-	return { title: VERDICTS[verdict], detail: explain?.(named) ?? null };
 }

@@ -1,15 +1,18 @@
 // Answers "is it this?". Only a link that passed with the whole diary's tests is ever called one, so
 // asking about many suspects finds no more than chance allows.
+import { unique } from '../collections.js';
 import { nameKey } from '../diary/names.js';
 import { extremesOf, factorFrom, MEASURED, waysToCount } from './factors.js';
+import { findingOf } from './finding.js';
 import { wordsOf } from './terms.js';
 import { MIN_DAYS, SETTLED_DAYS } from './thresholds.js';
 
 /**
  * @typedef {object} Answer
  * @property {string} suspect
+ * @property {string} [symptom] Left out where the answer is the same for all
  * @property {'linked'|'noLink'|'unsure'} verdict
- * @property {import('./links.js').Link} [link] Also with `unsure`, for one of low confidence
+ * @property {import('./finding.js').Finding} [finding] Also with `unsure`, for one of low confidence
  * @property {string} [lack] With `unsure`, what is missing: a key of `LACKS` in suspectWording.js
  * @property {number} [days] How many days of it
  * @property {string[]} [delays] With `noLink`, those that were tested
@@ -33,16 +36,6 @@ const WIDEST_DOUBT = { onset: 0.45, intensity: 2.5 };
 const keysOf = (name) => wordsOf(name).map(({ key }) => key);
 const holdsAll = (keys, wanted) => wanted.length > 0 && wanted.every((key) => keys.includes(key));
 
-function matcherFor(text) {
-	const [wanted, whole] = [keysOf(text), nameKey(text)];
-	const known = new Map();
-	return (name) => {
-		if (!known.has(name))
-			known.set(name, holdsAll(keysOf(name), wanted) || nameKey(name) === whole);
-		return known.get(name);
-	};
-}
-
 function isAbout(link, { name, kind, takings }) {
 	return [link.factor, ...link.twins].some((factor) => {
 		if (kind in MEASURED) return factor.kind === kind;
@@ -65,46 +58,52 @@ function doubtAbout({ fit }, knownDays) {
 	return unsure('length', Math.max(SETTLED_DAYS - knownDays, daysToGrow(knownDays, 1.2)));
 }
 
-/** What keeps a suspect from being compared at all, if anything does. */
-function shortfall(diary, outcome, [present, absent], knownDays) {
-	const freeDays = outcome.values.filter((value) => value === 0).length;
-	const needsFreeDays = diary.hasOnlyBadDays || outcome.measure === 'onset';
-	return [
-		unsure('with', MIN_DAYS - present),
-		unsure('without', MIN_DAYS - absent),
-		unsure('symptomDays', MIN_DAYS - (knownDays - freeDays)),
-		unsure('freeDays', needsFreeDays ? MIN_DAYS - freeDays : 0),
-		unsure('length', SETTLED_DAYS - 1 - knownDays),
-	].find(({ days }) => days > 0);
-}
+const knownDaysOf = ({ values }) => values.filter((value) => value !== null).length;
 
-function judge({ diary, links }, outcome, subject) {
-	const knownDays = outcome.values.filter((value) => value !== null).length;
-	const own = links.filter((link) => link.outcome === outcome);
-	const link = own.find((each) => isAbout(each, subject));
-	if (link) {
-		return link.confidence === 'low'
-			? { ...doubtAbout(link, knownDays), link }
-			: { verdict: 'linked', link };
-	}
+const firstLack = (lacks) => lacks.find(({ days }) => days > 0);
 
+/** The ways of counting a subject as `factors`, and as `sides` its days with and without. */
+function daysOf(subject, { days }) {
 	const isMeasured = subject.kind in MEASURED;
 	const factors = isMeasured
-		? extremesOf(subject.kind, diary.days)
-		: waysToCount(subject, diary.days);
+		? extremesOf(subject.kind, days).reverse()
+		: waysToCount(subject, days);
 	const isKnown = (day) => (isMeasured ? day[subject.kind] !== null : day.isKept);
-	const present =
-		factors.at(isMeasured ? -1 : 0)?.days.filter((day) => isKnown(diary.days[day])).length ?? 0;
-	const sides = [present, diary.days.filter(isKnown).length - present];
-	const lacking = shortfall(diary, outcome, sides, knownDays);
+	const present = factors[0]?.days.filter((day) => isKnown(days[day])).length ?? 0;
+	const around = factors.find(({ kind }) => kind === 'cycle')?.days.length ?? 0;
+	const having = Math.max(present, around);
+	return { factors, sides: [having, days.filter(isKnown).length - having] };
+}
+
+function foundAbout({ links }, outcome, suspect) {
+	const link = links.find((each) => each.outcome === outcome && isAbout(each, suspect));
+	if (!link) return null;
+	const answer =
+		link.confidence === 'low' ? doubtAbout(link, knownDaysOf(outcome)) : { verdict: 'linked' };
+	return { ...answer, finding: findingOf(link) };
+}
+
+function judge({ diary, questions, links }, outcome, { factors, sides }) {
+	const knownDays = knownDaysOf(outcome);
+	const freeDays = outcome.values.filter((value) => value === 0).length;
+	const lacking = firstLack([
+		unsure('symptomDays', MIN_DAYS - (knownDays - freeDays)),
+		unsure('freeDays', diary.hasOnlyBadDays ? MIN_DAYS : 0),
+		unsure('freeDays', outcome.measure === 'onset' ? MIN_DAYS - freeDays : 0),
+		unsure('length', SETTLED_DAYS - 1 - knownDays),
+	]);
 	if (lacking) return lacking;
 
-	const sure = own.filter(({ confidence }) => confidence !== 'low');
-	const tests = outcome.questions.flatMap((question) =>
-		factors
-			.filter((factor) => question.kinds.includes(factor.kind) && question.glance(factor) !== null)
-			.map((factor) => ({ ...question, ...question.fit(factor, sure) })),
-	);
+	const sure = links.filter((link) => link.outcome === outcome && link.confidence !== 'low');
+	const tests = questions
+		.filter((question) => question.outcome === outcome)
+		.flatMap((question) =>
+			factors
+				.filter(
+					(factor) => question.kinds.includes(factor.kind) && question.glance(factor) !== null,
+				)
+				.map((factor) => ({ ...question, ...question.fit(factor, sure) })),
+		);
 	if (tests.some(({ isWeekendBound }) => isWeekendBound)) return unsure('weekdays');
 	const sized = tests.filter(({ error }) => error !== undefined);
 	if (sized.length === 0 || tests.some(({ z }) => z === undefined)) return unsure('mixing');
@@ -120,30 +119,72 @@ function judge({ diary, links }, outcome, subject) {
 	}
 	return {
 		verdict: 'noLink',
-		delays: [...new Set(sized.map(({ delay }) => delay))],
+		delays: unique(sized.map(({ delay }) => delay)),
 		hidden,
 		measure,
 		sides,
 	};
 }
 
-/** @returns {Answer[]} One for each thing that `text` can mean: sleep has a length and a quality. */
-export function checkSuspect(study, symptomKey, text) {
-	const { outcomes, takings, medicines } = study.diary;
-	const outcome = outcomes.find(({ key }) => key === symptomKey);
-	const name = text.trim().toLowerCase();
-	const matches = matcherFor(name);
-	const item = factorFrom(
-		takings.filter(({ entry }) => matches(entry.name)),
-		{ name },
+/** The things that a name can mean. Sleep is two: its length and its quality. */
+function subjectsNamed(name, { takings }) {
+	const words = keysOf(name);
+	const wanted = words.length ? words : [nameKey(name)];
+	const own = takings.filter(({ terms }) =>
+		wanted.every((word) => terms.some(({ key }) => key === word)),
 	);
-	const measured = keysOf(name).flatMap((key) => MEASURED_BY_WORD.get(key) ?? []);
-	const subjects = [...new Set(measured)].map((kind) => ({ kind, name: MEASURED[kind].name }));
-	if (item.takings.length > 0) subjects.push(item);
+	const isOwnThing = own.length > 0 && words.length > 1;
+	const kinds = isOwnThing ? [] : unique(words.flatMap((word) => MEASURED_BY_WORD.get(word) ?? []));
+	const named = kinds.filter((kind) => MEASURED[kind].name === name);
+	return [
+		...(named.length ? named : kinds).map((kind) => ({ kind, name: MEASURED[kind].name })),
+		...(own.length ? [factorFrom(own, { name })] : []),
+	];
+}
+
+const VERDICT_ORDER = ['linked', 'noLink', 'unsure'];
+const rankOf = ({ verdict, finding }) => VERDICT_ORDER.indexOf(verdict) - (finding ? 1.5 : 0);
+
+/** @returns {Generator<void, Answer[]>} For one symptom or, with no key, for each. Links come first. */
+export function* checkSuspect(study, text, symptomKey) {
+	const { outcomes, medicines } = study.diary;
+	const name = text.trim().replace(/\s+/g, ' ').toLowerCase();
+	if (name === '') return [];
+	const subjects = subjectsNamed(name, study.diary);
 	if (subjects.length === 0) {
-		return [
-			{ suspect: name, ...unsure(medicines.some(matches) ? 'medicine' : 'entries', MIN_DAYS) },
-		];
+		const isNamed = (other) => holdsAll(keysOf(other), keysOf(name));
+		if (medicines.some(isNamed)) return [{ suspect: name, ...unsure('medicine') }];
+		const isSymptom = outcomes.some((outcome) => isNamed(outcome.name));
+		return [{ suspect: name, ...(isSymptom ? unsure('symptom') : unsure('entries', MIN_DAYS)) }];
 	}
-	return subjects.map((subject) => ({ suspect: subject.name, ...judge(study, outcome, subject) }));
+	const answers = [];
+	for (const subject of subjects) {
+		const suspect = { ...subject, ...daysOf(subject, study.diary) };
+		const lacking = firstLack([
+			unsure('with', MIN_DAYS - suspect.sides[0]),
+			unsure('without', MIN_DAYS - suspect.sides[1]),
+		]);
+		const before = answers.length;
+		for (const outcome of outcomes.filter(({ key }) => key === (symptomKey ?? key))) {
+			const answer =
+				foundAbout(study, outcome, suspect) ?? (!lacking && judge(study, outcome, suspect));
+			if (answer) answers.push({ suspect: subject.name, symptom: outcome.name, ...answer });
+			yield;
+		}
+		// What the suspect itself lacks is the same for every symptom, so it is said once.
+		if (answers.length === before && lacking) answers.push({ suspect: subject.name, ...lacking });
+	}
+	return answers.sort((a, b) => rankOf(a) - rankOf(b));
+}
+
+/** What can be offered to check, each as `{ key, name }`, with the commonest first. */
+export function usualSuspects(factors) {
+	const items = factors.filter(({ kind }) => kind === 'item' || kind === 'cycle');
+	const names = unique([
+		...factors.flatMap(({ kind }) =>
+			kind in MEASURED ? (kind === 'steps' ? 'steps' : 'sleep') : [],
+		),
+		...items.sort((a, b) => b.days.length - a.days.length).map(({ name }) => name),
+	]);
+	return names.map((name) => ({ key: nameKey(name), name }));
 }

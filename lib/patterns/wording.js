@@ -4,10 +4,17 @@ import { isolated } from '../direction.js';
 import { countOf, formatCount, formatTenths } from '../words.js';
 import { wordProgress } from './progressWording.js';
 import { wordRhythms } from './rhythmWording.js';
+import { SOON_HOURS } from './thresholds.js';
 
 export const NOT_A_CAUSE = 'A pattern is not proof of a cause.';
 
 const SURENESS = { low: 'Low confidence', medium: 'Medium confidence', high: 'High confidence' };
+
+const MEANINGS = {
+	low: 'Take it as something to watch, and no more.',
+	medium: 'Chance alone gives a pattern this clear in fewer than 1 diary in 20.',
+	high: 'Chance alone gives a pattern this clear in fewer than 1 diary in 100.',
+};
 
 const CAVEATS = {
 	weekend: (factor) =>
@@ -42,7 +49,13 @@ function usually(minutes) {
 	return `, usually after ${time}`;
 }
 
-const outOf = ({ hits, count }, unit) => `${hits} of ${countOf(count, unit)}`;
+/** A share as people say it: "1 in 8", "7 in 10". */
+function odds({ mean }) {
+	if (mean === 0 || mean === 1) return mean ? 'every time' : 'never';
+	return mean < 0.37
+		? `1 in ${Math.round(1 / mean)}`
+		: `${Math.min(9, Math.round(10 * mean))} in 10`;
+}
 
 function sentenceOf(finding, symptom, factor) {
 	const { delay, kind, measure, exposed, unexposed, direction } = finding;
@@ -50,18 +63,18 @@ function sentenceOf(finding, symptom, factor) {
 	const otherwise = kind in EXACTLY || delay === 'around' ? 'Otherwise' : 'Without it';
 	if (measure === 'intensity') {
 		const [first, second] = [exposed, unexposed].map(({ mean }) => formatTenths(mean));
-		return `${symptom} averaged ${first} ${when} ${factor}, over ${exposed.count} days. ${otherwise}: ${second}, over ${unexposed.count}.`;
+		return `${symptom} averaged ${first} ${when} ${factor} (${exposed.count} days). ${otherwise}: ${second}.`;
 	}
-	const only = direction === 'less' ? 'only ' : '';
-	const lead = when === 'after' ? `followed ${factor}` : `came ${when} ${factor}`;
-	const pause = kind in EXACTLY ? ',' : '';
-	const times = outOf(exposed, delay === 'around' ? 'day' : 'time');
-	return `${symptom} ${lead}${pause} ${delay === 'around' ? 'on ' : ''}${only}${times}${usually(finding.usualMinutes)}. ${otherwise}: ${unexposed.hits} of ${unexposed.count}.`;
+	const hits = `${direction === 'less' ? 'only ' : ''}${exposed.hits} of ${exposed.count}`;
+	const isPlain = when === 'after' && !(kind in EXACTLY);
+	const lead = isPlain ? `followed ${factor}` : `came ${when} ${factor},`;
+	const times = delay === 'around' ? `on ${hits} days` : `${hits} times`;
+	return `${symptom} ${lead} ${times}${usually(finding.usualMinutes)}. ${otherwise}: ${odds(unexposed)}.`;
 }
 
 /**
  * @param {import('./findPatterns.js').Finding} finding
- * @returns {{ title: string, sentence: string, sureness: string, doubts: string[], notes: string[], detail: string }}
+ * @returns {{ title: string, sentence: string, sureness: string, meaning: string, doubts: string[], notes: string[], detail: string }}
  *   `doubts` are particular to the finding, and `notes` add what is true of every one.
  */
 export function wordFinding(finding) {
@@ -78,10 +91,19 @@ export function wordFinding(finding) {
 		title: `${symptom} ${change[direction][measure]}${whenOf(finding)} ${kind === 'often' ? 'more ' : ''}${name}`,
 		sentence,
 		sureness: SURENESS[confidence],
+		meaning: `${MEANINGS[confidence]} ${NOT_A_CAUSE}`,
 		doubts,
 		notes: [...doubts, NOT_A_CAUSE],
 		detail: [sentence, ...doubts, NOT_A_CAUSE].join(' '),
 	};
+}
+
+/** What came of one of a finding's occasions: "No bloating the day after". */
+export function wordOccasion({ value }, { symptom, measure, delay }) {
+	const name = isolated(value ? capitalised(symptom) : symptom.toLowerCase());
+	const when = { ...WHEN, hours: `within ${SOON_HOURS} hours`, around: null }[delay];
+	const result = value ? [name, measure === 'intensity' && value] : ['No', name];
+	return [...result, when].filter(Boolean).join(' ');
 }
 
 /** All that an analysis has to say, as `{ title, detail, confidence, finding? }`. */
@@ -92,7 +114,7 @@ export function observationsOf(patterns) {
 	});
 	const plain = [
 		found.length === 0 && wordProgress(patterns, patterns.overall),
-		...Object.values(wordRhythms(patterns.overall)),
+		...wordRhythms(patterns.overall),
 	];
 	return [
 		...found,
