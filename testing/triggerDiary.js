@@ -38,9 +38,9 @@ function sleepEntry(day, hours) {
 	return entryAt(day, 7, { category: 'sleep', sleepStart, sleepEnd });
 }
 
-function makePerson({ between, happens }, triggerKind, busyness) {
+function makePerson({ between, happens }, triggerKind) {
 	const habits = HABITS.map((habit) => {
-		const rate = between(0.08, 0.4) * busyness;
+		const rate = between(0.08, 0.4);
 		const weekendRate = happens(0.35) ? Math.min(0.9, rate * 3) : rate;
 		return { ...habit, rate, weekendRate, hour: between(7, 21) };
 	});
@@ -94,13 +94,10 @@ function loggedEntries({ between, happens }, { day, slept, done, peakHour }, pai
 
 /**
  * An analysis `request` for one made-up person. With a `triggerKind`, `subject` names the one thing
- * that really adds `effect` points of pain. `busyness` scales how much is logged each day.
+ * that really adds `effect` points of pain.
  */
-export function simulateTriggerDiary(
-	chance,
-	{ days = 90, triggerKind, effect = 3, busyness = 1 } = {},
-) {
-	const person = makePerson(chance, triggerKind, busyness);
+export function simulateTriggerDiary(chance, { days = 90, triggerKind, effect = 3 } = {}) {
+	const person = makePerson(chance, triggerKind);
 	const rangeStart = shiftDay(LAST_DAY, 1 - days);
 	const entries = [];
 	let yesterday;

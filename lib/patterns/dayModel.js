@@ -109,7 +109,8 @@ export function dayModel(diary, outcome, rows, lag) {
 		const explained = Math.min(FULLEST_FIT, (xy * xy) / (xx * yy));
 		const z = Math.sign(xy) * Math.sqrt((-(spare - 0.5) * Math.log(1 - explained)) / widening);
 		const effect = xy / xx;
-		const scatter = outcome.measure === 'onset' ? y : y.map((value, row) => value - effect * x[row]);
+		const scatter =
+			outcome.measure === 'onset' ? y : y.map((value, row) => value - effect * x[row]);
 		return {
 			z: allowingForSkew(z, (skewOf(x) * skewOf(scatter)) / Math.sqrt(rows.length)),
 			effect,

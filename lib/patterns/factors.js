@@ -79,7 +79,8 @@ function* itemsIn(days) {
 	const items = [];
 	for (const terms of groupBy(common, signatureOf).values()) {
 		const [{ takings, place }] = terms;
-		const isNarrow = takings[0].entry.category === 'food' && terms.every(({ words }) => words.length > 1);
+		const isNarrow =
+			takings[0].entry.category === 'food' && terms.every(({ words }) => words.length > 1);
 		items.push(factorFrom(takings, { name: nameOfAll(terms), family: place, isNarrow }));
 		yield;
 	}

@@ -28,7 +28,9 @@ const ADDED_BY_THE_WHOLE = { item: 1.3, group: 2.5 };
 
 /** A test's weight. Little is spent on those that could hardly pass, or that others nearly repeat. */
 const shareOf = ({ question, direction, factor }) =>
-	question.shares[direction] * (factor.isNarrow ? 0.3 : 1) * (factor.days.length < DAYS_FOR_HIGH ? 0.5 : 1);
+	question.shares[direction] *
+	(factor.isNarrow ? 0.3 : 1) *
+	(factor.days.length < DAYS_FOR_HIGH ? 0.5 : 1);
 
 const chanceOf = (link, fit) =>
 	(fit ? tailBeyond(SIGNS[link.direction] * fit.z) : 1) / shareOf(link);

@@ -49,7 +49,11 @@ function* questionsFor(diary, outcome, factors) {
 
 	if (isWanted(TAKEN)) {
 		for (const { shares, ...window } of HOURS) {
-			ask(yield* byHour(diary, outcome, window), { delay: 'hours', kinds: ['item', 'group'], shares });
+			ask(yield* byHour(diary, outcome, window), {
+				delay: 'hours',
+				kinds: ['item', 'group'],
+				shares,
+			});
 		}
 		for (const order of [IN_ORDER, IN_ANY_ORDER]) {
 			yield;

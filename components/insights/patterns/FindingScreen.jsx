@@ -46,7 +46,12 @@ function Evidence({ findings }) {
 	const { id } = useStore(openedFinding);
 	const finding = findings.find((each) => each.id === id);
 	if (!finding) {
-		return <EmptyState title="No pattern to show" detail="Go back for those that your diary holds now." />;
+		return (
+			<EmptyState
+				title="No pattern to show"
+				detail="Go back for those that your diary holds now."
+			/>
+		);
 	}
 	const { title, meaning } = wordFinding(finding);
 	return (
@@ -59,7 +64,11 @@ function Evidence({ findings }) {
 			<Heading variant="label" className="pt-1">
 				{`All ${finding.occasions.length} times, latest first`}
 			</Heading>
-			<FirstFew items={[...finding.occasions].reverse()} count={OCCASIONS_AT_ONCE} moreLabel="Earlier times">
+			<FirstFew
+				items={[...finding.occasions].reverse()}
+				count={OCCASIONS_AT_ONCE}
+				moreLabel="Earlier times"
+			>
 				{(occasion, index) => <Occasion key={index} occasion={occasion} finding={finding} />}
 			</FirstFew>
 		</>
@@ -67,5 +76,9 @@ function Evidence({ findings }) {
 }
 
 export function FindingScreen() {
-	return <PatternsPage title="Pattern">{({ everyFinding }) => <Evidence findings={everyFinding} />}</PatternsPage>;
+	return (
+		<PatternsPage title="Pattern">
+			{({ everyFinding }) => <Evidence findings={everyFinding} />}
+		</PatternsPage>
+	);
 }

@@ -12,7 +12,9 @@ function Contents({ hasChips, children }) {
 	if (!query.data) return null;
 	return (
 		<>
-			{hasChips && <SymptomChips symptoms={symptoms} keys={keys} className="mb-2" onPress={choose} />}
+			{hasChips && (
+				<SymptomChips symptoms={symptoms} keys={keys} className="mb-2" onPress={choose} />
+			)}
 			<ScrollView
 				tabIndex={0}
 				automaticallyAdjustKeyboardInsets

@@ -71,7 +71,9 @@ function Rhythms({ summary }) {
 						<Text variant="secondary">{lead}</Text>
 					</View>
 					{columns && <Columns columns={columns} />}
-					{pairs?.map((pair) => <GoodAndBad key={pair.label} {...pair} />)}
+					{pairs?.map((pair) => (
+						<GoodAndBad key={pair.label} {...pair} />
+					))}
 				</Card>
 			))}
 			<Text variant="caption">These are plain counts, and small differences may be chance.</Text>

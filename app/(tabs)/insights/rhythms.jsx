@@ -1,0 +1,1 @@
+export { RhythmsScreen as default } from '@/components/insights/patterns/RhythmsScreen';

@@ -1,0 +1,1 @@
+export { SuspectScreen as default } from '@/components/insights/patterns/SuspectScreen';
