@@ -3,11 +3,12 @@ import { unique } from '@/lib/collections';
 import { dayOf } from '@/lib/days';
 import { figureOf, titleOf, withAmount } from '@/lib/diary/describe';
 import { repeatOf } from '@/lib/diary/names';
-import { followsGoingToBed, isSleep } from '@/lib/diary/sleep';
+import { joinPieces } from '@/lib/diary/rows';
+import { isSleep } from '@/lib/diary/sleep';
 import { formatDay } from '@/lib/format';
 import { countOf, listOf } from '@/lib/words';
-import { deleteEntry, saveEntries } from '@/storage/entries';
-import { readSettings, updateSettings } from '@/storage/settings';
+import { replaceEntries } from '@/storage/entries';
+import { settleBedtime } from './bedtime';
 import { notify, reportingFailure } from './notices';
 
 // More would make the toast cover the rows that it is about. Every dose is named even so.
@@ -24,36 +25,26 @@ function namesText(entries) {
 	]);
 }
 
-function savedText(entries, existing, expectedDay) {
-	const names = namesText(entries);
-	const day = dayOf(entries[0].occurredAt);
+function savedText(entries, existing, shownDay) {
+	const names = namesText(joinPieces(entries));
+	const [day, today] = [dayOf(entries[0].occurredAt), dayOf(Date.now())];
+	const expectedDay = existing ? dayOf(existing.occurredAt) : (shownDay ?? today);
 	if (day === expectedDay) return `Saved ${names}`;
-	return `${existing ? 'Moved' : 'Saved'} ${names} to ${formatDay(day, dayOf(Date.now()))}`;
-}
-
-/** Forgets "Going to bed" once a new sleep accounts for it. Resolves to the way to bring it back. */
-async function settleBedtime(sleep) {
-	const { wentToBedAt } = await readSettings();
-	if (!wentToBedAt || !followsGoingToBed(sleep, Date.parse(wentToBedAt))) return null;
-	await updateSettings({ wentToBedAt: null });
-	return async () => {
-		if (!(await readSettings()).wentToBedAt) await updateSettings({ wentToBedAt });
-	};
+	return `${existing ? 'Moved' : 'Saved'} ${names} to ${formatDay(day, today)}`;
 }
 
 /**
- * Saves entries and resolves to the `{ text, undo }` to show for it, or null if nothing changed.
- * The text names the day when that is not `expectedDay`.
+ * Saves entries, in the place of any that are `stored`, and resolves to the `{ text, undo }` to show,
+ * or null if nothing changed. The text names the day when an edit moved to it, or when a new entry is
+ * not on `expectedDay`, which is today unless given. `isUp` is for a sleep ended by "I'm up".
  */
-export async function recordEntries(fieldSets, { existing, expectedDay }) {
-	const { entries, undo } = await saveEntries(fieldSets, existing);
+export async function recordEntries(fieldSets, { stored = [], expectedDay, isUp } = {}) {
+	const { entries, undo } = await replaceEntries(stored, fieldSets);
 	if (!undo) return null;
 	hapticSuccess();
-	// The sleep is saved by now. Failing here would invite a second Save, and so a second sleep.
-	const restoreBedtime =
-		!existing && isSleep(entries[0]) ? await settleBedtime(entries[0]).catch(() => null) : null;
+	const restoreBedtime = isSleep(entries[0]) ? await settleBedtime(entries[0], isUp) : null;
 	return {
-		text: savedText(entries, existing, expectedDay),
+		text: savedText(entries, stored[0], expectedDay),
 		async undo() {
 			await undo();
 			await restoreBedtime?.();
@@ -72,7 +63,8 @@ export const logAgainNow = reportingFailure(async (entries, intensity) => {
 	await notify(text, { undo });
 });
 
-export const removeEntry = async (entry) => ({
-	text: `Deleted ${titleOf(entry)}`,
-	undo: await deleteEntry(entry),
+/** Deletes an entry, or all the pieces of an episode. */
+export const removeEntries = async (stored) => ({
+	text: `Deleted ${titleOf(stored[0])}`,
+	undo: (await replaceEntries(stored, [])).undo,
 });

@@ -1,6 +1,6 @@
 // Writes to a whole episode, each all or none and with one Undo.
 import { hapticSuccess } from '@/device/haptics';
-import { figureOf } from '@/lib/diary/describe';
+import { figureOf, titleOf } from '@/lib/diary/describe';
 import { isTooFarAhead } from '@/lib/diary/entries';
 import { minutesSince } from '@/lib/diary/episodes';
 import { endingAt, piecesOf, ratedAt, stagesOf } from '@/lib/diary/pieces';
@@ -27,7 +27,7 @@ export async function recordEpisodeEnd(episode, end) {
 	if (problem) throw new DiaryError(problem);
 	const { undo } = await reshape(episode, (stages) => endingAt(stages, end));
 	const length = formatMinutes(minutesSince(episode.start, end));
-	return { text: `${episode.name} ended after ${length}`, undo };
+	return { text: `${titleOf(episode)} ended after ${length}`, undo };
 }
 
 export const endEpisode = reportingFailure(async (episode, end = Date.now()) => {
@@ -41,5 +41,5 @@ export const rateEpisode = reportingFailure(async (episode, intensity) => {
 	const { entries, undo } = await reshape(episode, (stages) =>
 		ratedAt(stages, Date.now(), intensity),
 	);
-	await notify(`${episode.name} is now ${figureOf(entries.at(-1))}`, { undo });
+	await notify(`${titleOf(episode)} is now ${figureOf(entries.at(-1))}`, { undo });
 });

@@ -1,3 +1,4 @@
+import { isolated } from '../lib/direction.js';
 import { readRows } from '../testing/browserStore.js';
 import { expect, test } from './fixtures.js';
 import { TODAY, utc } from './samples.js';
@@ -60,7 +61,7 @@ test('text keeps its accents, emoji and direction, and loses outer spaces', asyn
 	await app.open({ path: '/entry?category=food' });
 	await app.fill({ Name: '  Crème brûlée 🍮 ', Amount: ' قطعة واحدة ', Note: 'כאב ראש\n<b>x</b>' });
 	await app.save();
-	await app.expectRows(['12:00, Crème brûlée 🍮, قطعة واحدة']);
+	await app.expectRows([`12:00, Crème brûlée 🍮, ${isolated('قطعة واحدة')}`]);
 	expect(await app.stored()).toMatchObject([
 		{ name: 'Crème brûlée 🍮', amount: 'قطعة واحدة', note: 'כאב ראש\n<b>x</b>' },
 	]);

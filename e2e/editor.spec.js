@@ -190,19 +190,38 @@ test('changing the category says what it drops before saving', async ({ app }) =
 	expect(await app.stored()).toMatchObject([{ id: slip.id, category: 'activity', amount: null }]);
 });
 
-test('a 38-hour migraine is offered as one entry for each day', async ({ app }) => {
-	const migraine = entry(`${daysAgo(2)}T22:00`, 'symptom', 'Migraine', { intensity: 8 });
-	await app.open({ path: '/timeline', diary: { entries: [migraine] } });
-	await app.tap(app.row('Migraine'));
-	await app.tap(/Ended now/);
-	await expect(app.question()).toContainText('38 h');
-	await app.answer('Save as 3 entries');
-	await expect(app.rows()).toHaveCount(3);
-	expect(await app.stored()).toMatchObject([
-		{ id: migraine.id, intensity: 8, durationMin: 120 },
-		{ occurredAt: utc(`${YESTERDAY}T00:00`), intensity: 8, durationMin: 1440 },
-		{ occurredAt: utc(`${TODAY}T00:00`), intensity: 8, durationMin: 720 },
-	]);
-	await app.tap('Undo');
-	await expect.poll(app.stored).toEqual([migraine]);
+test('yesterday stays yesterday after Save and add another, and the toast names it', async ({
+	app,
+}) => {
+	await app.open({ path: '/entry?category=food', now: `${TODAY}T00:20` });
+	await app.fill({ Name: 'Curry', Time: '22:00' });
+	await app.tap('Save and add another');
+	await app.expectFields({ Name: '' });
+	await app.fill({ Name: 'Soup', Time: '13:00' });
+	await app.expectFields({ Date: YESTERDAY });
+	await app.save();
+	await expect(app.text('Saved Soup to Yesterday, Tue 5 Jan')).toBeVisible();
+	expect((await app.stored())[0].occurredAt).toBe(utc(`${YESTERDAY}T13:00`));
+});
+
+test('first symptoms need no typing, and each gets its own intensity', async ({ app }) => {
+	await app.open({ path: '/entry?category=symptom' });
+	await app.tap('Headache');
+	await app.tap('Nausea');
+	await app.rate(7);
+	await app.rate(3, 'Intensity of Nausea');
+	await expect(app.text('Saves Headache 7/10 and Nausea 3/10')).toBeInViewport();
+	await app.save();
+	await app.expectRows(['12:00, Headache, 7/10', '12:00, Nausea, 3/10']);
+});
+
+test('typed names and chips go into one save, and the toast names each dose', async ({ app }) => {
+	const entries = [entry(`${daysAgo(3)}T09:00`, 'medication', 'Ibuprofen', { amount: '400 mg' })];
+	await app.open({ path: '/entry?category=medication', diary: { entries } });
+	await app.fill({ Name: 'Sumatriptan', Dose: '50 mg' });
+	await app.tap(/One more$/);
+	await app.tap('Ibuprofen');
+	await app.tap(/One more$/);
+	await app.save();
+	await expect(app.text('Saved Sumatriptan 50 mg and Ibuprofen 400 mg')).toBeVisible();
 });

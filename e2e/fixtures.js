@@ -55,8 +55,8 @@ function diaryOn(page) {
 			}
 		},
 		/** Taps a value on the editor's intensity slider. */
-		async rate(intensity) {
-			const slider = page.getByRole('slider', { name: 'Intensity' });
+		async rate(intensity, name = 'Intensity') {
+			const slider = page.getByRole('slider', { name, exact: true });
 			const { width, height } = await slider.boundingBox();
 			const x = (width * (intensity + 0.5)) / (LIMITS.intensity + 1);
 			await app.tap(slider, { position: { x, y: height / 2 } });

@@ -11,7 +11,8 @@ const toWesternDigit = (digit) => {
 	return code - DIGIT_ZEROS.find((zero) => code - zero < 10);
 };
 
-const plainly = (text) =>
+/** Trimmed, in lower case and with Western digits. */
+export const plainly = (text) =>
 	text
 		.replace(/\s*½/g, '.5')
 		.normalize('NFKC')

@@ -1,6 +1,7 @@
 // Drives the editor's rules as its screens do, with times such as '2027-01-05T08:00' in the current zone.
 import { dayOf } from '../lib/days.js';
-import { draftSchema, newDraft } from '../lib/drafts/entryDraft.js';
+import { draftSchema } from '../lib/drafts/draftSchema.js';
+import { newDraft } from '../lib/drafts/entryDraft.js';
 import { momentAt } from '../lib/drafts/momentDraft.js';
 import { newSleepDraft } from '../lib/drafts/sleepDefaults.js';
 
@@ -24,3 +25,10 @@ export const saveSleep = (sleep) => save(newDraft('sleep', momentAt(Date.now()),
 /** The sleep that the editor opens with now. */
 export const offeredSleep = (options) =>
 	newSleepDraft({ day: dayOf(Date.now()), now: Date.now(), history: [], nearby: [], ...options });
+
+/** A draft after each `[rule, ...arguments]` in turn, as the editor applies them. */
+export const edited = (draft, ...steps) =>
+	steps.reduce(
+		(current, [rule, ...values]) => ({ ...current, ...rule(current, ...values) }),
+		draft,
+	);

@@ -1,31 +1,30 @@
 import { useState } from 'react';
-import { recordEntries, recordRepeats, removeEntry } from '@/actions/entries';
+import { recordEntries, recordRepeats, removeEntries } from '@/actions/entries';
 import { replaceWithRepeat } from '@/actions/navigation';
 import { Button } from '@/components/ui/Button';
-import { TextField } from '@/components/ui/Field';
 import { NoticeBar } from '@/components/ui/NoticeBar';
-import { hasField } from '@/constants/categories';
 import { useDiscardGuard } from '@/hooks/editor/useDiscardGuard';
 import { useDraftForm } from '@/hooks/editor/useDraftForm';
 import { useSheetWrite } from '@/hooks/editor/useSheetWrite';
 import { useToday, useUses24Hours } from '@/hooks/useClock';
 import { titleOf } from '@/lib/diary/describe';
-import { isSymptom } from '@/lib/diary/symptoms';
-import { draftSchema, fieldSetsOf, newDraft } from '@/lib/drafts/entryDraft';
+import { isFineDayMark, isSymptom } from '@/lib/diary/symptoms';
+import { draftSchema } from '@/lib/drafts/draftSchema';
+import { newDraft, savesTheSame } from '@/lib/drafts/entryDraft';
+import { momentAt } from '@/lib/drafts/momentDraft';
+import { withoutBlank } from '@/lib/drafts/itemDraft';
 import { formatMoment } from '@/lib/format';
 import { CategoryField, DroppedValues } from './CategoryField';
-import { DetailFields } from './DetailFields';
 import { EditorFrame } from './EditorFrame';
-import { EndedNow } from './EndedNow';
-import { NameField } from './NameField';
-import { OtherItems, PickedSummary } from './OtherItems';
-import { SleepFields } from './SleepFields';
-import { WhenField } from './WhenField';
+import { EntryFields } from './EntryFields';
+import { PickedSummary } from './OtherItems';
 
-const savesTheSame = (a, b) => JSON.stringify(fieldSetsOf(a)) === JSON.stringify(fieldSetsOf(b));
-
-/** Adds entries, or edits `existing`. `day` is the day that the user came from. */
-export function EntryForm({ existing, initial, day }) {
+/**
+ * Adds entries, or edits what is `stored`: one entry, or the pieces of one episode. `day` is the
+ * earlier day that the user came from, if any.
+ */
+export function EntryForm({ stored, initial, day }) {
+	const [existing] = stored;
 	const today = useToday();
 	const uses24Hours = useUses24Hours();
 	const form = useDraftForm(initial, draftSchema(existing, Date.now));
@@ -36,23 +35,23 @@ export function EntryForm({ existing, initial, day }) {
 	const [lastSaved, setLastSaved] = useState(null);
 	const [round, setRound] = useState(0);
 	// The form that follows "Save and add another" is not an entry until something is put in it.
-	const isBlankNext = round > 0 && !hasChanges;
-	const [errors = {}, ...otherErrors] = form.errors.entries ?? [];
+	const hasNothingToSave = !hasChanges && (round > 0 || Boolean(existing));
 
-	const record = (entries) => recordEntries(entries, { existing, expectedDay: day });
-	const saveAs = (reshape) =>
-		form.handleSubmit(({ entries }) => writeAndLeave(() => record(reshape(entries))));
+	function submit(write) {
+		change(withoutBlank(draft));
+		const options = { stored, expectedDay: day, isUp: draft.sleep?.isUp };
+		return form.handleSubmit(({ entries }) => write(() => recordEntries(entries, options)))();
+	}
 
-	const saveAndAddAnother = form.handleSubmit(({ entries }) =>
-		writeAndStay(
-			() => record(entries),
-			(notice) => {
-				setLastSaved(notice);
-				setRound(round + 1);
-				form.reset(newDraft(draft.category, draft.when));
-			},
-		),
-	);
+	const save = () =>
+		hasNothingToSave ? writeAndLeave(async () => lastSaved) : submit(writeAndLeave);
+
+	function startNext(notice) {
+		setLastSaved(notice);
+		setRound(round + 1);
+		form.reset(newDraft(draft.category, momentAt(draft.when.instant)));
+	}
+	const saveAndAddAnother = () => submit((record) => writeAndStay(record, startNext));
 
 	const undoSave = (undo) => writeAndStay(undo, () => setLastSaved({ text: 'Undone' }));
 
@@ -62,12 +61,12 @@ export function EntryForm({ existing, initial, day }) {
 			? replaceWithRepeat(existing)
 			: writeAndLeave(() => recordRepeats([existing]));
 
+	const storedAt = existing && formatMoment(existing.occurredAt, today, uses24Hours);
 	const deletion = existing && {
 		subject: titleOf(existing),
-		detail: formatMoment(existing.occurredAt, today, uses24Hours),
-		run: () => writeAndLeave(() => removeEntry(existing)),
+		detail: stored.length > 1 ? `The whole episode, from ${storedAt}` : storedAt,
+		run: () => writeAndLeave(() => removeEntries(stored)),
 	};
-	const fields = { draft, errors, onChange: change };
 
 	return (
 		<EditorFrame
@@ -78,7 +77,7 @@ export function EntryForm({ existing, initial, day }) {
 			aboveSave={
 				<>
 					{existing && <DroppedValues draft={draft} storedCategory={existing.category} />}
-					{(draft.nameIsPicked || draft.others.length > 0) && <PickedSummary draft={draft} />}
+					<PickedSummary draft={draft} />
 					{lastSaved && !hasChanges && (
 						<NoticeBar
 							text={lastSaved.text}
@@ -88,33 +87,24 @@ export function EntryForm({ existing, initial, day }) {
 				</>
 			}
 			round={round}
-			onSave={
-				isBlankNext ? () => writeAndLeave(async () => lastSaved) : saveAs((entries) => entries)
-			}
+			onSave={save}
 		>
-			{draft.sleep ? <SleepFields {...fields} existing={existing} /> : <WhenField {...fields} />}
-			{existing && <EndedNow {...fields} saveAs={saveAs} />}
-			{hasField(draft.category, 'name') && <NameField key={round} {...fields} isNew={!existing} />}
-			<DetailFields {...fields} />
-			<OtherItems others={draft.others} errors={otherErrors} onChange={change} />
-			<TextField
-				label="Note"
-				multiline
-				textAlignVertical="top"
-				className="min-h-20"
-				value={draft.note}
-				error={errors.note?.message}
-				onChangeText={(note) => change({ note })}
+			<EntryFields
+				key={round}
+				draft={draft}
+				formErrors={form.errors}
+				existing={existing}
+				onChange={change}
 			/>
-			{existing && !draft.sleep && <CategoryField draft={draft} onChange={change} />}
+			{stored.length === 1 && !draft.sleep && <CategoryField draft={draft} onChange={change} />}
 			{!existing && !draft.sleep && (
 				<Button
 					label="Save and add another"
 					variant="secondary"
-					onPress={isBlankNext ? undefined : saveAndAddAnother}
+					onPress={hasNothingToSave ? undefined : saveAndAddAnother}
 				/>
 			)}
-			{existing?.name && !hasChanges && (
+			{existing?.name && !isFineDayMark(existing) && !hasChanges && (
 				<Button
 					label="Log again now"
 					icon="repeat-outline"

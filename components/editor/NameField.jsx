@@ -1,62 +1,65 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { Chip, ChipStrip, ChipWrap } from '@/components/ui/Chip';
 import { TextField } from '@/components/ui/Field';
+import { CATEGORIES } from '@/constants/categories';
 import { useEveryName, useRecentEntries } from '@/hooks/data/useHistory';
-import { latestByText } from '@/lib/diary/names';
-import { textMatcher } from '@/lib/diary/search';
-import { isPicked, toggleName, typeName } from '@/lib/drafts/entryDraft';
-
-const MOST_CHIPS = 12;
+import { isolated } from '@/lib/direction';
+import { nameChoices } from '@/lib/drafts/nameChoices';
+import { isPicked, makeRoom, takeName, toggleName, typeName } from '@/lib/drafts/itemDraft';
 
 /** The name, with earlier ones as chips. On a new entry, several chips can be chosen at once. */
-export function NameField({ draft, errors, isNew, onChange }) {
-	const [typed, setTyped] = useState('');
-	const recent = useRecentEntries().data ?? [];
-	const everyName = useEveryName(typed !== '').data;
-
-	const matches = textMatcher(typed);
-	const known = (typed && everyName) || recent;
-	const offered = latestByText(
-		known.filter((entry) => entry.category === draft.category),
-		'name',
-	)
-		.filter((entry) => matches(entry.name))
-		.slice(0, MOST_CHIPS);
+export function NameField({ draft, errors, existing, onChange }) {
+	const input = useRef(null);
+	const [search, setSearch] = useState('');
+	const recent = useRecentEntries();
+	const everyName = useEveryName(search !== '').data;
+	const known = (search && everyName) || recent.data || [];
+	// An entry's own name brings back its own dose, not a later one.
+	const choices = nameChoices(existing ? [...known, existing] : known, draft.category, search);
+	const hasName = ![CATEGORIES[draft.category].defaultName, ''].includes(draft.name.trim());
 
 	function type(name) {
-		setTyped(name.trim());
+		setSearch(name.trim());
 		onChange(typeName(draft, name));
 	}
 
+	// Either ends the search, so the next item of a meal is one tap away again.
 	function choose(entry) {
-		// Choosing ends the search, so the next item of a meal is one tap away again.
-		setTyped('');
-		onChange(isNew ? toggleName(draft, entry) : { name: entry.name });
+		setSearch('');
+		onChange((existing ? takeName : toggleName)(draft, entry));
+	}
+	function addOneMore() {
+		setSearch('');
+		onChange(makeRoom(draft));
+		input.current.focus();
 	}
 
 	// One line of chips keeps the slider in view, and leaves a correction's form short.
-	const Chips = draft.category === 'symptom' || !isNew ? ChipStrip : ChipWrap;
-	const chips = offered.length > 0 && (
+	const Chips = draft.category === 'symptom' || existing ? ChipStrip : ChipWrap;
+	const canAdd = !existing && hasName;
+	const chips = !recent.isPending && (choices.length > 0 || canAdd) && (
 		<Chips label="Recent names">
-			{offered.map((entry) => (
+			{choices.map((entry) => (
 				<Chip
-					key={entry.id}
-					label={entry.name}
-					selected={isNew ? isPicked(draft, entry) : undefined}
+					key={entry.name}
+					label={isolated(entry.name)}
+					selected={isPicked(draft, entry)}
 					onPress={() => choose(entry)}
 				/>
 			))}
+			{canAdd && <Chip label="One more" icon="add" onPress={addOneMore} />}
 		</Chips>
 	);
 
 	return (
 		<TextField
+			ref={input}
 			label="Name"
 			value={draft.name}
 			error={errors.name?.message}
 			below={chips}
 			autoCorrect={false}
-			selectTextOnFocus={isNew}
+			selectTextOnFocus={!hasName}
 			onChangeText={type}
 		/>
 	);

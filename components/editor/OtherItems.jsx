@@ -3,28 +3,35 @@ import { IconButton } from '@/components/ui/Button';
 import { Field, Input } from '@/components/ui/Field';
 import { Text } from '@/components/ui/Text';
 import { CATEGORIES, fieldLabel } from '@/constants/categories';
+import { figureOf, withAmount } from '@/lib/diary/describe';
+import { isolated } from '@/lib/direction';
+import { changedAt, fieldSetsOf } from '@/lib/drafts/entryDraft';
 import { listOf } from '@/lib/words';
 
+/** "Dose for Ibuprofen" among several items, and "Dose" for one alone or with no name yet. */
+export function detailTitle({ category, name }, isAmongOthers) {
+	const label = fieldLabel(category, CATEGORIES[category].repeats);
+	return isAmongOthers && name.trim() ? `${label} for ${isolated(name)}` : label;
+}
+
 /** The further names that one Save will log, each with its own amount, dose, area or duration. */
-export function OtherItems({ others, errors, onChange }) {
+export function OtherItems({ draft: { others }, otherErrors, onChange }) {
 	return others.map((item, index) => {
 		const { repeats } = CATEGORIES[item.category];
-		const label = `${fieldLabel(item.category, repeats)} for ${item.name}`;
-		const error = errors[index]?.[repeats]?.message;
-		const type = (text) =>
-			onChange({
-				others: others.map((other) => (other === item ? { ...item, [repeats]: text } : other)),
-			});
+		const label = detailTitle(item, true);
+		const { name: wrongName, [repeats]: wrongDetail } = otherErrors[index] ?? {};
+		const error = wrongName ? `Name: ${wrongName.message}` : wrongDetail?.message;
 		return (
-			<Field key={`${item.category} ${item.name}`} label={label} error={error}>
+			<Field key={index} label={label} error={error}>
 				<View className="flex-row items-center">
 					<Input
 						label={label}
 						className="min-w-0 flex-1"
-						inputMode={repeats === 'durationMin' ? 'numeric' : 'text'}
-						isInvalid={Boolean(error)}
+						isInvalid={Boolean(wrongDetail)}
 						value={item[repeats]}
-						onChangeText={type}
+						onChangeText={(text) =>
+							onChange({ others: changedAt(others, index, { [repeats]: text }) })
+						}
 					/>
 					<IconButton
 						label={`Remove ${item.name}`}
@@ -38,19 +45,19 @@ export function OtherItems({ others, errors, onChange }) {
 	});
 }
 
-function itemText(item) {
-	const { repeats } = CATEGORIES[item.category];
-	const detail = item[repeats].trim();
-	return [item.name, detail, detail && repeats === 'durationMin' && 'min']
-		.filter(Boolean)
-		.join(' ');
+function itemText({ durationMin, ...fields }) {
+	const readable = { ...fields, durationMin: Number.isInteger(durationMin) ? durationMin : null };
+	return [withAmount(readable), figureOf(readable)].filter(Boolean).join(' ');
 }
 
 /** Sits beside Save, because on a small screen the doses that chips fill in are out of sight. */
 export function PickedSummary({ draft }) {
+	const named = fieldSetsOf(draft).filter(({ name }) => name);
+	if (named.length === 0 || (draft.detailSource !== 'lent' && draft.others.length === 0))
+		return null;
 	return (
 		<Text variant="secondary" aria-live="polite" numberOfLines={4}>
-			{`Saves ${listOf([draft, ...draft.others].map(itemText))}`}
+			{`Saves ${listOf(named.map(itemText))}`}
 		</Text>
 	);
 }

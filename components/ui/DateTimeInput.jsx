@@ -2,6 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { use, useState } from 'react';
 import { Modal, Platform, View } from 'react-native';
 import { DAY } from '@/constants/time';
+import { classNames } from '@/lib/classNames';
 import { atClock, clockOf, clockShift, dayOf } from '@/lib/days';
 import { formatClock, formatDayAs } from '@/lib/format';
 import { Button } from './Button';
@@ -32,13 +33,17 @@ const MODES = {
 	},
 };
 
-/** Picks a local day (`mode="date"`) or a clock time (`mode="time"`). `value` may be null. */
-export function DateTimeInput({ mode, label, value, uses24Hours, onChange }) {
+/**
+ * Picks a local day (`mode="date"`) or a clock time (`mode="time"`). `value` may be null. With a
+ * `shortText` it is drawn as that link instead of a field. `onOpen` says that it was touched.
+ */
+export function DateTimeInput({ mode, label, value, uses24Hours, shortText, onOpen, onChange }) {
 	const { toDate, fromDate, show, iosDisplay } = MODES[mode];
 	const [spinning, setSpinning] = useState(null);
 	const text = value ? show(value, uses24Hours) : 'Choose';
 
 	function open() {
+		onOpen?.();
 		if (Platform.OS === 'ios') return setSpinning(toDate(value));
 		DateTimePickerAndroid.open({
 			mode,
@@ -62,10 +67,15 @@ export function DateTimeInput({ mode, label, value, uses24Hours, onChange }) {
 			<Tappable
 				aria-label={label}
 				aria-valuetext={text}
-				className="grow justify-center rounded-card border border-line bg-card px-3 py-2"
+				className={classNames(
+					'justify-center',
+					!shortText && 'grow rounded-card border border-line bg-card px-3 py-2',
+				)}
 				onPress={open}
 			>
-				<Text style={TABULAR}>{text}</Text>
+				<Text style={TABULAR} className={shortText && 'font-strong text-sm text-accent'}>
+					{shortText ?? text}
+				</Text>
 			</Tappable>
 			{spinning && (
 				<Modal transparent onRequestClose={() => setSpinning(null)}>

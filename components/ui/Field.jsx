@@ -39,9 +39,10 @@ export function Input({ label, isInvalid, className, ...props }) {
 	);
 }
 
-export function TextField({ label, error, below, ...props }) {
+/** `title` is the label as it is drawn, where that differs from the input's name. */
+export function TextField({ label, title = label, error, below, ...props }) {
 	return (
-		<Field label={label} error={error} below={below}>
+		<Field label={title} error={error} below={below}>
 			<Input label={label} isInvalid={Boolean(error)} {...props} />
 		</Field>
 	);

@@ -7,6 +7,7 @@ import { Text } from './Text';
 // VoiceOver lets a person swipe only what is called adjustable.
 const ROLE = Platform.OS === 'web' ? { role: 'slider' } : { accessibilityRole: 'adjustable' };
 const ADJUSTMENTS = [{ name: 'increment' }, { name: 'decrement' }];
+const ACCENT = { fill: 'bg-accent-fill', text: 'text-on-fill' };
 const KEY_STEPS = {
 	ArrowRight: 1,
 	ArrowUp: 1,
@@ -17,7 +18,7 @@ const KEY_STEPS = {
 };
 
 /** Picks a whole number from 0 to `max` by tap, drag, arrow key or screen reader. Null is unset. */
-export function Slider({ label, value, max, onChange }) {
+export function Slider({ label, value, max, chosenClasses = ACCENT, onChange }) {
 	const [width, setWidth] = useState(0);
 	const stops = Array.from({ length: max + 1 }, (_, stop) => stop);
 	const choose = (stop) => onChange(Math.min(max, Math.max(0, stop)));
@@ -65,13 +66,13 @@ export function Slider({ label, value, max, onChange }) {
 							key={stop}
 							className={classNames(
 								'pointer-events-none flex-1 items-center justify-center',
-								value !== null && stop < value && 'bg-accent-fill/30',
-								stop === value && 'bg-accent-fill',
+								value !== null && stop < value && 'bg-line',
+								stop === value && chosenClasses.fill,
 							)}
 						>
 							<Text
 								variant={stop === value ? 'strong' : 'body'}
-								className={classNames('text-[16px]', stop === value && 'text-on-fill')}
+								className={classNames('text-[16px]', stop === value && chosenClasses.text)}
 								maxFontSizeMultiplier={1.2}
 							>
 								{stop}

@@ -1,25 +1,48 @@
+import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { parseReferences } from '@/actions/navigation';
 import { CATEGORY_KEYS } from '@/constants/categories';
 import { useDays } from '@/hooks/data/useDays';
-import { useEntriesToEdit, useRecentEntries } from '@/hooks/data/useHistory';
+import { useRecentEntries } from '@/hooks/data/useHistory';
 import { useSettings } from '@/hooks/data/useSettings';
 import { dayOf, isDay, shiftDay } from '@/lib/days';
+import { isRealSymptom } from '@/lib/diary/symptoms';
 import { draftOf, newDraft, repeatDraft } from '@/lib/drafts/entryDraft';
 import { momentOn } from '@/lib/drafts/momentDraft';
 import { newSleepDraft } from '@/lib/drafts/sleepDefaults';
+import { readEpisodeOf } from '@/storage/days';
+import { findEntry } from '@/storage/entries';
+
+/** The stored entries that a link names; a missing one is null. An edit is of a whole episode. */
+async function readSources({ edit, again }) {
+	const references = parseReferences(edit || again);
+	const found = await Promise.all(references.map(({ id, utcDay }) => findEntry(id, utcDay)));
+	if (!edit) return found;
+	const [entry] = found;
+	const episode = entry && isRealSymptom(entry) && (await readEpisodeOf(entry));
+	return episode ? episode.entries : [entry];
+}
 
 /**
- * What the editor opens with for a link's parameters. `start` is `{ existing, initial, day }` once
- * everything that it needs has been read, where `day` is the one the user was looking at.
+ * What the editor opens with for a link's parameters. Once everything that it needs has been read,
+ * `start` is `{ stored, initial, day }`, where `day` is the earlier day that was on screen, if any.
  */
 export function useEditorStart(params) {
 	const [now] = useState(Date.now);
-	const day = isDay(params.day) ? params.day : dayOf(now);
-	const sources = useEntriesToEdit(parseReferences(params.edit || params.again));
+	// The rows stay as they were read, so that a save over someone else's change is refused.
+	const [start, setStart] = useState(null);
+	const shownDay = isDay(params.day) ? params.day : undefined;
+	const day = shownDay ?? dayOf(now);
+	const hasSources = Boolean(params.edit || params.again);
+	const sources = useQuery({
+		queryKey: ['editorSources', params],
+		queryFn: () => readSources(params),
+		initialData: hasSources ? undefined : [],
+		gcTime: 0,
+	});
 	const [source] = sources.data ?? [];
 	const asked = CATEGORY_KEYS.includes(params.category) ? params.category : CATEGORY_KEYS[0];
-	const category = params.edit || params.again ? source?.category : asked;
+	const category = hasSources ? source?.category : asked;
 
 	const isNewSleep = !params.edit && category === 'sleep';
 	const recent = useRecentEntries();
@@ -27,30 +50,28 @@ export function useEditorStart(params) {
 	const needsNearby = isNewSleep && day !== dayOf(now);
 	const nearby = useDays(shiftDay(day, -1), shiftDay(day, 1), { enabled: needsNearby });
 	const settings = useSettings();
-	const needed = [sources, settings, isNewSleep && recent, needsNearby && nearby].filter(Boolean);
+	if (start) return { category: start.initial.category, start };
 
+	const needed = [sources, settings, isNewSleep && recent, needsNearby && nearby].filter(Boolean);
 	const isMissing = sources.data?.some((entry) => !entry || (params.again && !entry.name));
 	const failed = needed.find((query) => query.isError);
 	if (isMissing || !needed.every((query) => query.data)) return { category, isMissing, failed };
 
-	if (params.edit) {
-		return {
-			category,
-			start: { existing: source, initial: draftOf(source), day: dayOf(source.occurredAt) },
-		};
+	function initialDraft() {
+		if (params.edit) return draftOf(...sources.data);
+		const when = momentOn(day, now);
+		if (source) return repeatDraft(sources.data, when);
+		if (!isNewSleep) return newDraft(category, when);
+		const sleep = newSleepDraft({
+			day,
+			now,
+			history: recent.data,
+			nearby: nearby.data?.flatMap(({ entries }) => entries) ?? [],
+			wentToBedAt: settings.data.wentToBedAt,
+			isUp: Boolean(params.woke),
+		});
+		return newDraft(category, when, sleep);
 	}
-	const when = momentOn(day, now);
-	if (source) return { category, start: { initial: repeatDraft(sources.data, when), day } };
-
-	const sleep = isNewSleep
-		? newSleepDraft({
-				day,
-				now,
-				history: recent.data,
-				nearby: nearby.data?.flatMap(({ entries }) => entries) ?? [],
-				wentToBedAt: settings.data.wentToBedAt,
-				isUp: Boolean(params.woke),
-			})
-		: null;
-	return { category, start: { initial: newDraft(category, when, sleep), day } };
+	setStart({ stored: params.edit ? sources.data : [], initial: initialDraft(), day: shownDay });
+	return { category };
 }

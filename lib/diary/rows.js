@@ -1,7 +1,7 @@
 import { unique } from '../collections.js';
 import { joinDetails } from './describe.js';
-import { minutesSince } from './episodes.js';
-import { highestPain } from './symptoms.js';
+import { episodesOf, minutesSince } from './episodes.js';
+import { highestPain, isRealSymptom } from './symptoms.js';
 
 /**
  * One line of a day's list.
@@ -29,6 +29,12 @@ export function asOneEntry({ entries, start, end, isOpen, intensity }) {
 		note: every('note'),
 	};
 }
+
+/** Entries with the pieces of each episode as one. */
+export const joinPieces = (entries) => [
+	...episodesOf(entries).map(asOneEntry),
+	...entries.filter((entry) => !isRealSymptom(entry)),
+];
 
 /**
  * What continues from earlier days, then the day's own entries in time order, with each episode once.

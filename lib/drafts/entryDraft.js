@@ -1,94 +1,95 @@
-// What the editor holds while an entry is being written. Text and numbers are kept as typed, `when`
-// is a moment draft, `sleep` is a sleep draft, and `others` are more names to save at the same time.
-import * as z from 'zod';
 import { CATEGORIES, hasField } from '../../constants/categories.js';
-import { ALONGSIDE_FIELD_ERRORS, entryFieldsSchema } from '../../schemas/entry.js';
-import { utcTime } from '../../schemas/fields.js';
-import { dayOf, toIso } from '../days.js';
-import { entryFields, isTooFarAhead } from '../diary/entries.js';
-import { nameKey, repeatOf } from '../diary/names.js';
+import { toIso } from '../days.js';
+import { entryFields } from '../diary/entries.js';
+import { repeatOf } from '../diary/names.js';
 import { isSleep, spanOf } from '../diary/sleep.js';
-import { typedDuration, typedText } from '../typed.js';
+import { typedText } from '../typed.js';
+import { draftMinutes, lengthDraft } from './lengthDraft.js';
 import { momentAt } from './momentDraft.js';
 import { draftSpan, sleepDraft } from './sleepDraft.js';
 
-const ITEM_FIELDS = ['name', 'amount', 'bodyArea', 'durationMin'];
+/**
+ * One name that a draft saves. Of the three details it owns the one that its category `repeats`.
+ * @typedef {object} Item
+ * @property {string} category
+ * @property {string} name
+ * @property {?number} intensity
+ * @property {string} [amount]
+ * @property {string} [bodyArea]
+ * @property {string} [durationMin]
+ */
+
+/**
+ * What the editor holds before Save, with text and lengths as typed. It is its own first Item.
+ * @typedef {object} Draft
+ * @property {string} category
+ * @property {string} name
+ * @property {string} amount
+ * @property {string} bodyArea
+ * @property {string} durationMin Of the whole, for an episode
+ * @property {string} note
+ * @property {?number} intensity
+ * @property {?number} sleepQuality
+ * @property {Item[]} others More names, which share every field that they do not own
+ * @property {?string} picked The name of the chip or stored entry that the first item came from
+ * @property {'typed'|'lent'|'left'} detailSource See itemDraft.js
+ * @property {import('./momentDraft.js').Moment} when
+ * @property {?object} sleep See sleepDraft.js; it takes the place of `when`
+ * @property {?number} endedAt An end given as a time, which stays put when the start moves
+ * @property {object[]} stages What is stored, as stages (see lib/diary/pieces.js); none when new
+ */
+
+const DETAILS = ['amount', 'bodyArea', 'durationMin'];
+const TEXT_FIELDS = ['name', ...DETAILS, 'note'];
 
 const pickAsText = (source, fields) =>
 	Object.fromEntries(fields.map((field) => [field, String(source[field] ?? '')]));
 
-/** An entry as one of the items that a draft saves: its name and the detail that repeats. */
-const itemOf = (entry) => ({
-	...pickAsText(repeatOf(entry, 0), ITEM_FIELDS),
+/** @returns {Item} An earlier entry's name and the detail that repeats, not yet rated. */
+export const itemOf = (entry) => ({
+	...pickAsText(repeatOf(entry, 0), ['name', CATEGORIES[entry.category].repeats]),
 	category: entry.category,
+	intensity: null,
 });
 
+/** @returns {Draft} */
 export const newDraft = (category, when, sleep = null) => ({
-	...pickAsText({ name: CATEGORIES[category].defaultName }, [...ITEM_FIELDS, 'note']),
+	...pickAsText({ name: CATEGORIES[category].defaultName }, TEXT_FIELDS),
 	category,
 	intensity: null,
 	sleepQuality: null,
+	others: [],
+	picked: null,
+	detailSource: 'typed',
 	when,
 	sleep,
-	others: [],
-	nameIsPicked: false,
-	displaced: [],
+	endedAt: null,
+	stages: [],
 });
 
 /** A new draft that logs these entries again. */
 export function repeatDraft(entries, when) {
 	const [first, ...others] = entries.map(itemOf);
-
-	return { ...newDraft(first.category, when), ...first, others, nameIsPicked: true };
+	return {
+		...newDraft(first.category, when),
+		...first,
+		others,
+		picked: first.name,
+		detailSource: 'lent',
+	};
 }
 
-export const draftOf = (entry) => ({
+/** A draft of a stored entry, or of all the pieces of an episode. */
+export const draftOf = (entry, ...laterPieces) => ({
 	...newDraft(entry.category, momentAt(Date.parse(entry.occurredAt))),
-	...pickAsText(entry, [...ITEM_FIELDS, 'note']),
+	...pickAsText(entry, TEXT_FIELDS),
+	...lengthDraft([entry, ...laterPieces]),
 	intensity: entry.intensity,
 	sleepQuality: entry.sleepQuality,
-	sleep: isSleep(entry) ? sleepDraft(spanOf(entry), { wakeDay: dayOf(entry.sleepEnd) }) : null,
+	sleep: isSleep(entry) ? sleepDraft(spanOf(entry)) : null,
+	picked: entry.name,
+	detailSource: 'left',
 });
-
-const hasName = (item, entry) => nameKey(item.name) === nameKey(entry.name);
-
-export const isPicked = (draft, entry) =>
-	(draft.nameIsPicked && hasName(draft, entry)) ||
-	draft.others.some((item) => hasName(item, entry));
-
-/**
- * The changes when a name is typed. A chip's name and dose leave the fields together: into `others`
- * if several are being saved, or else aside, to come back if the typing was a search for one more.
- */
-export function typeName(draft, name) {
-	if (!draft.nameIsPicked) return { name };
-	const { repeats } = CATEGORIES[draft.category];
-	const item = { ...pickAsText(draft, ITEM_FIELDS), category: draft.category };
-	const kept = draft.others.length ? { others: [item, ...draft.others] } : { displaced: [item] };
-	return { ...kept, name, [repeats]: '', nameIsPicked: false };
-}
-
-/** The changes that add an earlier entry's name to those being saved, or take it out again. */
-export function toggleName(draft, entry) {
-	const { defaultName = '', repeats } = CATEGORIES[draft.category];
-	if (!isPicked(draft, entry)) {
-		const item = itemOf(entry);
-		if (draft.nameIsPicked) return { others: [...draft.others, item] };
-		return {
-			name: item.name,
-			// A detail that the person typed outranks a remembered one.
-			[repeats]: typedText(draft[repeats]) ?? item[repeats],
-			nameIsPicked: true,
-			others: [...draft.displaced.filter((other) => !hasName(other, entry)), ...draft.others],
-			displaced: [],
-		};
-	}
-	if (!draft.nameIsPicked || !hasName(draft, entry))
-		return { others: draft.others.filter((item) => !hasName(item, entry)) };
-
-	const [next, ...others] = draft.others;
-	return next ? { ...next, others } : { name: defaultName, [repeats]: '', nameIsPicked: false };
-}
 
 function timesOf({ when, sleep }) {
 	if (!sleep) return { occurredAt: when.instant };
@@ -96,44 +97,27 @@ function timesOf({ when, sleep }) {
 	return { occurredAt: end ?? start, sleepStart: toIso(start), sleepEnd: end && toIso(end) };
 }
 
-/** The fields of each entry that the draft would save, not yet checked. */
+/** The fields of each of the draft's items, not yet checked or cut into pieces. */
 export const fieldSetsOf = (draft) =>
-	[draft, ...draft.others].map((item) =>
+	[draft, ...draft.others.map((item) => ({ ...draft, ...item }))].map((item) =>
 		entryFields({
+			...item,
 			...timesOf(draft),
-			category: item.category,
-			name: typedText(item.name),
-			amount: typedText(item.amount),
-			bodyArea: typedText(item.bodyArea),
-			durationMin: typedDuration(item.durationMin),
-			intensity: draft.intensity,
-			sleepQuality: draft.sleepQuality,
-			note: typedText(draft.note),
+			...Object.fromEntries(TEXT_FIELDS.map((field) => [field, typedText(item[field])])),
+			durationMin: draftMinutes(item.durationMin),
 		}),
 	);
 
+const contentOf = (draft) => JSON.stringify([fieldSetsOf(draft), draft.stages]);
+
+export const savesTheSame = (a, b) => contentOf(a) === contentOf(b);
+
 /** The fields that are filled in but foreign to the draft's category, after a change of category. */
 export const droppedFields = (draft) =>
-	[...ITEM_FIELDS, 'intensity'].filter(
+	['name', ...DETAILS, 'intensity'].filter(
 		(field) => String(draft[field] ?? '').trim() && !hasField(draft.category, field),
 	);
 
-const fieldsSchema = entryFieldsSchema(utcTime);
-
-/**
- * Reads a draft as `{ entries }`. A stored time that was left alone is not held to the future rule,
- * so a clock set back does not stop other corrections.
- */
-export function draftSchema(existing, readNow) {
-	const timeIsAllowed = ({ occurredAt }) =>
-		occurredAt === existing?.occurredAt || !isTooFarAhead(Date.parse(occurredAt), readNow());
-	const entry = fieldsSchema.refine(timeIsAllowed, {
-		...ALONGSIDE_FIELD_ERRORS,
-		path: ['occurredAt'],
-		error: "Time can't be in the future",
-	});
-	return z.preprocess(
-		(draft) => ({ entries: fieldSetsOf(draft) }),
-		z.object({ entries: z.array(entry) }),
-	);
-}
+/** A draft's `others` or `stages`, with new fields in one of them. */
+export const changedAt = (list, index, fields) =>
+	list.map((member, at) => (at === index ? { ...member, ...fields } : member));

@@ -36,6 +36,11 @@ describe('at 00:10', () => {
 		expect(withClock(late, '00:05', now).instant).toBe(at('2027-01-06T00:05'));
 	});
 
+	test('once the date shows yesterday, an afternoon time stays there', () => {
+		const late = withClock(momentAt(now), '22:00', now);
+		expect(withClock(late, '13:00', now).instant).toBe(at('2027-01-05T13:00'));
+	});
+
 	test('a date chosen by hand is not second-guessed', () => {
 		const chosen = withDay(momentAt(now), '2027-01-06');
 		expect(withClock(chosen, '23:50', now).instant).toBe(at('2027-01-06T23:50'));
