@@ -14,7 +14,10 @@ export const queryClient = new QueryClient({
 /** Reads again whatever depends on these stored keys, or everything when `keys` is null. */
 export async function refreshQueries(keys) {
 	const predicate = ({ meta }) => keys === null || (meta?.dependsOn && keys.some(meta.dependsOn));
-	queryClient.removeQueries({ predicate, type: 'inactive' });
+	// A screen that is out of sight keeps what it shows, and reads again when it is next seen.
+	queryClient.removeQueries({
+		predicate: (query) => query.getObserversCount() === 0 && predicate(query),
+	});
 	// A read already under way may have missed the write.
 	await queryClient.cancelQueries({ predicate });
 	await queryClient.invalidateQueries({ predicate });

@@ -62,3 +62,9 @@ test('the filter and the search outlast a save and a delete', async ({ app, page
 	await app.expectFields({ Search: 'cafe' });
 	await expect(filter(app, 'Drink')).toHaveAttribute('aria-pressed', 'true');
 });
+
+test('search marks its matches and counts them', async ({ app, page }) => {
+	await app.fill({ Search: 'cafe' });
+	await expect(app.text('3 entries on 3 days')).toBeVisible();
+	await expect(page.getByRole('mark')).toHaveText(['Café', 'CAFE', 'Cafe']);
+});

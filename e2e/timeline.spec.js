@@ -1,7 +1,7 @@
 import { manualSteps } from './diaries.js';
 import { expect, test } from './fixtures.js';
-import { daysAgo, entry, sleep, TODAY, utc, YESTERDAY } from './samples.js';
-import { expectList, header } from './timelineView.js';
+import { daysAgo, entry, everyDay, sleep, TODAY, utc, YESTERDAY } from './samples.js';
+import { atRest, expectList, header } from './timelineView.js';
 
 const symptom = (day, name, intensity) => entry(`${day}T09:00`, 'symptom', name, { intensity });
 
@@ -98,4 +98,46 @@ test("a header opens the day's full picture, where steps can be added", async ({
 	await expect(app.button(/^Mon 28 Dec 2026/)).toBeVisible();
 	await app.goToTab('Timeline');
 	await expect(header(page, '28 Dec 2026')).toContainText('4,000 steps');
+});
+
+test('left at the top, it shows a new day, and an undone delete of its top row', async ({
+	app,
+	page,
+}) => {
+	const entries = everyDay(40, (day) => entry(`${day}T08:00`, 'food', 'Toast'));
+	const expectAspirinOnTop = async () => {
+		await expect(app.row('Aspirin')).toBeInViewport();
+		expect((await atRest(page)).slice(0, 2)).toMatchObject([
+			{ text: 'Today, Wed 6 Jan' },
+			{ text: expect.stringContaining('Aspirin') },
+		]);
+	};
+	await app.open({ path: '/timeline', diary: { entries } });
+	await atRest(page);
+	await app.goToTab('Today');
+	await app.tap('Add Medication');
+	await app.fill({ Name: 'Aspirin' });
+	await app.save();
+	await app.goToTab('Timeline');
+	await expectAspirinOnTop();
+
+	await app.tap(app.row('Aspirin'));
+	await app.deleteOpenEntry();
+	await expect(app.row('Aspirin')).toBeHidden();
+	await app.tap('Undo');
+	await expectAspirinOnTop();
+});
+
+test('a jump to an unlogged day shows it as empty, with a way to add to it', async ({
+	app,
+	page,
+}) => {
+	const entries = [symptom(TODAY, 'Ankle', 7), symptom(daysAgo(5), 'Itch', 2)];
+	await app.open({ path: '/timeline', diary: { entries } });
+	await app.tap('Jump to a date');
+	await app.tap(/^Sunday 3 January 2027/);
+	await expect(app.text('Nothing logged on this day')).toBeVisible();
+	await expectList(page, ['Sun 3 Jan', 'Fri 1 Jan', 'Itch']);
+	await app.tap('Add to this day');
+	await expect(page).toHaveURL(/day=2027-01-03/);
 });

@@ -27,7 +27,7 @@ test.beforeEach(async ({ app, page }) => {
 	await app.tap('Jump to a date');
 	await app.tap('2026');
 	await app.tap('Previous month');
-	await app.tap('Tuesday 2 December 2025, logged');
+	await app.tap(/^Tuesday 2 December 2025, logged/);
 	await expect(header(page, FAR_HEADER)).toBeVisible();
 });
 
@@ -83,4 +83,55 @@ test('an edit, a delete and a move 400 days back leave the list where it was', a
 	await expect(app.text(FAR_HEADER).last()).toBeVisible();
 	const kept = above(afterDelete, moved);
 	expect((await atRest(page)).slice(0, kept.length)).toEqual(kept);
+});
+
+const expectTop = (page, text) =>
+	expect.poll(async () => (await textsOnScreen(page))[0]).toContain(text);
+
+test('a filter and the calendar stay on the day in view, and the tab goes to the top', async ({
+	app,
+	page,
+}) => {
+	await atRest(page);
+	await scrollTo(page, daysAgo(412), 400);
+	const [{ text: dayInView }] = await atRest(page);
+	expect(dayInView).toContain('Nov 2025');
+
+	await app.tap('Drink');
+	await expect(app.text('Drink: 500 entries on 500 days')).toBeVisible();
+	await expectTop(page, dayInView);
+	await app.tap('Clear filters');
+	await expect(app.row('Toast').first()).toBeAttached();
+	expect((await atRest(page))[0].text).toBe(dayInView);
+
+	await app.tap('Jump to a date');
+	await expect(app.text('November 2025')).toBeVisible();
+	await app.goToTab('Timeline');
+	await expectTop(page, 'Yesterday');
+});
+
+test('clearing a search stays on the result', async ({ app, page }) => {
+	await app.fill({ Search: `pasta ${daysAgo(30)}` });
+	await expect(app.text('1 entry on 1 day')).toBeVisible();
+	await app.tap('Clear search');
+	await expect(app.row(`Toast ${daysAgo(30)}`)).toBeVisible();
+	expect((await atRest(page))[0].text).toBe('Mon 7 Dec 2026');
+});
+
+test('a filter tapped during a scroll does not throw', async ({ app, page }) => {
+	await atRest(page);
+	for (let round = 0; round < 3; round++) {
+		await scrollBy(page, 900);
+		await app.button('Drink').dispatchEvent('click');
+	}
+	await expect(app.text('Drink: 500 entries')).toBeVisible();
+	expect(rowsIn(await atRest(page)).every(({ text }) => text.includes('Tea'))).toBe(true);
+});
+
+test('a jump to before the first day lands on the first day', async ({ app, page }) => {
+	await app.tap('Jump to a date');
+	for (let month = 0; month < 4; month++) await app.tap('Previous month');
+	await app.tap(/^Friday 1 August 2025/);
+	await expectTop(page, 'Sun 24 Aug 2025');
+	expect((await atRest(page))[0].text).toBe('Sun 24 Aug 2025');
 });

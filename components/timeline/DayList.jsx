@@ -1,73 +1,95 @@
 import { FlashList } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { DamageNotice } from '@/components/diary/DamageNotice';
 import { EntryRow } from '@/components/diary/EntryRow';
+import { linesOfDay, withPickedDay } from '@/lib/diary/timeline';
 import { DayHeader } from './DayHeader';
+import { EmptyDay } from './EmptyDay';
+import { ListCell, OwningList } from './ListCell';
+import { useChangesInView } from './useChangesInView';
 
-const ROWS = {
+const LINES = {
 	header: ({ day }) => <DayHeader day={day} />,
-	entry: ({ entry }) => <EntryRow entry={entry} className="px-4" />,
+	entry: ({ row }) => <EntryRow {...row} className="px-4" />,
+	empty: ({ day }) => <EmptyDay day={day} />,
 	damage: () => (
 		<View className="px-4 py-3">
 			<DamageNotice />
 		</View>
 	),
 };
-const ROWS_AHEAD = 60;
+const LINES_AHEAD = 60;
 const TALLEST_PINNED = 130;
-const ROOM_FOR_A_TOAST = { paddingBottom: 64 };
+const ROOM_FOR_A_TOAST = 72;
+// About what the bars around the list and one day of a single row take up.
+const BARS_AND_ONE_DAY = 300;
 
-const rowsOf = (day) => [
-	{ type: 'header', key: day.day, day },
-	...(day.damaged ? [{ type: 'damage', key: `${day.day} damage` }] : []),
-	// With the day in its key, a moved entry does not drag the scroll position along with it.
-	...day.shown.map((entry) => ({ type: 'entry', key: `${day.day} ${entry.id}`, entry })),
-];
+const renderLine = ({ item }) => LINES[item.type](item);
+const keyOf = (line) => line.key;
+const typeOf = (line) => line.type;
 
-const keyOf = (row) => row.key;
-const typeOf = (row) => row.type;
-
-export function DayList({ days, loadOlder, loadNewer }) {
+export function DayList({ shown, loadOlder, loadNewer, onTopDay }) {
+	const { day, picked } = shown.view;
 	const list = useRef(null);
 	const [isDrawn, setIsDrawn] = useState(false);
+	// A list opens on its first line. With nothing on or before `day`, that must be the oldest day's.
+	const oldest = shown.days.at(-1);
+	const days = !isDrawn && oldest.day > day ? [oldest] : withPickedDay(shown.days, picked);
+	const lines = days.flatMap((each) => linesOfDay(each, picked));
+	const [pinnedDay, setPinnedDay] = useState(null);
 	const [canPin, setCanPin] = useState(true);
-	const rows = days.flatMap(rowsOf);
-	const headerIndexes = rows.flatMap((row, index) => (row.type === 'header' ? index : []));
+	const noteOffset = useChangesInView(list, shown, isDrawn ? lines : null);
+	// After a jump, even the first day of the diary can come to the top.
+	const { height } = useWindowDimensions();
+	const paddingBottom = picked ? height - BARS_AND_ONE_DAY : ROOM_FOR_A_TOAST;
 
-	// FlashList's own edge events fire once, and not again if one page leaves the edge still near.
-	function loadNearEdges() {
-		if (!isDrawn) return;
+	// A browser sends a last scroll event after a delay, by when the list may be gone.
+	function followScroll() {
+		if (!isDrawn || !list.current) return;
 		const { startIndex, endIndex } = list.current.computeVisibleIndices();
-		if (loadOlder && rows.length - endIndex < ROWS_AHEAD) loadOlder();
-		else if (startIndex < ROWS_AHEAD) loadNewer?.();
+		const offset = list.current.getAbsoluteLastScrollOffset();
+		// A line that ends at the very edge is counted as visible.
+		const next = list.current.getLayout(startIndex + 1);
+		const topLine = lines[next?.y <= offset + 1 ? startIndex + 1 : startIndex];
+		if (!topLine) return;
+		noteOffset(offset);
+		onTopDay(topLine.day.day);
+		setPinnedDay(offset > 0 ? topLine.day : null);
+		// FlashList's own edge events fire once, and not again if one page leaves the edge still near.
+		if (loadOlder && lines.length - endIndex < LINES_AHEAD) loadOlder();
+		else if (startIndex < LINES_AHEAD) loadNewer?.();
 	}
-	useEffect(loadNearEdges);
+	useEffect(followScroll);
 
 	// With very large text a pinned header would leave no room for the rows.
 	const unpinIfTall = ({ nativeEvent }) =>
 		nativeEvent.layout.height > TALLEST_PINNED && setCanPin(false);
-	const renderRow = ({ item, target }) =>
-		target === 'StickyHeader' ? (
-			<View onLayout={unpinIfTall}>{ROWS[item.type](item)}</View>
-		) : (
-			ROWS[item.type](item)
-		);
 
+	// The header is pinned here because FlashList's own sticky headers can throw on a shrunken list.
 	return (
-		<FlashList
-			ref={list}
-			data={rows}
-			renderItem={renderRow}
-			keyExtractor={keyOf}
-			getItemType={typeOf}
-			stickyHeaderIndices={canPin ? headerIndexes : undefined}
-			drawDistance={500}
-			onLoad={() => setIsDrawn(true)}
-			onScroll={loadNearEdges}
-			keyboardDismissMode="on-drag"
-			keyboardShouldPersistTaps="handled"
-			contentContainerStyle={ROOM_FOR_A_TOAST}
-		/>
+		<View className="flex-1">
+			<OwningList value={list}>
+				<FlashList
+					ref={list}
+					data={lines}
+					renderItem={renderLine}
+					keyExtractor={keyOf}
+					getItemType={typeOf}
+					CellRendererComponent={ListCell}
+					drawDistance={500}
+					onLoad={() => setIsDrawn(true)}
+					onScroll={followScroll}
+					keyboardDismissMode="on-drag"
+					keyboardShouldPersistTaps="handled"
+					contentContainerStyle={{ paddingBottom }}
+				/>
+			</OwningList>
+			{canPin && pinnedDay && (
+				<View className="absolute inset-x-0 top-0" onLayout={unpinIfTall}>
+					<DayHeader day={pinnedDay} />
+				</View>
+			)}
+		</View>
 	);
 }

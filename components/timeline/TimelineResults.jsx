@@ -1,37 +1,15 @@
-import { useEffect } from 'react';
+import { View } from 'react-native';
+import { SearchWords } from '@/components/diary/Marked';
 import { ReadError } from '@/components/diary/ReadError';
 import { Button } from '@/components/ui/Button';
 import { EmptyScreen } from '@/components/ui/EmptyState';
 import { useTimeline } from '@/hooks/data/useTimeline';
 import { isFiltered } from '@/lib/diary/timeline';
 import { DayList } from './DayList';
+import { FilterSummary } from './FilterSummary';
 
-export function TimelineResults({ jump, filter, onClearFilter }) {
-	const { days, view, failed, isLoading, hasMore, loadOlder, loadNewer } = useTimeline(
-		jump,
-		filter,
-	);
-	const isEmpty = days?.length === 0;
-
-	// An empty list has no edge to scroll to, as after a jump to before the first entry.
-	useEffect(() => {
-		if (isEmpty) (loadOlder ?? loadNewer)?.();
-	}, [isEmpty, loadOlder, loadNewer]);
-
-	if (failed) return <ReadError query={failed} />;
-	if (days?.length)
-		return <DayList key={view} days={days} loadOlder={loadOlder} loadNewer={loadNewer} />;
-	if (isLoading || hasMore) return isFiltered(filter) ? <EmptyScreen title="Searching…" /> : null;
-	if (!isFiltered(filter)) {
-		return (
-			<EmptyScreen
-				icon="list-outline"
-				title="Your history will appear here."
-				detail="Log your first entry on Today."
-			/>
-		);
-	}
-	return (
+function NothingListed({ filter, onClearFilter }) {
+	return isFiltered(filter) ? (
 		<EmptyScreen
 			icon="search-outline"
 			title="No entries match"
@@ -39,5 +17,39 @@ export function TimelineResults({ jump, filter, onClearFilter }) {
 		>
 			<Button label="Show everything" variant="plain" onPress={onClearFilter} />
 		</EmptyScreen>
+	) : (
+		<EmptyScreen
+			icon="list-outline"
+			title="Your history will appear here."
+			detail="Log your first entry on Today, or bring a spreadsheet or another diary with Import CSV in Settings."
+		/>
+	);
+}
+
+export function TimelineResults({ view, onTopDay, onClearFilter }) {
+	const { shown, error, loadOlder, loadNewer } = useTimeline(view);
+	if (error) return <ReadError query={{ error }} />;
+	if (!shown) return null;
+
+	const { id, filter } = shown.view;
+	return (
+		<SearchWords value={filter.search}>
+			{isFiltered(filter) ? (
+				<FilterSummary filter={filter} onClear={onClearFilter} />
+			) : (
+				<View className="h-2" />
+			)}
+			{shown.days.length > 0 ? (
+				<DayList
+					key={id}
+					shown={shown}
+					loadOlder={loadOlder}
+					loadNewer={loadNewer}
+					onTopDay={(day) => onTopDay(shown.view, day)}
+				/>
+			) : (
+				<NothingListed filter={filter} onClearFilter={onClearFilter} />
+			)}
+		</SearchWords>
 	);
 }

@@ -1,40 +1,41 @@
-import { useDeferredValue, useState } from 'react';
+import { useScrollToTop } from 'expo-router';
+import { useDeferredValue, useImperativeHandle, useRef, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { DiaryCalendar } from '@/components/diary/DiaryCalendar';
 import { Screen } from '@/components/frame/Screen';
 import { IconButton } from '@/components/ui/Button';
 import { TitleBar } from '@/components/ui/TitleBar';
 import { useBackCloses } from '@/hooks/useBackCloses';
-import { useToday } from '@/hooks/useClock';
+import { NO_FILTER, useTimelineView } from '@/hooks/useTimelineView';
 import { classNames } from '@/lib/classNames';
 import { TimelineFilter } from './TimelineFilter';
 import { TimelineResults } from './TimelineResults';
 
-const NO_FILTER = { categories: [], search: '' };
-
 function Timeline() {
-	const today = useToday();
-	const [filter, setFilter] = useState(NO_FILTER);
-	const [jump, setJump] = useState(null);
-	const [isPicking, setIsPicking] = useState(false);
-	const shownFilter = useDeferredValue(filter);
-	useBackCloses(isPicking, () => setIsPicking(false));
+	const { view, changeFilter, jumpTo, goToTop, topDay, noteTopDay } = useTimelineView();
+	const listedView = useDeferredValue(view);
+	const [calendarDay, setCalendarDay] = useState(null);
+	const isPicking = calendarDay !== null;
+	const closeCalendar = () => setCalendarDay(null);
+	useBackCloses(isPicking, closeCalendar);
 
-	function toggleCalendar() {
+	const secondTabPress = useRef(null);
+	useScrollToTop(secondTabPress);
+	useImperativeHandle(secondTabPress, () => ({
+		scrollToTop() {
+			closeCalendar();
+			goToTop();
+		},
+	}));
+
+	function openCalendar() {
 		Keyboard.dismiss();
-		setIsPicking(!isPicking);
+		setCalendarDay(topDay());
 	}
 
-	function jumpTo(day) {
-		setIsPicking(false);
-		// The count makes a second jump to the same day scroll back to it.
-		setJump({ day: day === today ? null : day, count: (jump?.count ?? 0) + 1 });
-	}
-
-	function changeFilter(next) {
-		// A new search starts from the newest entry, wherever the list had jumped to.
-		if (next.search !== filter.search) setJump(null);
-		setFilter(next);
+	function pick(day) {
+		closeCalendar();
+		jumpTo(day);
 	}
 
 	return (
@@ -46,7 +47,7 @@ function Timeline() {
 						label="Jump to a date"
 						icon={isPicking ? 'close' : 'calendar-outline'}
 						aria-expanded={isPicking}
-						onPress={toggleCalendar}
+						onPress={isPicking ? closeCalendar : openCalendar}
 					/>
 				}
 			/>
@@ -55,14 +56,14 @@ function Timeline() {
 					aria-hidden={isPicking}
 					className={classNames('flex-1', isPicking && 'web:invisible')}
 				>
-					<TimelineFilter filter={filter} onChange={changeFilter} />
+					<TimelineFilter filter={view.filter} onChange={changeFilter} />
 					<TimelineResults
-						jump={jump}
-						filter={shownFilter}
+						view={listedView}
+						onTopDay={noteTopDay}
 						onClearFilter={() => changeFilter(NO_FILTER)}
 					/>
 				</View>
-				{isPicking && <DiaryCalendar selected={jump?.day ?? today} onPick={jumpTo} />}
+				{isPicking && <DiaryCalendar selected={calendarDay} onPick={pick} />}
 			</View>
 		</>
 	);
