@@ -43,10 +43,10 @@ test('a jump lands on its day, and the list scrolls both ways from there', async
 
 test('the header of the day at the top stays pinned', async ({ page }) => {
 	const [{ top }] = await atRest(page);
-	await scrollBy(page, 70);
+	await scrollBy(page, 50);
 	await expect.poll(async () => (await textsOnScreen(page))[1]).toContain(`Tea ${FAR_DAY}`);
 	expect((await atRest(page))[0]).toEqual({ text: FAR_HEADER, top });
-	await scrollBy(page, 200);
+	await scrollBy(page, 160);
 	await expect.poll(async () => (await textsOnScreen(page))[0]).toBe('Mon 1 Dec 2025');
 });
 
