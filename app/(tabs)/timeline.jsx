@@ -1,1 +1,6 @@
-export { TimelineScreen as default } from '@/components/timeline/TimelineScreen';
+import { lazyComponent } from '@/components/ui/lazyComponent';
+
+export default lazyComponent(
+	() => import('@/components/timeline/TimelineScreen'),
+	'TimelineScreen',
+);
