@@ -13,6 +13,8 @@ export default defineConfig({
 		hasTouch: true,
 		locale: 'en-GB',
 		timezoneId: 'Europe/Berlin',
+		// Each test would download the whole app again. e2e/offline.spec.js turns them on.
+		serviceWorkers: 'block',
 		actionTimeout: 15_000,
 		launchOptions: { executablePath: obtainChromium() },
 	},

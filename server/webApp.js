@@ -3,7 +3,7 @@ import compression from 'compression';
 import express from 'express';
 
 // Expo puts a content hash in the name of each bundle, font and picture.
-const HASHED_NAME = /[.-][0-9a-f]{32}(@[\d.]+x)?\.\w+$/;
+export const HASHED_NAME = /[.-][0-9a-f]{32}(@[\d.]+x)?\.\w+$/;
 
 function setHeaders(response, file) {
 	const lifetime = HASHED_NAME.test(file) ? 'public, max-age=31536000, immutable' : 'no-cache';
