@@ -18,6 +18,7 @@ import { LatestCalendar } from './CalendarSection';
 import { DamageHint } from './DamageHint';
 import { MedicinesCard } from './medicines/MedicinesCard';
 import { MonthsCard } from './MonthsCard';
+import { PatternsSection } from './patterns/PatternsSection';
 import { SummaryCard } from './SummaryCard';
 
 const RANGES = [
@@ -35,9 +36,10 @@ function Details({ history, from, keys, onReveal }) {
 	return (
 		<>
 			<DamageHint history={history} />
-			{hasEntries && <MonthsCard history={history} from={from} keys={keys} />}
 			{hasEntries && (
 				<>
+					<PatternsSection symptomKey={keys?.[0] ?? null} />
+					<MonthsCard history={history} from={from} keys={keys} />
 					<MedicinesCard history={history} keys={keys} />
 					<Button
 						label="Report for your doctor"
