@@ -94,8 +94,53 @@ test('the card adds an overlapping sleep, counts it once and reaches both', asyn
 	await app.save();
 	await expect(app.sleepCard()).toContainText(/8\.0 h.*2 sleeps/);
 	await expect(app.sleepCard()).toHaveAccessibleName(/Tuesday not logged, Wednesday 8\.0 h/);
-	await app.tap(app.field('Sleeps on this day').getByRole('button', { name: /^07:00/ }));
+	await app.tap(/^07:00/);
 	await app.expectFields({ Bedtime: '05:00' });
+});
+
+test('a wake time moved across midnight leaves the bedtime where it was', async ({ app }) => {
+	const evening = sleep(`${YESTERDAY}T22:00`, `${YESTERDAY}T23:45`);
+	await editSleep(app, evening);
+	await app.fill({ 'Wake time': '00:15' });
+	await app.save();
+	expect(await app.stored()).toMatchObject([
+		{ sleepStart: evening.sleepStart, sleepEnd: utc(`${TODAY}T00:15`) },
+	]);
+});
+
+test('an editor left open past midnight takes the sleep that just ended', async ({ app, page }) => {
+	await app.open({ path: NEW_SLEEP, now: `${YESTERDAY}T23:58` });
+	await app.expectFields({ 'Wake date': YESTERDAY });
+	await page.clock.fastForward('05:00');
+	await app.fill({ Bedtime: '22:30', 'Wake time': '00:01' });
+	await expect(app.button('Nap of 30 min')).toBeVisible();
+	await app.save();
+	expect(await app.stored()).toMatchObject([{ sleepEnd: utc(`${TODAY}T00:01`) }]);
+});
+
+test('a refused long sleep is one tap from being saved', async ({ app }) => {
+	await app.open({ path: NEW_SLEEP });
+	await app.fill({ Bedtime: '14:00', 'Wake time': '07:00' });
+	await app.tap('Save');
+	await expect(app.error()).toHaveText('Wake time must be after bedtime');
+	await app.tap('Bedtime was the day before');
+	await app.save();
+	await app.expectRows(['07:00, Sleep, 17.0 h']);
+});
+
+test('the card shows a broken night whole, and opens without repeating its rows', async ({
+	app,
+}) => {
+	const entries = [
+		sleep(`${YESTERDAY}T22:00`, `${TODAY}T01:00`),
+		sleep(`${TODAY}T02:00`, `${TODAY}T04:00`),
+		sleep(`${TODAY}T04:30`, `${TODAY}T07:00`),
+	];
+	await app.open({ diary: { entries } });
+	await expect(app.sleepCard()).toContainText(/7\.5 h.*22:00 – 07:00.*Broken/);
+	await app.tap(app.sleepCard());
+	await expect(app.text('Awake 01:00 – 02:00 and 04:00 – 04:30.')).toBeVisible();
+	await expect(app.rows()).toHaveCount(3);
 });
 
 test('waking at exactly midnight belongs to the new day', async ({ app }) => {

@@ -1,6 +1,6 @@
 import { readRows, readStore } from '../testing/browserStore.js';
 import { importedSteps, importing, manualSteps } from './diaries.js';
-import { TODAY, YESTERDAY } from './samples.js';
+import { daysAgo, TODAY, YESTERDAY } from './samples.js';
 import {
 	deleteAllData,
 	expect,
@@ -63,6 +63,33 @@ test.describe('a manual count', () => {
 		await app.tap('Undo');
 		await expect(stepsCard(page)).toContainText(/7,000 steps\s*Manual/);
 	});
+
+	test("that is deleted brings the phone's back at once, on any date", async ({
+		app,
+		page,
+		health,
+	}) => {
+		const day = daysAgo(40);
+		await health.holdAnswers();
+		await app.open({ path: `/?day=${day}`, ...importing(manualSteps(day, 7000)) });
+		// The health store answers only after the first delete, and before the second.
+		for (const hasAnswered of [false, true]) {
+			await app.tap(stepsCard(page));
+			await app.expectFields({ Steps: '7000' });
+			if (hasAnswered) {
+				await health.releaseAnswers();
+				await expect(app.text('Your phone counted')).toBeVisible();
+			}
+			await app.deleteOpenEntry();
+			if (!hasAnswered) {
+				await expect.poll(health.calls).toMatchObject({ getDailySteps: 3 });
+				await health.releaseAnswers();
+			}
+			await expect(stepsCard(page)).toContainText(/5,000 steps\s*From your phone/);
+			await app.tap('Undo');
+			await expect(stepsCard(page)).toContainText(/7,000 steps\s*Manual/);
+		}
+	});
 });
 
 test.describe('a sync', () => {
@@ -103,6 +130,19 @@ test.describe('a sync', () => {
 			await health.set({ counts: 5000, fault: null });
 			await returnToForeground(page);
 			await expect(stepsCard(page)).toContainText('5,000 steps');
+		});
+	}
+
+	for (const fault of ['error', 'hang']) {
+		test(`that ends in "${fault}" is reported in Settings`, async ({ app, page, health }) => {
+			await health.set({ fault });
+			await app.open({ path: '/settings', ...importing() });
+			await expect.poll(health.calls).toMatchObject({ getDailySteps: 1 });
+			await page.clock.fastForward('01:00');
+			await expect(app.text('read from the health store failed')).toBeVisible();
+			await health.set({ fault: null });
+			await app.tap('Try again');
+			await expect(app.text('On. Last synced')).toBeVisible();
 		});
 	}
 

@@ -1,6 +1,6 @@
 import { readRows } from '../testing/browserStore.js';
 import { importedSteps, manualSteps } from './diaries.js';
-import { TODAY, YESTERDAY } from './samples.js';
+import { daysAgo, TODAY, YESTERDAY } from './samples.js';
 import { expect, stepsCard, test, typeSteps } from './surroundings.js';
 
 const withSteps = (...dailySteps) => ({ diary: { dailySteps } });
@@ -54,11 +54,41 @@ test('a manual count is deleted only after confirming', async ({ app, page }) =>
 	expect(await readRows(page, 'steps')).toEqual([]);
 });
 
-test('saving an imported count unchanged does not make it manual', async ({ app, page }) => {
+test('an imported count becomes manual when retyped, and not when left alone', async ({
+	app,
+	page,
+}) => {
 	await app.open(withSteps(importedSteps(TODAY, 5000)));
-	await typeSteps({ app, page }, '5000');
-	await expect(stepsCard(page)).toContainText('From your phone');
+	await app.tap(stepsCard(page));
+	await app.expectFields({ Steps: '5000' });
+	await app.save();
 	expect(await readRows(page, 'steps')).toEqual([importedSteps(TODAY, 5000)]);
+
+	await app.tap(stepsCard(page));
+	await app.field('Steps').selectText();
+	await page.keyboard.type('5000');
+	await app.save();
+	expect(await readRows(page, 'steps')).toEqual([manualSteps(TODAY, 5000)]);
+});
+
+test('a count typed for another date replaces nothing unseen', async ({ app, page }) => {
+	await app.open(withSteps(manualSteps(YESTERDAY, 12_000)));
+	async function typeThenChangeDate() {
+		await app.tap(stepsCard(page));
+		await app.fill({ Steps: '3,000', Date: daysAgo(2) });
+		await app.expectFields({ Steps: '3,000' });
+		await app.fill({ Date: YESTERDAY });
+		await app.expectFields({ Steps: '12000' });
+		await expect(app.text('already has 12,000 steps')).toBeVisible();
+	}
+	await typeThenChangeDate();
+	await app.save();
+	expect(await readRows(page, 'steps')).toEqual([manualSteps(YESTERDAY, 12_000)]);
+
+	await typeThenChangeDate();
+	await app.tap('Use 3,000 instead');
+	await app.save();
+	expect(await readRows(page, 'steps')).toEqual([manualSteps(YESTERDAY, 3000)]);
 });
 
 test('the ordinary build says what needs the phone app and makes up no steps', async ({
@@ -69,7 +99,8 @@ test('the ordinary build says what needs the phone app and makes up no steps', a
 	await health.set({ counts: 5000 });
 	await app.open({ diary: null });
 	await expect(app.text('Step import needs the phone app')).toBeVisible();
-	await app.tap('Allow steps');
+	await expect(app.button('Allow steps')).toHaveCount(0);
+	await app.tap('Skip');
 	await expect(stepsCard(page)).toContainText('Add steps manually');
 
 	await app.open({ path: '/settings', diary: { settings: { stepImportEnabled: true } } });

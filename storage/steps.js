@@ -5,12 +5,16 @@ import { editBuckets } from './buckets';
 import { SETTINGS_BUCKET, settingsOn } from './settings';
 import { swapRows } from './undoable';
 
+const manualCount = (row) => (row?.source === 'manual' ? row.count : null);
+
 // One bucket per month keeps the keys few.
 export const DAILY_STEPS = {
 	name: 'steps',
 	suffixOf: (row) => row.date.slice(0, 7),
 	idOf: (row) => row.date,
 	isRow: (row) => isDay(row.date) && Number.isInteger(row.count),
+	// A sync can land at any moment, and must not make an edit or its Undo stale.
+	isSame: (a, b) => manualCount(a) === manualCount(b),
 };
 
 /** Stores a typed count over whatever the date holds by then, since a manual count always wins. */

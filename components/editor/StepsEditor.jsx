@@ -1,10 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import { closeSheet } from '@/actions/navigation';
 import { recordSteps, removeSteps, switchToPhoneCount } from '@/actions/steps';
 import { ReadError } from '@/components/diary/ReadError';
 import { Button } from '@/components/ui/Button';
 import { DateTimeInput } from '@/components/ui/DateTimeInput';
 import { Field, TextField } from '@/components/ui/Field';
+import { Hint } from '@/components/ui/Hint';
 import { Sheet } from '@/components/ui/Sheet';
 import { useDays } from '@/hooks/data/useDays';
 import { useDiscardGuard } from '@/hooks/editor/useDiscardGuard';
@@ -30,15 +32,25 @@ export function StepsEditor() {
 	const isManual = stored?.source === 'manual';
 	const phoneCount = usePhoneCount(isManual ? draft.date : null);
 	const storedText = String(stored?.count ?? '');
+	// A count typed for another date is held back until the one that it would replace has been seen.
+	const [typedFor, setTypedFor] = useState(draft.date);
+	const isHeldBack = stored !== null && draft.count !== null && typedFor !== draft.date;
 	const guard = useDiscardGuard(draft.count !== null && draft.count !== storedText);
 	const { failure, writeAndLeave } = useSheetWrite(guard.leave);
 
+	function type(count) {
+		setTypedFor(draft.date);
+		change({ count });
+	}
+
 	function save() {
+		if (!query.data) return;
+		if (isHeldBack) change({ count: null });
 		// With no count stored, an untouched field is an empty one.
 		if (!stored && draft.count === null) change({ count: '' });
 		handleSubmit(({ date, count }) =>
 			writeAndLeave(async () =>
-				count === null || count === stored?.count ? null : recordSteps(date, count),
+				count === null || (isManual && count === stored?.count) ? null : recordSteps(date, count),
 			),
 		)();
 	}
@@ -46,7 +58,7 @@ export function StepsEditor() {
 	const deletion = isManual && {
 		subject: countOf(stored.count, 'step'),
 		detail: formatDay(stored.date, today),
-		run: () => writeAndLeave(() => removeSteps(stored)),
+		run: () => writeAndLeave(() => removeSteps(stored, phoneCount)),
 	};
 
 	return (
@@ -73,11 +85,21 @@ export function StepsEditor() {
 						inputMode="numeric"
 						autoFocus={!stored && draft.date === day}
 						selectTextOnFocus
-						value={draft.count ?? storedText}
-						error={errors.count?.message}
-						onChangeText={(count) => change({ count })}
+						value={isHeldBack ? storedText : (draft.count ?? storedText)}
+						error={!isHeldBack && errors.count?.message}
+						onChangeText={type}
 						onSubmitEditing={save}
 					/>
+				)}
+				{isHeldBack && draft.count.trim() !== '' && (
+					<Field>
+						<Hint>{`This date already has ${countOf(stored.count, 'step')}.`}</Hint>
+						<Button
+							label={`Use ${draft.count.trim()} instead`}
+							variant="secondary"
+							onPress={() => type(draft.count)}
+						/>
+					</Field>
 				)}
 				{phoneCount && (
 					<Field label={`Your phone counted ${countOf(phoneCount, 'step')}`}>

@@ -24,7 +24,7 @@ const POINTS = [
 		title: 'Steps, if you like',
 		text: CAN_IMPORT_STEPS
 			? "The app can read your daily step count from your phone's health store, and nothing else. You can change this in Settings."
-			: 'Step import needs the phone app. In a browser you can type your steps in.',
+			: 'Step import needs the phone app, so skip it here. You can type your steps in instead.',
 	},
 ];
 
@@ -57,11 +57,9 @@ export function Onboarding() {
 				<Notices bottom={0} />
 			</View>
 			<SheetFooter>
-				<Button
-					label="Allow steps"
-					variant={CAN_IMPORT_STEPS ? 'primary' : 'secondary'}
-					onPress={() => allowSteps({ onboarded: true })}
-				/>
+				{CAN_IMPORT_STEPS && (
+					<Button label="Allow steps" onPress={() => allowSteps({ onboarded: true })} />
+				)}
 				<Button
 					label="Skip"
 					variant={CAN_IMPORT_STEPS ? 'secondary' : 'primary'}

@@ -1,5 +1,11 @@
 import { changeSettings } from '@/actions/settings';
-import { allowSteps, CAN_IMPORT_STEPS, showHealthSettings } from '@/actions/stepSync';
+import {
+	allowSteps,
+	CAN_IMPORT_STEPS,
+	retryStepSync,
+	showHealthSettings,
+} from '@/actions/stepSync';
+import { Button } from '@/components/ui/Button';
 import { useSettings } from '@/hooks/data/useSettings';
 import { useAppState } from '@/hooks/useAppState';
 import { useToday, useUses24Hours } from '@/hooks/useClock';
@@ -19,7 +25,11 @@ const OBSTACLES = {
 const WHERE_ON_IOS =
 	'If you expected some, open the Health app, tap your picture, then Apps, then this app, and turn on Steps.';
 
-function stateOf({ stepImportEnabled, healthPermission }, { access, foundSteps }, lastSync) {
+function stateOf(
+	{ stepImportEnabled, healthPermission },
+	{ access, foundSteps, failure },
+	lastSync,
+) {
 	if (!CAN_IMPORT_STEPS) return { text: 'Step import needs the phone app.' };
 	if (access === 'unavailable')
 		return { text: 'This phone has no health store to read steps from.' };
@@ -27,6 +37,7 @@ function stateOf({ stepImportEnabled, healthPermission }, { access, foundSteps }
 		return { text: 'Off. Steps that were already imported stay in your diary.' };
 
 	const obstacle = OBSTACLES[access ?? healthPermission];
+	if (failure) return { ...obstacle, text: `On. ${failure}` };
 	if (obstacle) return obstacle;
 	if (!lastSync) return { text: 'On. Waiting for the health store to answer.' };
 	if (foundSteps) return { text: `On. Last synced: ${lastSync}.` };
@@ -50,6 +61,16 @@ export function StepImportSetting() {
 			state={stateOf(settings, status, lastSync)}
 			onChange={(isOn) => (isOn ? allowSteps() : changeSettings({ stepImportEnabled: false }))}
 			onWayOut={() => showHealthSettings()}
-		/>
+		>
+			{settings.stepImportEnabled && status.failure && (
+				<Button
+					label="Try again"
+					icon="refresh-outline"
+					variant="plain"
+					className="-mb-2 self-start px-0"
+					onPress={retryStepSync}
+				/>
+			)}
+		</SwitchCard>
 	);
 }

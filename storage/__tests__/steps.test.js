@@ -84,3 +84,12 @@ test('a deleted manual row makes way for the next sync', async () => {
 	await sync(5000);
 	expect(await rows()).toEqual([importedSteps(DAY, 5000)]);
 });
+
+test('a delete can be undone after a sync has filled its place, but not over a typed count', async () => {
+	await saveManualSteps(DAY, 7000);
+	const undo = await deleteSteps(manualSteps(DAY, 7000));
+	await sync(5000);
+	await undo();
+	expect(await rows()).toEqual([manualSteps(DAY, 7000)]);
+	await expect(undo()).rejects.toThrow("Can't undo");
+});
