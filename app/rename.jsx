@@ -1,0 +1,1 @@
+export { RenameEditor as default } from '@/components/editor/RenameEditor';
