@@ -14,17 +14,22 @@ async function runUndo(undo) {
 	await (failure ? notify(failure, { undo, isFailure: true }) : notify('Undone'));
 }
 
-/** Shows a toast. `undo`, if given, is offered for as long as the toast stays. */
-export async function notify(text, { undo, isFailure = false } = {}) {
+/**
+ * Shows a toast. `undo`, if given, is offered for as long as the toast stays. `offer` is the promise
+ * of a next step, `{ text, label, run }` or null, which joins the toast if that is still there.
+ */
+export async function notify(text, { undo, offer, isFailure = false } = {}) {
 	const shownMs = (await usesKeyboardOrScreenReader()) ? SHOWN_WITH_ASSISTANCE_MS : SHOWN_MS;
-	Toast.show({
-		text1: text,
-		autoHide: false,
-		props: { id: ++shownCount, shownMs, isFailure, onUndo: undo && (() => runUndo(undo)) },
-	});
+	const props = { id: ++shownCount, shownMs, isFailure, onUndo: undo && (() => runUndo(undo)) };
+	const show = (more) => Toast.show({ text1: text, autoHide: false, props: { ...props, ...more } });
+	show();
+	offer?.then((found) => found && props.id === shownCount && show({ offer: found }));
 }
 
-export const dismissNotice = () => Toast.hide();
+export function dismissNotice() {
+	shownCount++;
+	Toast.hide();
+}
 
 /** An action for a write that has no form to show its error in, so that a failure is a toast. */
 export function reportingFailure(write, fallback) {

@@ -21,6 +21,7 @@ export default function RootLayout() {
 					<Stack.Screen name="(tabs)" />
 					<Stack.Screen name="entry" options={sheet} />
 					<Stack.Screen name="steps" options={sheet} />
+					<Stack.Screen name="rename" options={sheet} />
 					<Stack.Screen name="delete-all" options={sheet} />
 				</Stack>
 			</Launch>

@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useState } from 'react';
 import { renameAll } from '@/actions/names';
 import { closeSheet } from '@/actions/navigation';
@@ -36,8 +36,10 @@ function RenameForm({ names, from }) {
 	);
 	const [isRenaming, setIsRenaming] = useState(false);
 	const typed = draft.name.trim();
-	const guard = useDiscardGuard(typed !== from.name);
-	const { failure, writeAndLeave } = useSheetWrite(guard.leave);
+	const guard = useDiscardGuard(typed !== from.name && !isRenaming);
+	const navigation = useNavigation();
+	// A long rename goes on if the sheet is closed meanwhile.
+	const { failure, writeAndLeave } = useSheetWrite(() => navigation.isFocused() && guard.leave());
 	const plan = renamePlan(names, from, typed);
 	const others = names.filter((name) => name.category === from.category && name !== from);
 	const suggested = unique([
@@ -93,12 +95,15 @@ function RenameForm({ names, from }) {
 export function RenameEditor() {
 	const { entry } = useLocalSearchParams();
 	const query = useNames();
-	const from = query.data?.find(({ entryId }) => entryId === entry);
+	// The sheet keeps the names that it opened with, since saving takes its own out of the list.
+	const [names, setNames] = useState(null);
+	if (!names && query.isSuccess && !query.isFetching) setNames(query.data);
+	const from = names?.find(({ entryId }) => entryId === entry);
 	return (
 		<Sheet title="Rename" onClose={closeSheet}>
-			{query.isError && <ReadError query={query} />}
-			{query.isSuccess && from && <RenameForm key={from.name} names={query.data} from={from} />}
-			{query.isSuccess && !from && (
+			{!names && query.isError && <ReadError query={query} />}
+			{from && <RenameForm names={names} from={from} />}
+			{names && !from && (
 				<EmptyScreen
 					title="This name is no longer in your diary"
 					detail="Choose it again from Names in Settings."

@@ -14,6 +14,7 @@ import { NameRow } from './NameRow';
 import { SettingsPage } from './SettingsPage';
 
 const ROOM_FOR_A_TOAST = { paddingBottom: 80 };
+const BEING_RECOUNTED = { opacity: 0.8 };
 const ROWS_ON_A_SCREEN = 18;
 
 const renderHeader = ({ section }) => (
@@ -49,6 +50,8 @@ function NameList({ search }) {
 	return (
 		<SectionList
 			key={search}
+			aria-busy={query.isFetching}
+			style={query.isFetching && BEING_RECOUNTED}
 			sections={[...groupBy(names, ({ category }) => category)].map(([key, data]) => ({
 				key,
 				data,

@@ -5,21 +5,22 @@ import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { SLEEP_QUALITY_WORDS } from '@/constants/categories';
 import { useUses24Hours } from '@/hooks/useClock';
+import { joinDetails } from '@/lib/diary/describe';
 import { qualityOf } from '@/lib/diary/nights';
 import { isSleep, sleepHours } from '@/lib/diary/sleep';
 import { formatSpan } from '@/lib/diary/sleepText';
 import { countOf, formatHours } from '@/lib/words';
 import { SleepSparkline } from './SleepWeek';
 
-function factsOf(night, entries, uses24Hours) {
-	if (!night) return ['No sleep logged'];
+function captionOf(night, entries, uses24Hours) {
+	if (!night) return 'No sleep logged';
 	const count = entries.filter(isSleep).length;
-	return [
+	return joinDetails([
 		formatSpan(night, uses24Hours),
 		SLEEP_QUALITY_WORDS[qualityOf(night)],
 		night.breaks.length > 0 && 'Broken',
 		count > night.breaks.length + 1 && countOf(count, 'sleep'),
-	].filter(Boolean);
+	]);
 }
 
 /** The sleep card: the hours of the week's last day, and its main `night` if it has one. */
@@ -40,13 +41,7 @@ export function SleepSummary({ week, night, isOpen, onPress, children }) {
 					</Text>
 					<SleepSparkline week={week} />
 				</View>
-				<View className="flex-row flex-wrap gap-x-1.5">
-					{factsOf(night, entries, uses24Hours).map((fact) => (
-						<Text key={fact} variant="caption" className="max-w-full">
-							{fact}
-						</Text>
-					))}
-				</View>
+				<Text variant="caption">{captionOf(night, entries, uses24Hours)}</Text>
 			</Tappable>
 			{children}
 		</Card>
