@@ -13,6 +13,10 @@ const FORMULA_START = /^[=+\-@\t\r]/;
 // Some spreadsheets split on these as well as on commas.
 const OTHER_SEPARATOR = /[;\t]/;
 
+/** A cell's text as it was before the apostrophe that keeps a spreadsheet from running it. */
+export const withoutFormulaGuard = (text) =>
+	text?.[0] === "'" && FORMULA_START.test(text.slice(1)) ? text.slice(1) : text;
+
 const entryRow = (date, entry) => ({
 	date,
 	time: clockOf(entry.occurredAt),
@@ -41,7 +45,7 @@ export const csvLines = (rows) =>
 		header: false,
 		newline: NEWLINE,
 		escapeFormulae: FORMULA_START,
-		quotes: (cell) => OTHER_SEPARATOR.test(cell),
+		quotes: (cell) => OTHER_SEPARATOR.test(cell) || withoutFormulaGuard(cell) !== cell,
 	});
 
 /** The file made of chunks from `csvLines`, named for the range that it covers. */

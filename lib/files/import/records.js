@@ -1,0 +1,77 @@
+// Sorts each row's cells by their columns' roles, still as text.
+import { monthNumber } from './calendarWords.js';
+import { isBlank, isNone, wholeNumberIn, withUnit, wordsOf } from './cells.js';
+import { dateCell } from './moments.js';
+import { NAMED_CATEGORIES } from './roles.js';
+import { TOTALS } from './vocabulary.js';
+
+/**
+ * A row's text under the name of each role that only one column has, such as `date` and `severity`.
+ * @typedef {object} Record
+ * @property {{ column: import('./columns.js').Column, text: string }[]} lists Cells that make entries
+ * @property {string[]} notes
+ * @property {string[]} [names] In place of `name`, where an app gives several
+ * @property {string} [ignored] The name of a measurement that the diary has no place for
+ */
+
+const DATE_PARTS = ['date', 'year', 'month', 'day'];
+const DITTO = /^(|"|''|〃|ditto)$/i;
+const TAKES_NONE = ['severity', 'value', 'name', 'symptom'];
+const INVISIBLE = /\x1b\[[\d;]*m|[\0-\x08\v\f\x0e-\x1f\x7f\u200b\ufeff]/g;
+const CLOCK = String.raw`(\d\d?[:.]\d\d(?: ?[ap]m)?|\d\d? ?[ap]m)`;
+const TIME_RANGE = new RegExp(`^${CLOCK} ?(?:-|–|to) ?${CLOCK}$`, 'i');
+
+const cleaned = (text) => text.replace(INVISIBLE, '').replace(/\r\r?\n|\r/g, '\n').trim();
+
+const capitalised = (text) => text[0].toUpperCase() + text.slice(1);
+
+function place(record, column, text) {
+	const { role, timeUnit } = column;
+	if (NAMED_CATEGORIES.includes(role)) record.lists.push({ column, text });
+	else if (role === 'note') record.notes.push(text);
+	else if (role === 'remark') record.notes.push(`${capitalised(column.label)}: ${text}`);
+	else if (role === 'duration') record.duration = withUnit(text, timeUnit !== 'h' && timeUnit);
+	else if (role === 'hours') record.duration = withUnit(text, 'h');
+	else if (role === 'sleepLength') record.sleepLength = withUnit(text, timeUnit);
+	else record[role] = withUnit(text, role === 'amount' && column.unit);
+}
+
+function wholeDate({ date, year, month, day }) {
+	if (date) return year && !dateCell(date)?.date ? `${date} ${year}` : date;
+	if (!year || !month || !day) return undefined;
+	const number = (text) => wholeNumberIn(text.replace(/\.$/, '')) ?? monthNumber(wordsOf(text)) ?? text;
+	return `${year.length === 2 ? `20${year}` : number(year)}-${number(month)}-${number(day)}`;
+}
+
+/**
+ * Makes the function that reads a table's rows, which must be given them in order: a blank date, or
+ * part of one, means "as above".
+ * @returns {(cells: string[]) => Record}
+ */
+export function recordReader(columns, app) {
+	const dateColumns = columns.filter(({ role }) => DATE_PARTS.includes(role));
+	const others = columns.filter(({ role }) => role !== 'unused' && !DATE_PARTS.includes(role));
+	const above = {};
+
+	return (cells) => {
+		let isDated = false;
+		for (const { index, role } of dateColumns) {
+			if (DITTO.test(cells[index] ?? '')) continue;
+			above[role] = cleaned(cells[index]);
+			isDated = true;
+		}
+		const total = !isDated && cells.find((cell) => cell && TOTALS.test(wordsOf(cell)));
+
+		const record = { lists: [], notes: [] };
+		for (const column of others) {
+			const written = cells[column.index];
+			if (!written) continue;
+			const text = app.isExact ? written : cleaned(written);
+			const isEmpty = isBlank(text) || (isNone(text) && !TAKES_NONE.includes(column.role));
+			if (app.isExact || !isEmpty) place(record, column, text);
+		}
+		const [, time = record.time, end = record.end] = TIME_RANGE.exec(record.time) ?? [];
+		const recast = app.recast ? { lists: [], notes: [], ...app.recast(record) } : record;
+		return Object.assign(recast, { date: total || wholeDate(above), time, end });
+	};
+}

@@ -1,0 +1,57 @@
+// What a column can be, in the groups and words in which it is offered.
+export const ROLE_GROUPS = {
+	When: {
+		date: 'Date',
+		time: 'Time',
+		endDate: 'End date',
+		end: 'End time',
+		year: 'Year',
+		month: 'Month',
+		day: 'Day of month',
+	},
+	What: {
+		symptom: 'Symptom',
+		food: 'Food',
+		drink: 'Drink',
+		medication: 'Medication',
+		activity: 'Activity',
+		steps: 'Steps',
+		name: 'Name',
+		category: 'Category',
+	},
+	Details: {
+		severity: 'Severity',
+		duration: 'Duration',
+		hours: 'Duration in hours',
+		amount: 'Amount or dose',
+		unit: 'Unit',
+		value: 'Severity or amount',
+		bodyArea: 'Body area',
+		note: 'Note',
+		remark: 'Note with heading',
+	},
+	Sleep: {
+		bedtime: 'Bedtime',
+		wake: 'Wake time',
+		sleepLength: 'Time slept',
+		sleepQuality: 'Sleep quality',
+	},
+};
+
+export const ROLE_LABELS = Object.assign({ unused: 'Not imported' }, ...Object.values(ROLE_GROUPS));
+
+/** The categories whose entries have names. Each is also the role of a column that holds them. */
+export const NAMED_CATEGORIES = ['symptom', 'food', 'drink', 'medication', 'activity'];
+
+/** Whether several columns of one table can have a role. */
+export const isSharedRole = (role) =>
+	NAMED_CATEGORIES.includes(role) || ['unused', 'note', 'remark'].includes(role);
+
+/** The role choices after one more. A role that only one column can have leaves its old column. */
+export function withRole(roles, columns, column, role) {
+	const rivals = isSharedRole(role)
+		? []
+		: columns.filter((other) => other.table === column.table && other.role === role);
+	const freed = Object.fromEntries(rivals.map(({ id }) => [id, 'unused']));
+	return { ...roles, ...freed, [column.id]: role };
+}

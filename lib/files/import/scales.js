@@ -1,0 +1,27 @@
+// Other apps' rating scales, and how they become the diary's.
+import { LIMITS } from '../../../constants/limits.js';
+import { unique } from '../../collections.js';
+
+export const SEVERITY_TOPS = [3, 4, 5, 10, 100];
+
+const LONGEST_LISTED_SCALE = 5;
+// Fewer ratings than this above a scale's top are slips, and their rows are left out.
+const STRAY_SHARE = 1 / 3;
+
+/** A rating on a scale to `newTop`. Anything above 0 stays above 0. */
+export const rescaled = (value, top, newTop) =>
+	value && Math.max(1, Math.round((value * newTop) / top));
+
+/** The lowest of `tops` that holds nearly all of the ratings above 0. */
+export function likelyTop(ratings, tops) {
+	const felt = ratings.filter((rating) => rating > 0);
+	const holds = (top) => felt.filter((rating) => rating > top).length <= Math.max(felt.length * STRAY_SHARE, +(felt.length > 1));
+	return tops.find(holds) ?? tops[0];
+}
+
+/** `[from, to]` pairs that show how severities on a scale become 0 to 10. */
+export function scaleExamples(top) {
+	const count = Math.min(top, LONGEST_LISTED_SCALE);
+	const values = Array.from({ length: count }, (_, at) => Math.round(((at + 1) * top) / count));
+	return unique(values).map((value) => [value, rescaled(value, top, LIMITS.intensity)]);
+}

@@ -1,0 +1,126 @@
+// Works out when a row's events and its sleep took place.
+import { LIMITS } from '../../../constants/limits.js';
+import { HOUR, MINUTE } from '../../../constants/time.js';
+import { dayOf, shiftDay } from '../../days.js';
+import { minutesSince } from '../../diary/episodes.js';
+import { DiaryError } from '../../errors.js';
+import { minutesIn, refuse, withUnit } from './cells.js';
+import { dayUnder } from './dateOrder.js';
+import { dateCell, instantOn, timeCell } from './moments.js';
+
+const NOON = { time: 12 * HOUR };
+// Exporters write 1970, or a spreadsheet's 1899, for a date that they do not have.
+const EARLIEST_REAL_DAY = '1970-01-03';
+// Between bare clock times, a longer night is a bedtime that lacks its "pm".
+const LONGEST_UNDATED_SLEEP = 16 * HOUR;
+const SMALL_HOURS = 6 * HOUR;
+
+/** A cell's `{ day, time, offset }`, any of which may be missing. */
+function readMoment(text, order, read = timeCell) {
+	if (text === undefined) return {};
+	const moment = read(text);
+	if (read === dateCell && !moment?.date) refuse(text, 'is not a date');
+	if (!moment) refuse(text, 'is not a time');
+	const day = moment.date && dayUnder(moment.date, order);
+	if (day === null) refuse(text, 'has its day and month the other way round from the rest');
+	return { day, time: moment.time, offset: moment.offset };
+}
+
+function readDated(text, order, read) {
+	const moment = readMoment(text, order, read);
+	if (moment.day < EARLIEST_REAL_DAY) refuse(text, 'is too long ago to be a real date');
+	return moment;
+}
+
+/** The first instant from `start` on at which the clock shows a moment's time. */
+function nextShowing(moment, start) {
+	const sameDay = instantOn(dayOf(start), moment);
+	return sameDay >= start ? sameDay : instantOn(shiftDay(dayOf(start), 1), moment);
+}
+
+/**
+ * When a row took place: its `day`, its `instant`, and whether it is `isTimed` or went to noon.
+ * `midnightIsBlank` is for a column in which every date ends in 00:00.
+ */
+export function readStart(record, { order, midnightIsBlank }) {
+	const dated = readDated(record.date, order, dateCell);
+	const timed = readMoment(record.time, order);
+	const day = dated.day ?? timed.day ?? eveningBefore(record, order);
+	if (!day) throw new DiaryError('It has no date');
+
+	// A stamp from another real day says when the row was written, not when it happened.
+	const isLaterStamp = timed.day >= EARLIEST_REAL_DAY && timed.day !== day;
+	const hasOwnTime = dated.time !== undefined && !(midnightIsBlank && dated.time === 0);
+	const clock = timed.time !== undefined && !isLaterStamp ? timed : hasOwnTime && dated;
+	return { day, instant: instantOn(day, clock || NOON), isTimed: Boolean(clock) };
+}
+
+/** A row that is only a night is about the day that the night ended: its steps were taken then. */
+function eveningBefore({ bedtime }, order) {
+	const moment = readDated(bedtime, order);
+	return moment.time === undefined || !moment.day
+		? moment.day
+		: dayOf(instantOn(moment.day, moment) - SMALL_HOURS);
+}
+
+/** The minutes from a row's start to its end, or undefined when the two do not give a length. */
+export function minutesToEnd(record, start, { order }) {
+	const dated = readDated(record.endDate, order, dateCell);
+	const timed = readMoment(record.end, order);
+	const day = dated.day ?? (timed.day >= EARLIEST_REAL_DAY ? timed.day : undefined);
+	const clock = [timed, dated].find(({ time }) => time !== undefined);
+	if (!(clock && start.isTimed) && (day ?? start.day) === start.day) return undefined;
+
+	const end = day ? instantOn(day, (start.isTimed && clock) || NOON) : nextShowing(clock, start.instant);
+	if (end < start.instant) throw new DiaryError('It ends before it starts');
+	return minutesSince(start.instant, end) || undefined;
+}
+
+function sleepLengthOf(text) {
+	if (text === undefined) return undefined;
+	return (minutesIn(withUnit(text, 'h')) ?? refuse(text, 'is not a length of sleep')) * MINUTE;
+}
+
+function spanBetween(bed, wake, wakeDay) {
+	if (bed.day) {
+		const start = instantOn(bed.day, bed);
+		return { start, end: wake.day ? instantOn(wake.day, wake) : nextShowing(wake, start) };
+	}
+	const bedDay = bed.time < wake.time ? wakeDay : shiftDay(wakeDay, -1);
+	const span = { start: instantOn(bedDay, bed), end: instantOn(wakeDay, wake) };
+	if (span.end - span.start > LONGEST_UNDATED_SLEEP) {
+		throw new DiaryError('Its sleep would last over 16 hours. Write its times with am and pm');
+	}
+	return span;
+}
+
+function spanOf(record, start, { order, app }) {
+	const [bed, wake] = [record.bedtime, record.wake].map((text) => readDated(text, order));
+	const [hasBed, hasWake] = [bed.time !== undefined, wake.time !== undefined];
+	const wakeDay = wake.day ?? start.day;
+	if (hasBed && hasWake) return spanBetween(bed, wake, wakeDay);
+
+	// Our own file writes a sleep of under three minutes as 0.0 hours. Elsewhere 0 is no sleep.
+	const written = sleepLengthOf(record.sleepLength);
+	const length = written === 0 && app.isExact ? MINUTE : written;
+	if (!length) {
+		if (hasBed || hasWake) throw new DiaryError(`Its sleep has no ${hasBed ? 'wake time' : 'bedtime'}`);
+		return null;
+	}
+	if (hasBed) {
+		const bedDay = bed.day ?? shiftDay(wakeDay, bed.time + length >= 24 * HOUR ? -1 : 0);
+		return { start: instantOn(bedDay, bed), end: instantOn(bedDay, bed) + length };
+	}
+	const end = app.isExact ? start.instant : instantOn(wakeDay, hasWake ? wake : NOON);
+	return { start: end - length, end };
+}
+
+/** A row's sleep as `{ start, end }`, or null. Bare clock times make a sleep that ends on its day. */
+export function readSleepSpan(record, start, context) {
+	const span = spanOf(record, start, context);
+	if (span && span.end <= span.start) throw new DiaryError('Its sleep ends before it starts');
+	if (span && span.end - span.start > LIMITS.sleepHours * HOUR) {
+		throw new DiaryError(`Its sleep lasts more than ${LIMITS.sleepHours} hours`);
+	}
+	return span;
+}

@@ -1,0 +1,120 @@
+// What headings and names usually mean. Each pattern is tested against `wordsOf` some text.
+const oneOf = (...lines) => new RegExp(`^(${lines.join('|')})$`);
+const holding = (...lines) => new RegExp(`(^| )(${lines.join('|')})( |$)`);
+
+/** The words for each category itself, as a heading over names or in a category column. */
+export const CATEGORY_WORDS = {
+	symptom: oneOf(
+		'((other|associated) )?symptoms?|symptom pain|complaints?',
+		'beschwerden?|symptomes?|symptomen|sintom[aio]s?|klachten?',
+	),
+	food: oneOf(
+		'foods?( eaten| items?| name| diary)?|meals?|ate|eaten|diet|nutrition',
+		'breakfast|lunch|dinner|supper|snacks?|essen|mahlzeit(en)?|repas|aliment(o?s?)|comidas?|cibo|eten',
+	),
+	drink: oneOf('drinks?|beverages?|getranke?|boissons?|bebidas?|bevand[ae]|drinken'),
+	medication: oneOf(
+		'(medications?|medicines?|meds?|drugs?|pills?|supplements?|painkillers?)( taken| used| name)?',
+		'medikamente?|medicament(o?s?)|medicacion|farmac[oi]|medicatie|medicijn(en)?',
+	),
+	activity: oneOf(
+		'activity|activities|exercises?|workouts?|sports?',
+		'aktivitat(en)?|activites?|actividad(es)?|attivita|activiteit(en)?',
+	),
+	sleep: oneOf('sleep|nap|schlaf|sommeil|sueno|sonno|slaap|sono'),
+	note: oneOf(
+		'(\\w+ )?(notes?|comments?)|remarks?|journal|diary|memo',
+		'notiz(en)?|bemerkung(en)?|kommentare?|remarques?|commentaires?|notas?|comentarios?|opmerking(en)?',
+	),
+	steps: oneOf('(\\w+ )?steps( \\w+)?|step count|pas|schritte|pasos|passi|stappen|passos'),
+};
+
+/** Common names in each category, the more particular first: "pain relief" is not a symptom. */
+export const NAME_WORDS = {
+	medication: holding(
+		'\\w*(profen|triptan|gepant|azole)|paracetamol|acetaminophen|aspirin|naproxen|tylenol|advil',
+		'excedrin|codeine|vitamin|magnesium|meds?|medications?|medicines?|tablets?|pills?|mg|mcg',
+	),
+	symptom: holding(
+		'\\w*(aches?|pains?|schmerz(en)?|weh|pijn)|migraines?|migrane|migrana|nausea|nausees?|ubelkeit',
+		'fatigue|tiredness|dizzy|dizziness|vertigo|bloat(ing|ed)?|cramps?|fog|anxiety|aura|rash|itch(ing)?',
+		'reflux|heartburn|diarrho?ea|constipation|vomiting|tinnitus|stiffness|cough|douleurs?|dolore?',
+	),
+	drink: holding(
+		'coffee|tea|water|wine|beer|alcohol|caffeine|soda|cola|juice|kaffee|cafe|wasser|wein|bier',
+	),
+	activity: holding(
+		'exercise|workout|walk(ing)?|run(ning)?|yoga|gym|swim(ming)?|cycling|meditation',
+	),
+	food: holding('dairy|gluten|sugar|chocolate|cheese|bread|eggs?|nuts|spicy|foods?'),
+};
+
+export const categoryAmong = (patterns, words) =>
+	Object.keys(patterns).find((category) => patterns[category].test(words));
+
+const END = 'end(ed)?|stop(ped)?|finish(ed)?|until|recovered|resolved|ende|endzeit|fin|fine|einde';
+
+export const HEADINGS = {
+	when: holding(
+		'date|day|time|datetime|timestamp|when|start(ed)?|began|onset|logged|created|occurred|year|month',
+		'datum|tag|(uhr|start)?zeit|beginn|jahr|jour|heure|debut|annee|fecha|dia|hora|inicio|data|ora|inizio|tijd',
+	),
+	time: oneOf(
+		'((start|onset|local|event|entry|meal) )?time( of day| started| taken)?|when|start(ed)?|began|onset',
+		'(uhr|start)?zeit|beginn|heure( de debut)?|debut|hora( de inicio)?|inicio|ora|inizio|tijd',
+	),
+	// When a row was written, which a form adds beside the date that the person gave.
+	record: holding('timestamp|created|updated|modified|logged|submitted'),
+	timeUnit: oneOf('mins?|minutes|hrs|hours'),
+	year: oneOf('year|yr|jahr|annee|ano|anno|jaar'),
+	month: oneOf('month|monat|mois|mes|mese|maand'),
+	day: oneOf('day|date|day of month|tag|jour|dia|giorno|dag'),
+	end: holding(END),
+	bedtime: oneOf(
+		'bed ?time( start)?|(went |time )?to bed|bed|sleep (start|onset|time)|(fell )?asleep( at)?|lights out',
+	),
+	wake: oneOf('(wake|woke|got|get) ?(up)?( time| at)?|(bedtime|sleep) end'),
+	sleep: holding('a?sleep|slept|bed|schlaf\\w*|sommeil|sueno|dormid[oa]s?|sonno|slaap'),
+	sleepLength: oneOf(
+		'(total )?((hours|hrs|minutes|time) (of )?)?(a?sleep|slept|in bed)( hours| hrs| h| minutes| min| duration| length| time)?',
+		'schlaf(dauer)?|sommeil|sueno|sonno|slaap',
+	),
+	sleepQuality: oneOf('(sleep )?quality( of sleep)?|sleep (score|rating)|schlafqualitat'),
+	name: oneOf(
+		'(symptom |item |event )?name|symptom|complaint|condition|item|event|what|type',
+		'beschwerde|nom|symptome|nombre|sintom[ao]|nome|klacht',
+	),
+	description: oneOf('description|details?|text|entry|beschreibung|descripcion'),
+	category: oneOf('(entry |event )?(category|type|kind)|kategorie|art|categorie|categoria|tipo'),
+	severity: oneOf(
+		'((pain|symptom|max|peak) )?(severity|intensity|level|score|rating|scale|strength)',
+		'(schmerz)?starke|intensitat|intensite|intensidade?|intensita|intensiteit|gravite|ernst',
+	),
+	value: oneOf('value|rating amount|wert|valeur|valore?'),
+	duration: holding('duration|lasted|length|how long|dauer|duree|duracion|duracao|durata|duur'),
+	amount: oneOf('(amount|dose|dosage|quantity|qty|portion)( \\w+)?|menge|dosis|quantite|cantidad'),
+	unit: oneOf('units?|einheit|unite|unidad'),
+	bodyArea: oneOf(
+		'(body |pain )?(area|location|site|side|part|region)|where',
+		'ort|seite|stelle|zon[ae]|localisation|cote|lado|plaats',
+	),
+	// Triggers that a person guessed exist only on bad days, so as entries they would fake a pattern.
+	remark: holding('triggers?|causes?|mood|feelings?|relief|ausloser|stimmung|declencheurs?|humeur'),
+	measurement: holding(
+		'id|index|no|nr|number|count|row ?(names?)?|unnamed|week(day)?|day|cycle|age|total|average|mood',
+		'energy|happiness|quality|score|sleep|temp(erature)?|weather|humidity|pressure|rain|wind|uv|weight',
+		'hours?|distance|km|miles|bristol|stool|effect(iveness)?|relief',
+	),
+};
+
+export const MEAL_NAME = /^(breakfast|brunch|lunch|dinner|supper|snacks?)\b/;
+
+export const TOTALS = oneOf('(grand )?totals?|sum|average|avg|mean|summe|gesamt|moyenne|totale');
+
+/** Units of time in a heading, as `minutesIn` reads them. */
+export const TIME_UNITS = {
+	min: holding('m|mins?|minutes?|minuten|minutos'),
+	h: holding('h|hrs?|hours?|std|stunden|heures|horas'),
+	s: holding('s|secs?|seconds?'),
+	d: holding('days|tage|jours'),
+};
