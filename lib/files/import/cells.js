@@ -1,11 +1,10 @@
 // Reads the cells that are not dates. Each reader gives null for text that it cannot read.
-import { isolated } from '../../direction.js';
 import { DiaryError } from '../../errors.js';
 import { foldText } from '../../text.js';
 import { typedDecimal, typedDuration, typedWholeNumber } from '../../typed.js';
+import { excerpt } from './excerpt.js';
 
 const LONGEST_VALUE = 100;
-const LONGEST_QUOTE = 40;
 
 const BLANK = /^([-–—.?]+|#?n\/?a|nan|null)$/i;
 const NONE = /^(none|nothing|nil|keine?|aucune?|rien|ningun[oa]|nada|nessun[oa]?|geen)\.?$/i;
@@ -22,14 +21,6 @@ export const wordsOf = (text) =>
 	foldText(text.slice(0, LONGEST_VALUE).replace(/([a-z])([A-Z][a-z])/g, '$1 $2'))
 		.replace(/[\s!-/:-@[-`{-~]+/g, ' ')
 		.trim();
-
-export const onOneLine = (text) => text.replace(/\s+/g, ' ');
-
-export const excerpt = (text, length = LONGEST_QUOTE) =>
-	isolated(
-		onOneLine([...text.slice(0, 2 * length)].slice(0, length).join('')) +
-			([...text.slice(0, 2 * length + 1)].length > length ? '…' : ''),
-	);
 
 /** Gives up on the row that holds `text`. */
 export function refuse(text, fault) {

@@ -9,11 +9,11 @@ import {
 	isNone,
 	isYes,
 	minutesIn,
-	onOneLine,
 	ratingIn,
 	wholeNumberIn,
 	wordsOf,
 } from './cells.js';
+import { onOneLine } from './excerpt.js';
 import { dateCell, momentIn, timeCell } from './moments.js';
 import { isSharedRole, NAMED_CATEGORIES } from './roles.js';
 import {
@@ -39,7 +39,7 @@ import {
  * @property {string[]} samples Its first values
  * @property {boolean} holdsValues Whether its cells rate or tick what the heading names, as against
  *   holding names themselves
- * @property {string} role A key of `ROLE_LABELS`
+ * @property {string} role One of `ROLE_GROUPS`, or 'unused'
  */
 
 const SAMPLE_SIZE = 100;

@@ -1,6 +1,7 @@
 // Finds the things that a row names, and hands each the row's details, still as text.
 import { hasField } from '../../../constants/categories.js';
-import { isNo, medicineIn, namesIn, onOneLine, withUnit, wordsOf } from './cells.js';
+import { isNo, medicineIn, namesIn, withUnit, wordsOf } from './cells.js';
+import { onOneLine } from './excerpt.js';
 import { NAMED_CATEGORIES } from './roles.js';
 import { CATEGORY_WORDS, categoryAmong, NAME_WORDS } from './vocabulary.js';
 
@@ -22,13 +23,13 @@ import { CATEGORY_WORDS, categoryAmong, NAME_WORDS } from './vocabulary.js';
 
 const DENIAL = /^(?:no|keine?|aucune?|pas de|sin|nessuna?|geen) (.+)$/;
 
-export function isDenial(name) {
+function isDenial(name) {
 	const denied = DENIAL.exec(wordsOf(name))?.[1];
 	return isNo(name) || denied === 'pain' || Boolean(denied && categoryAmong(CATEGORY_WORDS, denied));
 }
 
 /** The category of a name that comes with none. */
-export const likelyCategory = (name) => categoryAmong(NAME_WORDS, wordsOf(name));
+const likelyCategory = (name) => categoryAmong(NAME_WORDS, wordsOf(name));
 
 function namedItem(category, written, { app, remembered }) {
 	if (app.isExact) return { category, name: written };

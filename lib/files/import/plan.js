@@ -81,7 +81,8 @@ function summaryOf({ entries, steps }) {
  * @param {(range: { from: string, to: string }) => Promise<{ entries, dailySteps }>} readDiary
  */
 export async function planImport({ sheet, choices, now, readDiary, onProgress }) {
-	const { readings, ...findings } = await readSheet(sheet, choices, now, onProgress);
+	const { readings, ...read } = await readSheet(sheet, choices, now, onProgress);
+	const findings = { ...read, appName: sheet.app.name };
 	if (!readings) return { ...findings, additions: null };
 
 	const entries = readings.flatMap((reading) => reading.entries);

@@ -18,7 +18,7 @@ import { settleDays } from './wholeDays.js';
  * What the person has changed in the preview.
  * @typedef {object} Choices
  * @property {Object<string, string>} [roles] By column id
- * @property {Object<string, ?string>} [names] A category, or null to leave out, by a name's `key`
+ * @property {Object<string, string>} [names] A category, or 'none' to leave out, by a name's `key`
  * @property {'dayFirst'|'monthFirst'} [dateOrder]
  * @property {number} [scaleTop]
  * @property {string} [defaultName] For symptoms that the file does not name
@@ -114,7 +114,7 @@ export async function readSheet({ app, tables: found }, choices, now, onProgress
 			names.get(key).count++;
 			const chosen = choices.names?.[key];
 			item.category = chosen ?? category;
-			return chosen !== null;
+			return chosen !== 'none';
 		},
 	};
 
@@ -147,5 +147,5 @@ export async function readSheet({ app, tables: found }, choices, now, onProgress
 		});
 	}
 	settleDays(readings);
-	return { columns, dateQuestion, readings, scaleTop, names: [...names.values()], ignored: [...ignored], ...seen };
+	return { columns, dateQuestion, readings, scaleTop, names: [...names.values()].sort((a, b) => b.count - a.count), ignored: [...ignored], ...seen };
 }

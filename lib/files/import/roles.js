@@ -38,8 +38,6 @@ export const ROLE_GROUPS = {
 	},
 };
 
-export const ROLE_LABELS = Object.assign({ unused: 'Not imported' }, ...Object.values(ROLE_GROUPS));
-
 /** The categories whose entries have names. Each is also the role of a column that holds them. */
 export const NAMED_CATEGORIES = ['symptom', 'food', 'drink', 'medication', 'activity'];
 

@@ -1,6 +1,5 @@
 // Other apps' rating scales, and how they become the diary's.
 import { LIMITS } from '../../../constants/limits.js';
-import { unique } from '../../collections.js';
 
 export const SEVERITY_TOPS = [3, 4, 5, 10, 100];
 
@@ -19,9 +18,9 @@ export function likelyTop(ratings, tops) {
 	return tops.find(holds) ?? tops[0];
 }
 
-/** `[from, to]` pairs that show how severities on a scale become 0 to 10. */
+/** Severities `from` a scale, and what they come `to` out of 10. */
 export function scaleExamples(top) {
 	const count = Math.min(top, LONGEST_LISTED_SCALE);
-	const values = Array.from({ length: count }, (_, at) => Math.round(((at + 1) * top) / count));
-	return unique(values).map((value) => [value, rescaled(value, top, LIMITS.intensity)]);
+	const from = Array.from({ length: count }, (_, at) => Math.round(((at + 1) * top) / count));
+	return { from, to: from.map((value) => rescaled(value, top, LIMITS.intensity)) };
 }

@@ -4,7 +4,7 @@ import { groupBy } from '../../collections.js';
 import { dayOf } from '../../days.js';
 import { entryFields } from '../../diary/entries.js';
 import { daysReached, timeSpanOf } from '../../diary/episodes.js';
-import { isSleep, longestSleep } from '../../diary/sleep.js';
+import { isSleep } from '../../diary/sleep.js';
 import { isSymptom, NO_SYMPTOMS } from '../../diary/symptoms.js';
 
 const entriesOf = (readings) => readings.flatMap(({ entries }) => entries);
@@ -33,8 +33,7 @@ function joinQualities(readings) {
 	);
 	const sleepsByDay = groupBy(unrated, (sleep) => dayOf(sleep.occurredAt));
 	for (const reading of lone) {
-		const sleep = longestSleep(sleepsByDay.get(reading.day) ?? []);
-		sleepsByDay.delete(reading.day);
+		const sleep = sleepsByDay.get(reading.day)?.shift();
 		if (sleep) {
 			reading.partOf = Object.assign(sleep, { sleepQuality: reading.loneQuality });
 		} else {
