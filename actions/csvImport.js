@@ -10,7 +10,8 @@ import { holdRestart } from './restart';
 // Drawing every slice would take longer than the work.
 const PROGRESS_STEP = 0.1;
 const READ_FAILED = "Couldn't read this file. Check that it can be opened, then choose it again.";
-const IMPORT_FAILED = "Couldn't finish importing, but nothing was lost. Import again to add the rest.";
+const IMPORT_FAILED =
+	"Couldn't finish importing, but nothing was lost. Import again to add the rest.";
 
 const NO_FILE = {
 	// `{ name }`, with what storage/csvImport.js gives once the file is open.
@@ -42,7 +43,8 @@ async function runJob(job, work, fallback) {
 	setState({ job: { ...job, progress: 0 }, error: null });
 	function showProgress(progress) {
 		if (latestJob !== job) throw new DiaryError('Stopped');
-		if (progress - getState().job.progress >= PROGRESS_STEP) setState({ job: { ...job, progress } });
+		if (progress - getState().job.progress >= PROGRESS_STEP)
+			setState({ job: { ...job, progress } });
 	}
 	const releaseRestart = holdRestart();
 	const { result, failure = null } = await attempt(() => work(showProgress), fallback);

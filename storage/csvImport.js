@@ -91,7 +91,10 @@ export async function openImport(file) {
 			[ENTRIES, entries, toEntry],
 		]) {
 			await inSlices(all, ROWS_PER_WRITE, async (slice) => {
-				written.push({ kind, rows: await editRows(edit, kind, slice.map(toRow), addMissing(kind)) });
+				written.push({
+					kind,
+					rows: await editRows(edit, kind, slice.map(toRow), addMissing(kind)),
+				});
 				doneCount += slice.length;
 				const done = doneCount / (entries.length + steps.length);
 				onProgress(SHARE_SPENT_READING + done * (1 - SHARE_SPENT_READING));

@@ -31,7 +31,12 @@ export function ChoiceRow({ title, detail, value, off, groups, onChange }) {
 				<View className="flex-1">
 					<View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
 						<Text className="max-w-full">{title}</Text>
-						<Text className={classNames('max-w-full text-sm', value === off ? 'text-muted' : 'text-accent')}>
+						<Text
+							className={classNames(
+								'max-w-full text-sm',
+								value === off ? 'text-muted' : 'text-accent',
+							)}
+						>
 							{label}
 						</Text>
 					</View>

@@ -21,7 +21,9 @@ export function FirstEntries({ days }) {
 				{({ day, row }) => (
 					<View className="px-4">
 						{day && (
-							<View className={`flex-row flex-wrap justify-between gap-x-3 pt-2.5 ${row ? '' : 'pb-2.5'}`}>
+							<View
+								className={`flex-row flex-wrap justify-between gap-x-3 pt-2.5 ${row ? '' : 'pb-2.5'}`}
+							>
 								<Text variant="strong" className="text-sm">
 									{formatDayAs(day.day, 'EEE d MMM yyyy')}
 								</Text>

@@ -8,7 +8,12 @@ export function ImportRows({ disabled }) {
 	const latest = useImport('undoable').at(-1);
 	return (
 		<>
-			<SettingsRow label="Import CSV" icon="download-outline" disabled={disabled} onPress={chooseCsv} />
+			<SettingsRow
+				label="Import CSV"
+				icon="download-outline"
+				disabled={disabled}
+				onPress={chooseCsv}
+			/>
 			{latest && (
 				<SettingsRow
 					label="Undo import"

@@ -38,7 +38,13 @@ export function Imported({ file, additions }) {
 				<LeftOutRows rows={additions.leftOut} />
 				{file.addedCount() > 0 && (
 					<View className="gap-1.5">
-						<Button label="Undo import" icon="arrow-undo-outline" variant="secondary" aria-label="Undo import" onPress={undoImport} />
+						<Button
+							label="Undo import"
+							icon="arrow-undo-outline"
+							variant="secondary"
+							aria-label="Undo import"
+							onPress={undoImport}
+						/>
 						<Text variant="secondary" className="text-center">
 							Also in Settings, until you close the app.
 						</Text>
@@ -47,7 +53,12 @@ export function Imported({ file, additions }) {
 			</FormScroll>
 			<SheetFooter>
 				<View className="flex-row flex-wrap gap-2">
-					<Button label="See Timeline" variant="secondary" className="grow" onPress={() => leaveFor('/timeline')} />
+					<Button
+						label="See Timeline"
+						variant="secondary"
+						className="grow"
+						onPress={() => leaveFor('/timeline')}
+					/>
 					<Button label="See Insights" className="grow" onPress={() => leaveFor('/insights')} />
 				</View>
 			</SheetFooter>
@@ -59,7 +70,8 @@ export function Undone({ file, removedCount }) {
 	const changedCount = file.addedCount() - removedCount;
 	const text = [
 		`${formatCount(removedCount)} removed that came from ${isolated(file.name)}.`,
-		changedCount > 0 && `${formatCount(changedCount)} that you had changed or deleted since stayed that way.`,
+		changedCount > 0 &&
+			`${formatCount(changedCount)} that you had changed or deleted since stayed that way.`,
 	]
 		.filter(Boolean)
 		.join(' ');

@@ -40,7 +40,11 @@ function Footer({ additions }) {
 			{showsProgress && <Progress label={job.label} progress={job.progress} />}
 			<ErrorText>{error}</ErrorText>
 			{additions && totalOf(additions) > 0 ? (
-				<Button label={`Import ${totalText(additions)}`} aria-busy={Boolean(job)} onPress={runImport} />
+				<Button
+					label={`Import ${totalText(additions)}`}
+					aria-busy={Boolean(job)}
+					onPress={runImport}
+				/>
 			) : (
 				<Button label="Choose another file" variant="secondary" onPress={chooseCsv} />
 			)}

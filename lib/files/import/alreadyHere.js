@@ -65,4 +65,6 @@ function sleepsCovered(entries, stored) {
 
 /** @returns {Set} Those of `entries` that are among the `stored` ones. */
 export const alreadyHere = (entries, stored) =>
-	new Set(stored.length ? [...pairedWithStored(entries, stored), ...sleepsCovered(entries, stored)] : []);
+	new Set(
+		stored.length ? [...pairedWithStored(entries, stored), ...sleepsCovered(entries, stored)] : [],
+	);

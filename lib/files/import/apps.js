@@ -234,7 +234,8 @@ export function castBy(app, columns) {
 		const matches = patterns
 			.split('|')
 			.flatMap((pattern) => columns.filter(({ words }) => new RegExp(`^${pattern}$`).test(words)));
-		for (const column of isSharedRole(role) ? matches : matches.slice(0, 1)) given.set(column, role);
+		for (const column of isSharedRole(role) ? matches : matches.slice(0, 1))
+			given.set(column, role);
 	}
 	return columns.map((column) => ({
 		...column,

@@ -54,7 +54,8 @@ const isNumber = (text) => decimalIn(text) !== null || wholeNumberIn(text) !== n
 const isMark = (text) => isYes(text) || isNo(text);
 const isRating = (text) => ratingIn(text) !== null;
 const isLength = (text) => minutesIn(text) !== null || isNumber(text);
-const isQuantity = (text) => /^\d/.test(text) && KNOWN_UNIT.test(wordsOf(text).replace(/^[\d ]+/, ''));
+const isQuantity = (text) =>
+	/^\d/.test(text) && KNOWN_UNIT.test(wordsOf(text).replace(/^[\d ]+/, ''));
 const isValue = (text) => isMark(text) || isRating(text) || isLength(text) || isQuantity(text);
 const isYearless = (text) => !isNumber(text) && momentIn(`${text} 2000`)?.date;
 const isWording = (text) =>
@@ -192,7 +193,8 @@ function guessContentByValue(columns, { has, free, give, holderOf }) {
 	const isOnScale = (column) =>
 		column.top || mostly(column, (text) => ratingIn(text)?.value <= LIMITS.intensity);
 	const ratings = holding(isRating).filter(
-		(column) => isOnScale(column) && !(column.index === 0 && (!column.words || isRowNumber(column))),
+		(column) =>
+			isOnScale(column) && !(column.index === 0 && (!column.words || isRowNumber(column))),
 	);
 	const isUnderstood = has('name', 'severity', 'steps', 'bedtime', ...NAMED_CATEGORIES);
 	if (!isUnderstood) {

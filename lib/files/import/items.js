@@ -25,7 +25,9 @@ const DENIAL = /^(?:no|keine?|aucune?|pas de|sin|nessuna?|geen) (.+)$/;
 
 function isDenial(name) {
 	const denied = DENIAL.exec(wordsOf(name))?.[1];
-	return isNo(name) || denied === 'pain' || Boolean(denied && categoryAmong(CATEGORY_WORDS, denied));
+	return (
+		isNo(name) || denied === 'pain' || Boolean(denied && categoryAmong(CATEGORY_WORDS, denied))
+	);
 }
 
 /** The category of a name that comes with none. */
@@ -82,7 +84,13 @@ export function itemsOf(record, category, context) {
 			subjects.push(...named.map((item) => Object.assign(item, { isSubject: true })));
 		} else if (isImplied) {
 			const { defaultName: name } = context;
-			subjects.push({ category: 'symptom', name, value: record.value, isSubject: true, isUnnamed: true });
+			subjects.push({
+				category: 'symptom',
+				name,
+				value: record.value,
+				isSubject: true,
+				isUnnamed: true,
+			});
 		}
 	}
 

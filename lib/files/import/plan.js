@@ -24,8 +24,13 @@ const byText = (field) => (a, b) => (a[field] < b[field] ? -1 : Number(a[field] 
 /** The first and last day that entries and step counts are on, or null when there are none. */
 function rangeOf(entries, days) {
 	const ends = (texts) =>
-		texts.length ? [texts.reduce((a, b) => (b < a ? b : a)), texts.reduce((a, b) => (b > a ? b : a))] : [];
-	const [from, to] = ends([...ends(entries.map(({ occurredAt }) => occurredAt)).map((time) => dayOf(time)), ...ends(days)]);
+		texts.length
+			? [texts.reduce((a, b) => (b < a ? b : a)), texts.reduce((a, b) => (b > a ? b : a))]
+			: [];
+	const [from, to] = ends([
+		...ends(entries.map(({ occurredAt }) => occurredAt)).map((time) => dayOf(time)),
+		...ends(days),
+	]);
 	return from ? { from, to } : null;
 }
 
@@ -67,9 +72,14 @@ function summaryOf({ entries, steps }) {
 	for (const { category } of entries) counts[category] = (counts[category] ?? 0) + 1;
 	return {
 		counts,
-		range: rangeOf(entries, steps.map(({ date }) => date)),
+		range: rangeOf(
+			entries,
+			steps.map(({ date }) => date),
+		),
 		firstDays: daysFrom({
-			entries: entries.slice(0, PREVIEWED_ROWS).map((fields, index) => ({ id: `${index}`, ...fields })),
+			entries: entries
+				.slice(0, PREVIEWED_ROWS)
+				.map((fields, index) => ({ id: `${index}`, ...fields })),
 			dailySteps: steps.slice(0, PREVIEWED_ROWS),
 		}),
 	};

@@ -127,7 +127,13 @@ function inOrder(start, previous) {
 
 function refuseFuture({ day, instant, entries, isFine }, isTimed, { now, today, yesterday }) {
 	const isAhead = (time) => isTooFarAhead(time, now);
-	if (entries.some((entry) => entry.occurredAt > yesterday && isAhead(Date.parse(entry.occurredAt))) || (isFine && isAhead(instant)) || (day > today && isAhead(instant))) {
+	if (
+		entries.some(
+			(entry) => entry.occurredAt > yesterday && isAhead(Date.parse(entry.occurredAt)),
+		) ||
+		(isFine && isAhead(instant)) ||
+		(day > today && isAhead(instant))
+	) {
 		throw new DiaryError(
 			day === today && !isTimed
 				? 'It has no time, so it goes to noon today. Import it again after then'
@@ -143,7 +149,12 @@ export function readRow(written, context) {
 	const category = written.category && (known ?? 'note');
 	const isNamed = !category || NAMED_CATEGORIES.includes(category);
 	const record = isNamed ? written : underCategory(written, known, app);
-	if (category && isNamed && !(record.name || record.names || CATEGORIES[category].defaultName) && !record.lists.length) {
+	if (
+		category &&
+		isNamed &&
+		!(record.name || record.names || CATEGORIES[category].defaultName) &&
+		!record.lists.length
+	) {
 		throw new DiaryError(`It has no ${fieldLabel(category, 'name').toLowerCase()}`);
 	}
 
@@ -169,16 +180,26 @@ export function readRow(written, context) {
 	const span = hasSleep && readSleepSpan(record, start, context);
 	const sleepQuality =
 		record.sleepQuality &&
-		(ratingOf(record.sleepQuality, context.qualityTop, LIMITS.sleepQuality, 'sleep quality') || null);
+		(ratingOf(record.sleepQuality, context.qualityTop, LIMITS.sleepQuality, 'sleep quality') ||
+			null);
 	if (span) {
 		const [sleepStart, sleepEnd] = [toIso(span.start), toIso(span.end)];
-		made.push({ category: 'sleep', occurredAt: span.end, sleepStart, sleepEnd, sleepQuality, notes: [] });
+		made.push({
+			category: 'sleep',
+			occurredAt: span.end,
+			sleepStart,
+			sleepEnd,
+			sleepQuality,
+			notes: [],
+		});
 	} else reading.loneQuality = sleepQuality;
 
 	// A row's notes go with what it is about. If it is about several things, they stand alone.
 	const notes = [...record.notes, ...leftOver].filter(Boolean);
-	const isSubjectLeftOut = items.some((item) => item.isSubject) && !wanted.some((item) => item.isSubject);
-	const holder = category !== 'note' && (subject ?? (made.length === 1 && !reading.isFine && made[0]));
+	const isSubjectLeftOut =
+		items.some((item) => item.isSubject) && !wanted.some((item) => item.isSubject);
+	const holder =
+		category !== 'note' && (subject ?? (made.length === 1 && !reading.isFine && made[0]));
 	if (holder) holder.notes.push(...notes);
 	else if ((notes.length && !isSubjectLeftOut) || (app.isExact && category === 'note')) {
 		made.push({ category: 'note', occurredAt: start.instant, notes });

@@ -37,7 +37,8 @@ const ratingsIn = (columns) => columns.flatMap(({ samples }) => samples.map(deci
 /** What reading a row needs to know about its table as a whole. */
 function tableFacts(columns) {
 	const has = (...roles) => withRoles(columns, ...roles).length > 0;
-	const hasOnly = (...roles) => withRoles(columns, ...WITHOUT_SUBJECT, ...roles).length === columns.length;
+	const hasOnly = (...roles) =>
+		withRoles(columns, ...WITHOUT_SUBJECT, ...roles).length === columns.length;
 	const [date] = withRoles(columns, 'date');
 	const quality = withRoles(columns, 'sleepQuality');
 	const isDose = withRoles(columns, 'amount').some(({ words }) => words.startsWith('dos'));
@@ -74,7 +75,10 @@ const keyOfName = (name) => nameKey(name.slice(0, LIMITS.nameLength));
 export async function readSheet({ app, tables: found }, choices, now, onProgress) {
 	const tables = found.map(({ rows, columns }) => ({
 		rows,
-		columns: columns.map((column) => ({ ...column, role: choices.roles?.[column.id] ?? column.role })),
+		columns: columns.map((column) => ({
+			...column,
+			role: choices.roles?.[column.id] ?? column.role,
+		})),
 	}));
 	const columns = tables.flatMap((table) => table.columns);
 	const { order = choices.dateOrder, question: dateQuestion } = settleDateOrder(tables);
@@ -147,5 +151,13 @@ export async function readSheet({ app, tables: found }, choices, now, onProgress
 		});
 	}
 	settleDays(readings);
-	return { columns, dateQuestion, readings, scaleTop, names: [...names.values()].sort((a, b) => b.count - a.count), ignored: [...ignored], ...seen };
+	return {
+		columns,
+		dateQuestion,
+		readings,
+		scaleTop,
+		names: [...names.values()].sort((a, b) => b.count - a.count),
+		ignored: [...ignored],
+		...seen,
+	};
 }

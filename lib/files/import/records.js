@@ -21,7 +21,11 @@ const INVISIBLE = /\x1b\[[\d;]*m|[\0-\x08\v\f\x0e-\x1f\x7f\u200b\ufeff]/g;
 const CLOCK = String.raw`(\d\d?[:.]\d\d(?: ?[ap]m)?|\d\d? ?[ap]m)`;
 const TIME_RANGE = new RegExp(`^${CLOCK} ?(?:-|–|to) ?${CLOCK}$`, 'i');
 
-const cleaned = (text) => text.replace(INVISIBLE, '').replace(/\r\r?\n|\r/g, '\n').trim();
+const cleaned = (text) =>
+	text
+		.replace(INVISIBLE, '')
+		.replace(/\r\r?\n|\r/g, '\n')
+		.trim();
 
 const capitalised = (text) => text[0].toUpperCase() + text.slice(1);
 
@@ -39,7 +43,8 @@ function place(record, column, text) {
 function wholeDate({ date, year, month, day }) {
 	if (date) return year && !dateCell(date)?.date ? `${date} ${year}` : date;
 	if (!year || !month || !day) return undefined;
-	const number = (text) => wholeNumberIn(text.replace(/\.$/, '')) ?? monthNumber(wordsOf(text)) ?? text;
+	const number = (text) =>
+		wholeNumberIn(text.replace(/\.$/, '')) ?? monthNumber(wordsOf(text)) ?? text;
 	return `${year.length === 2 ? `20${year}` : number(year)}-${number(month)}-${number(day)}`;
 }
 

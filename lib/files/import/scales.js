@@ -14,7 +14,9 @@ export const rescaled = (value, top, newTop) =>
 /** The lowest of `tops` that holds nearly all of the ratings above 0. */
 export function likelyTop(ratings, tops) {
 	const felt = ratings.filter((rating) => rating > 0);
-	const holds = (top) => felt.filter((rating) => rating > top).length <= Math.max(felt.length * STRAY_SHARE, +(felt.length > 1));
+	const holds = (top) =>
+		felt.filter((rating) => rating > top).length <=
+		Math.max(felt.length * STRAY_SHARE, +(felt.length > 1));
 	return tops.find(holds) ?? tops[0];
 }
 

@@ -24,7 +24,10 @@ const COMMENT = /^#+ \S/;
 function wellFormed(text, separator) {
 	const edge = `${separator}\\r\\n`;
 	const quoted = `("[^"]*(?:""[^"]*)*") *(?=[${edge}]|$)`;
-	const pattern = new RegExp(`(^|\\r\\r?\\n|[${edge}]) *(?:${quoted}|("[^${edge}]*))|\\r\\r?\\n|\\r`, 'g');
+	const pattern = new RegExp(
+		`(^|\\r\\r?\\n|[${edge}]) *(?:${quoted}|("[^${edge}]*))|\\r\\r?\\n|\\r`,
+		'g',
+	);
 	return text.replace(pattern, (_, before = '\n', cell = '', stray) => {
 		const mended = stray ? `"${stray.replaceAll('"', '""')}"` : cell;
 		return (before[0] === '\r' ? '\n' : before) + mended;

@@ -71,7 +71,9 @@ export function minutesToEnd(record, start, { order }) {
 	const clock = [timed, dated].find(({ time }) => time !== undefined);
 	if (!(clock && start.isTimed) && (day ?? start.day) === start.day) return undefined;
 
-	const end = day ? instantOn(day, (start.isTimed && clock) || NOON) : nextShowing(clock, start.instant);
+	const end = day
+		? instantOn(day, (start.isTimed && clock) || NOON)
+		: nextShowing(clock, start.instant);
 	if (end < start.instant) throw new DiaryError('It ends before it starts');
 	return minutesSince(start.instant, end) || undefined;
 }
@@ -104,7 +106,8 @@ function spanOf(record, start, { order, app }) {
 	const written = sleepLengthOf(record.sleepLength);
 	const length = written === 0 && app.isExact ? MINUTE : written;
 	if (!length) {
-		if (hasBed || hasWake) throw new DiaryError(`Its sleep has no ${hasBed ? 'wake time' : 'bedtime'}`);
+		if (hasBed || hasWake)
+			throw new DiaryError(`Its sleep has no ${hasBed ? 'wake time' : 'bedtime'}`);
 		return null;
 	}
 	if (hasBed) {
