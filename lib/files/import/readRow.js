@@ -2,7 +2,7 @@
 import { CATEGORIES, fieldLabel, hasField } from '../../../constants/categories.js';
 import { LIMITS } from '../../../constants/limits.js';
 import { HOUR } from '../../../constants/time.js';
-import { atClock, clockOf, dayOf, toIso } from '../../days.js';
+import { atClock, clockOf, toIso } from '../../days.js';
 import { isTooFarAhead } from '../../diary/entries.js';
 import { LONGEST_EPISODE_DAYS } from '../../diary/episodes.js';
 import { DiaryError } from '../../errors.js';

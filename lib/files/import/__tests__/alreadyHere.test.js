@@ -1,0 +1,47 @@
+import { DAYLIO } from '@/testing/csvFiles';
+import { fieldsAt, manualSteps, sleepFields } from '@/testing/entries';
+import { setZone } from '@/testing/zone';
+import { planOf, resultOf } from './planning';
+
+const doses = (...rows) => ['Date,Time,Medication,Dose,Note', ...rows].join('\n');
+const DOSE = '2026-03-14,8:00,Aspirin,300 mg,';
+const diaryAfter = async (...input) => ({ entries: (await planOf(...input)).additions.entries });
+
+beforeEach(() => setZone('Europe/Berlin'));
+
+test('equal rows are separate doses, and a later export adds only its further ones', async () => {
+	const diary = await diaryAfter(doses(DOSE, DOSE));
+	expect(diary.entries).toHaveLength(2);
+	const { additions } = await planOf(doses(DOSE, DOSE, DOSE), {}, diary);
+	expect(additions.rows).toEqual({ added: 1, here: 2, empty: 0 });
+});
+
+test.each([
+	['2026-03-14,8:00,ASPIRIN,300mg,with food', 0],
+	['2026-03-14,8:00,Aspirin,300 mg,', 0],
+	['2026-03-14,8:00,Aspirin,300 mg,with food and water', 0],
+	['2026-03-14,8:00,Aspirin,600 mg,with food', 1],
+	['2026-03-14,8:01,Aspirin,300 mg,with food', 1],
+])('beside a dose taken with food, %j adds %i', async (row, count) => {
+	const diary = await diaryAfter(doses(`${DOSE}with food`));
+	expect(await resultOf(doses(row), {}, diary)).toHaveLength(count);
+});
+
+test('a name that was given another category last time is still known', async () => {
+	const diary = await diaryAfter(DAYLIO, { names: { 'activity:cramps': 'symptom' } });
+	expect(await resultOf(DAYLIO, {}, diary)).toEqual([]);
+});
+
+test("a tracker's record of a night that was typed by hand is already here, and a nap is not", async () => {
+	const entries = [sleepFields('2026-03-13T23:00', '2026-03-14T07:00')];
+	const file = 'Date,Bedtime,Wake time\n2026-03-14,23:20,7:10\n2026-03-14,14:00,14:30';
+	expect(await resultOf(file, {}, { entries })).toEqual(['2026-03-14 14:30 sleep | 0.5 h']);
+});
+
+test('a step count stays, and a day with a symptom is not marked as having none', async () => {
+	const diary = {
+		entries: [fieldsAt('2026-03-14T19:00', 'symptom', { name: 'Gout', intensity: 5 })],
+		dailySteps: [manualSteps('2026-03-14', 100)],
+	};
+	expect(await resultOf('Date,Pain,Steps\n2026-03-14,0,9000', {}, diary)).toEqual([]);
+});

@@ -1,0 +1,153 @@
+import { DAY_SHEET, EVENT_SHEET } from '@/testing/csvFiles';
+import { setZone } from '@/testing/zone';
+import { withRole } from '../roles';
+import { planOf, resultOf } from './planning';
+
+beforeEach(() => setZone('Europe/Berlin'));
+
+describe('a row for each event', () => {
+	test('headings in an unknown language are told by their values', async () => {
+		expect(await resultOf(EVENT_SHEET)).toEqual([
+			'2026-11-17 08:15 symptom | Päänsärky | 6/10 | 135 min',
+			'2026-11-17 20:00 symptom | Huimaus | 2/10 | 20 min',
+			'2026-11-28 22:00 symptom | Päänsärky | 9/10 | 120 min',
+			'2026-11-29 00:00 symptom | Päänsärky | 9/10 | 1440 min',
+			'2026-11-30 00:00 symptom | Päänsärky | 9/10 | 60 min',
+			'line 7: “15” is outside the severity scale of 0 to 10',
+		]);
+	});
+
+	test('a date in three columns is filled down, and unnamed rows share one name', async () => {
+		const file = 'Year\tMonth\tDay\tIntensity\n2026\tMay\t30\t6\n\t\t31\t1\n\t6\t2\t8';
+		expect(await resultOf(file, { defaultName: 'Sciatica' })).toEqual([
+			'2026-05-30 12:00 symptom | Sciatica | 6/10',
+			'2026-05-31 12:00 symptom | Sciatica | 1/10',
+			'2026-06-02 12:00 symptom | Sciatica | 8/10',
+		]);
+	});
+
+	test.each([
+		['Date\n2026-03-14', ['12:00 symptom | Pain']],
+		['2026-03-14,9:30,Cramp,4', ['09:30 symptom | Cramp | 4/10']],
+		['Date,Start,End,Level\n2026-03-14,22:30,1:00,4', ['22:30 symptom | Pain | 4/10 | 150 min']],
+		['Date,Time,Level\n2026-03-14,09:00-11:00,4', ['09:00 symptom | Pain | 4/10 | 120 min']],
+		['Started,Recovered\n2026-03-14 9:00,2026-03-14 10:15', ['09:00 symptom | Pain | 75 min']],
+		['Date,Level,Duration (hours)\n2026-03-14,4,"1,5"', ['12:00 symptom | Pain | 4/10 | 90 min']],
+		['Date,Level,Duration\n2026-03-14,4,all day', ['12:00 symptom | Pain | 4/10 | Duration: all day']],
+		['Date,Symptom,Severity\n2026-03-14,Gout,Severe', ['12:00 symptom | Gout | 8/10']],
+		['Date,Symptom,Severity (1-5)\n2026-03-14,Gout,3', ['12:00 symptom | Gout | 6/10']],
+		['Date,Symptom,Severity\n2026-03-14,Gout,1/4', ['12:00 symptom | Gout | 3/10']],
+		['Date,Symptom,Severity\n2026-03-14,Gout,0.2', ['12:00 symptom | Gout | 1/10']],
+		['Date,Symptoms,Triggers\n2026-03-14,Gout,beer', ['12:00 symptom | Gout | Triggers: beer']],
+		['Date,Name,Dose,Unit\n2026-03-14,Zomig,2.5,mg', ['12:00 medication | Zomig | 2.5 mg']],
+		['Date,Type,Name,Severity\n2026-03-14,Meds,Zomig,7', ['12:00 medication | Zomig | Severity: 7']],
+		[
+			'Date,Severity,Medication,Dose\n2026-03-14,7,Zomig,5 mg',
+			['12:00 symptom | Pain | 7/10', '12:00 medication | Zomig | 5 mg'],
+		],
+		[
+			'Date,Medication,Dose\n2026-03-14,"Zomig, Advil",5 mg',
+			['12:00 medication | Zomig', '12:00 medication | Advil', '12:00 note | Amount: 5 mg'],
+		],
+		[
+			'Timestamp,Date,Level\n2026-03-15 08:12:44,2026-03-14,4',
+			['12:00 symptom | Pain | 4/10'],
+		],
+	])('%j', async (file, expected) => {
+		expect(await resultOf(file)).toEqual(expected.map((line) => `2026-03-14 ${line}`));
+	});
+});
+
+describe('a row for each day', () => {
+	test('each column makes its own entries, and a day of zeros has no symptoms', async () => {
+		expect(await resultOf(DAY_SHEET, { dateOrder: 'monthFirst' })).toEqual([
+			'2026-10-05 12:00 symptom | Migraine | 6/10',
+			'2026-10-05 12:00 food | rice',
+			'2026-10-05 12:00 food | fish',
+			'2026-10-05 12:00 medication | Ibuprofen | 400 mg',
+			'2026-10-06 12:00 symptom | No symptoms | 0/10',
+			'2026-10-06 12:00 food | porridge',
+			'2026-10-06 12:00 note | felt fine',
+			'2026-10-07 12:00 symptom | Bloating | 3/10',
+			'2026-10-05 steps | 7450',
+			'2026-10-06 steps | 9020',
+		]);
+	});
+
+	test('ticks and counts name their column', async () => {
+		const file = 'Date,Nausea?,Coffee (cups),Yoga (min)\n2026-03-14,x,2,30\n2026-03-15,no,0,';
+		expect(await resultOf(file)).toEqual([
+			'2026-03-14 12:00 symptom | Nausea',
+			'2026-03-14 12:00 drink | Coffee | 2 cups',
+			'2026-03-14 12:00 activity | Yoga | 30 min',
+			'2026-03-15 12:00 symptom | No symptoms | 0/10',
+		]);
+	});
+
+	test('a day that an attack reaches is not a day with no symptoms', async () => {
+		const file = 'Date,Time,Level,Duration\n2026-03-14,22:00,5,6 h\n2026-03-15,,0,';
+		expect(await resultOf(file)).toEqual(['2026-03-14 22:00 symptom | Pain | 5/10 | 360 min']);
+	});
+
+	test.each([
+		['Bedtime,Wake time', '23:00,7:00', '2026-03-29 07:00 sleep | 7 h'],
+		['Bedtime,Woke up,Sleep quality', '12:30 am,8 am,4', '2026-03-29 08:00 sleep | 6.5 h | 4/5'],
+		['Bedtime,Hours slept', '22:00,3', '2026-03-29 01:00 sleep | 3 h'],
+		['Sleep', '"7,5"', '2026-03-29 12:00 sleep | 7.5 h'],
+		['Sleep (min)', '390', '2026-03-29 12:00 sleep | 6.5 h'],
+		['Sleep quality (1-10)', '4', '2026-03-29 12:00 note | Sleep quality: 2 of 5'],
+		['Bedtime,Wake time', '11:00,7:00', 'line 2: Its sleep would last over 16 hours. Write its times with am and pm'],
+	])('the night of a clock change, as %s: %s', async (headings, cells, expected) => {
+		expect(await resultOf(`Date,${headings}\n2026-03-29,${cells}`)).toEqual([expected]);
+	});
+});
+
+describe('choices', () => {
+	const file = 'Päivä,Kahvi,Särky\n2026-03-14,2,3';
+
+	test('a column takes another role, and the scale another top', async () => {
+		expect(await resultOf(file, { roles: { '0:1': 'drink' }, scaleTop: 5 })).toEqual([
+			'2026-03-14 12:00 drink | Kahvi | 2',
+			'2026-03-14 12:00 symptom | Särky | 6/10',
+		]);
+	});
+
+	test('a name is left out, and stays on the list to be taken back', async () => {
+		const { names, additions } = await planOf(file, { names: { 'symptom:kahvi': 'none' } });
+		expect(names.map(({ name }) => name)).toEqual(['Kahvi', 'Särky']);
+		expect(additions.entries.map(({ name }) => name)).toEqual(['Särky']);
+	});
+
+	test('a role that only one column can have leaves its old column', async () => {
+		const { columns } = await planOf(file);
+		expect(withRole({}, columns, columns[1], 'date')).toEqual({ '0:0': 'unused', '0:1': 'date' });
+	});
+});
+
+test('long text continues in the note, and a long note in another, with no word lost', async () => {
+	const words = (count, stem) => Array.from({ length: count }, (_, at) => `${stem}${at}`).join(' ');
+	const [name, note] = [words(20, 'dish'), words(300, '😖note')];
+	const { entries } = (await planOf(`Date,Food,Note\n2026-03-14,${name},${note}`)).additions;
+	expect(entries.map(({ category }) => category)).toEqual(['food', 'note', 'note']);
+	const kept = [entries[0].name, ...entries.map((entry) => entry.note)].join(' ');
+	expect(kept.split(/[\s…]+/)).toEqual(`${name} ${note}`.split(' '));
+});
+
+test.each([
+	['2026-02-30,9:00,4,,', '“2026-02-30” is not a date'],
+	['2026-03-15,25:00,4,,', '“25:00” is not a time'],
+	['2026-03-15,9:00,-1,,', '“-1” is outside the severity scale of 0 to 10'],
+	['2026-03-15,9:00,#REF!,,', '“#REF!” is not a severity'],
+	['2026-03-15,9:00,4,1.5,', '“1.5” is not a duration, such as 90 min or 1.5 h'],
+	['2026-03-15,9:00,4,40 days,', '“40 days” is longer than 31 days'],
+	['2026-03-15,9:00,4,,200001', '“200001” is not a step count from 0 to 200,000'],
+	['2027-01-06,11:01,4,,', 'It is in the future'],
+	['2027-01-07,,,,100', 'It is in the future'],
+	['2027-01-06,,4,,', 'It has no time, so it goes to noon today. Import it again after then'],
+	[',Total,8,,', '“Total” is not a date'],
+])('the row %j is left out, and the others are not', async (row, reason) => {
+	const good = '2026-03-14,9:00,4,30,100';
+	const { additions } = await planOf(`Date,Time,Level,Duration,Steps\n${good}\n${row}\n${good}`);
+	expect(additions.leftOut).toMatchObject([{ line: 3, reason }]);
+	expect(additions.entries).toHaveLength(2);
+});
