@@ -47,7 +47,12 @@ describe('our own CSV', () => {
 
 	test('adds nothing to the diary that wrote it', async () => {
 		const { additions } = await (await open(await exported())).plan({});
-		expect(additions).toMatchObject({ entries: [], steps: [], leftOut: [], rows: { added: 0, empty: 0 } });
+		expect(additions).toMatchObject({
+			entries: [],
+			steps: [],
+			leftOut: [],
+			rows: { added: 0, empty: 0 },
+		});
 	});
 
 	test('comes out of an empty diary as the same file', async () => {

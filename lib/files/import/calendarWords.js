@@ -6,7 +6,7 @@ const LANGUAGES = ['en', 'de', 'fr', 'es', 'it', 'pt', 'nl', 'sv', 'da', 'pl', '
 const SHORTEST_ABBREVIATION = 3;
 
 /**
- * Makes a function from a word or its abbreviation to its number from 1, or null. The names are
+ * Makes a function from a folded word or its abbreviation to its number from 1, or null. The names are
  * fetched on first use, because making a date format is slow on a phone.
  */
 function numbering(format, dates) {
@@ -27,7 +27,7 @@ function numbering(format, dates) {
 	}
 	return (word) => {
 		numbers ??= learnNames();
-		const matches = numbers.get(word) ?? numbers.get(foldText(word));
+		const matches = numbers.get(word);
 		return matches?.length === 1 ? matches[0] : null;
 	};
 }

@@ -41,6 +41,9 @@ const numberReader = (read) => (text) => {
 
 export const decimalIn = numberReader(typedDecimal);
 
+/** Whether a cell under a name says that there was none of it. */
+export const isAbsent = (text) => isNo(text) || decimalIn(text) === 0;
+
 export const wholeNumberIn = numberReader(typedWholeNumber);
 
 export const minutesIn = numberReader((text) =>

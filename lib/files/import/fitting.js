@@ -4,14 +4,19 @@ import { textUpTo } from '../../../schemas/fields.js';
 import { entryFields } from '../../diary/entries.js';
 import { piecesOf } from '../../diary/pieces.js';
 
+/**
+ * An entry's values at any size, with `occurredAt` in milliseconds and its note as `notes`, a list of
+ * lines in which some may be empty.
+ * @typedef {object} Values
+ */
+
 const MORE = '…';
 
 /** Makes the function that parts text into what fits a limit and the rest, at a space if it can. */
 function cutter(limit) {
 	const schema = textUpTo(limit);
 	return (text) => {
-		if (!text || text.length <= limit) return [text];
-		if (text.length <= 4 * limit && schema.safeParse(text).success) return [text];
+		if (schema.safeParse(text).success) return [text];
 		const head = text.slice(0, limit - MORE.length).replace(/[\ud800-\udbff]$/, '');
 		const space = Math.max(head.lastIndexOf(' '), head.lastIndexOf('\n'));
 		const at = space > limit / 2 ? space : head.length;
@@ -19,26 +24,34 @@ function cutter(limit) {
 	};
 }
 
-const cutName = cutter(LIMITS.nameLength);
-const cutAmount = cutter(LIMITS.amountLength);
-const cutBodyArea = cutter(LIMITS.bodyAreaLength);
+const TEXT_FIELDS = ['name', 'amount', 'bodyArea'].map((field) => {
+	const limit = LIMITS[`${field}Length`];
+	return { field, limit, cut: cutter(limit) };
+});
 const cutNote = cutter(LIMITS.noteLength);
 
 /**
- * The sets of fields to store for `values`, whose `notes` are lines. A long name, amount or body area
- * continues in the note, a long note in further notes, and a long attack in further pieces.
+ * The sets of fields to store. A long name, amount or body area continues in the note, a long note in
+ * further notes, and a long attack in further pieces.
+ * @param {Values} values
  */
 export function fittedEntries(values) {
-	const [name, restOfName] = cutName(values.name);
-	const [amount, restOfAmount] = cutAmount(values.amount);
-	const [bodyArea, restOfArea] = cutBodyArea(values.bodyArea);
-	const lines = [restOfName, restOfAmount, restOfArea, ...values.notes].filter(Boolean);
-	let [note, rest] = cutNote(lines.join('\n') || null);
-
-	const entries = piecesOf(entryFields({ ...values, name, amount, bodyArea, note }));
-	while (rest) {
-		[note, rest] = cutNote(rest);
-		entries.push(entryFields({ category: 'note', occurredAt: values.occurredAt, note }));
+	const fields = entryFields(values);
+	const lines = [];
+	for (const { field, limit, cut } of TEXT_FIELDS) {
+		if (!(fields[field]?.length > limit)) continue;
+		const [start, rest] = cut(fields[field]);
+		fields[field] = start;
+		lines.push(rest);
 	}
-	return entries;
+	fields.note = lines.concat(values.notes).filter(Boolean).join('\n') || null;
+
+	const more = [];
+	for (let last = fields; last.note?.length > LIMITS.noteLength; last = more.at(-1)) {
+		const [note, rest] = cutNote(last.note);
+		if (!rest) break;
+		last.note = note;
+		more.push(entryFields({ category: 'note', occurredAt: values.occurredAt, note: rest }));
+	}
+	return piecesOf(fields).concat(more);
 }

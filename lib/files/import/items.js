@@ -1,16 +1,18 @@
 // Finds the things that a row names, and hands each the row's details, still as text.
 import { hasField } from '../../../constants/categories.js';
-import { isNo, medicineIn, namesIn, withUnit, wordsOf } from './cells.js';
+import { DiaryError } from '../../errors.js';
+import { isAbsent, isNo, medicineIn, namesIn, withUnit, wordsOf } from './cells.js';
 import { onOneLine } from './excerpt.js';
 import { NAMED_CATEGORIES } from './roles.js';
-import { CATEGORY_WORDS, categoryAmong, NAME_WORDS } from './vocabulary.js';
+import { categoryOf, firstMatch, NAME_WORDS } from './vocabulary.js';
 
 /**
  * @typedef {object} Item
  * @property {string} category
  * @property {string} name
  * @property {string} [value] A rating, an amount or a length, whichever its category takes
- * @property {number} [top] The top of its own column's scale
+ * @property {string} [unit] Of its value
+ * @property {number} [top] Of its own column's scale
  * @property {string} [severity]
  * @property {string} [amount]
  * @property {string} [duration]
@@ -21,97 +23,112 @@ import { CATEGORY_WORDS, categoryAmong, NAME_WORDS } from './vocabulary.js';
  * @property {boolean} [isDenial] Whether it says that there was none, as "No medication" does
  */
 
+export const DETAILS = [
+	{ detail: 'severity', field: 'intensity', label: 'Severity' },
+	{ detail: 'amount', field: 'amount', label: 'Amount' },
+	{ detail: 'duration', field: 'durationMin', label: 'Duration' },
+	{ detail: 'bodyArea', field: 'bodyArea', label: 'Body area' },
+];
+
+const MOST_ITEMS = 500;
 const DENIAL = /^(?:no|keine?|aucune?|pas de|sin|nessuna?|geen) (.+)$/;
 
-function isDenial(name) {
-	const denied = DENIAL.exec(wordsOf(name))?.[1];
-	return (
-		isNo(name) || denied === 'pain' || Boolean(denied && categoryAmong(CATEGORY_WORDS, denied))
-	);
-}
-
-/** The category of a name that comes with none. */
-const likelyCategory = (name) => categoryAmong(NAME_WORDS, wordsOf(name));
-
-function namedItem(category, written, { app, remembered }) {
-	if (app.isExact) return { category, name: written };
+function aboutName(written) {
 	const name = onOneLine(written);
-	if (remembered(isDenial, name)) return { category, name, isDenial: true };
-	return category === 'medication' ? { category, ...medicineIn(name) } : { category, name };
+	const words = wordsOf(name);
+	const denied = DENIAL.exec(words)?.[1];
+	return {
+		name,
+		isDenial:
+			isNo(name) || Boolean(denied && (categoryOf(denied) || NAME_WORDS.symptom.test(denied))),
+		likelyCategory: firstMatch(NAME_WORDS, words),
+		medicine: medicineIn(name),
+	};
 }
 
-function listedItems({ column, text, names, note }, context) {
+/** With a dose in a cell of its own, a strength in a medicine's name is part of the name. */
+function namedItem(category, about, hasOwnDose) {
+	const { name, amount } = category === 'medication' && !hasOwnDose ? about.medicine : about;
+	return { category, name, amount, isDenial: about.isDenial };
+}
+
+function listedItems({ column, text, names, note }, record, { remembered }) {
 	const { role: category, name, top } = column;
 	if (column.holdsValues && !names) {
 		const unit = category === 'activity' ? column.timeUnit : column.unit;
-		return [{ category, name, value: text, unit, top }];
+		return { category, name, value: text, unit, top };
 	}
-	return (names ?? namesIn(text)).map((each) => ({ ...namedItem(category, each, context), note }));
+	return (names ?? namesIn(text)).map((written) =>
+		Object.assign(namedItem(category, remembered(aboutName, written), record.amount), { note }),
+	);
 }
 
-function subjectsOf(record, category, context) {
-	const { name, names = name ? [name] : [], severity, value, unit, amount } = record;
-	return names.map((each) => {
-		const guess = severity ? 'symptom' : context.remembered(likelyCategory, each);
-		const item = namedItem(category ?? guess ?? context.usualCategory, each, context);
-		// With a dose of its own, a strength in the name is part of the name.
-		const isWhole = item.amount && (amount ?? value);
-		const whole = isWhole ? { category: item.category, name: onOneLine(each) } : item;
-		return Object.assign(whole, { value, unit, isSubject: true });
+function namedSubjects(record, { app, remembered, usualCategory }) {
+	const { name, names = name ? [name] : [], value, unit } = record;
+	return names.map((written) => {
+		const about = app.isExact ? { name: written } : remembered(aboutName, written);
+		const category =
+			record.category ?? (record.severity ? 'symptom' : (about.likelyCategory ?? usualCategory));
+		const item = namedItem(category, about, app.isExact || record.amount || value);
+		return Object.assign(item, { value, unit });
 	});
 }
 
-/**
- * @param {string} [category] What the row's category column says
- * @returns {{ items: Item[], leftOver: string[] }} `leftOver` are details that nothing could take.
- */
-export function itemsOf(record, category, context) {
-	const isNamedKind = !category || NAMED_CATEGORIES.includes(category);
-	const subjects = isNamedKind ? subjectsOf(record, category, context) : [];
-	const listed = record.lists.flatMap((list) => listedItems(list, context));
-	const present = listed.filter((item) => !item.isDenial);
-	const takers = (field) => present.filter((item) => hasField(item.category, field));
+/** What a row with no name of its own is about: the symptoms that it lists, or one unnamed. */
+function impliedSubjects(record, present, { app, defaultName, isListOfAttacks }) {
+	const { category = 'symptom', value } = record;
+	const lacksName = NAMED_CATEGORIES.includes(category) && category !== 'symptom';
+	if (lacksName && present.length === 0) throw new DiaryError('It has no name');
+	if (category !== 'symptom') return [];
 
-	if (subjects.length === 0 && !record.names && (category ?? 'symptom') === 'symptom') {
-		const named = takers('intensity').filter((item) => !item.value);
-		const isImplied =
-			record.severity ??
-			record.value ??
-			category ??
-			context.app.defaultName ??
-			(context.isListOfAttacks || (record.duration && !takers('durationMin').length));
-		if (named.length && !context.app.defaultName) {
-			subjects.push(...named.map((item) => Object.assign(item, { isSubject: true })));
-		} else if (isImplied) {
-			const { defaultName: name } = context;
-			subjects.push({
-				category: 'symptom',
-				name,
-				value: record.value,
-				isSubject: true,
-				isUnnamed: true,
-			});
-		}
+	const listed = present.filter((item) => item.category === 'symptom' && !item.value);
+	if (listed.length && !app.defaultName) return listed;
+	const hasLoneDuration =
+		record.duration && !present.some((item) => hasField(item.category, 'durationMin'));
+	const isSymptom =
+		record.severity ||
+		value ||
+		record.category ||
+		hasLoneDuration ||
+		app.defaultName ||
+		isListOfAttacks;
+	return isSymptom ? [{ category, name: defaultName, value, isUnnamed: true }] : [];
+}
+
+/** The items that one of a row's details describes. */
+function receiversOf({ detail, field }, subjects, present) {
+	const takes = (item) => hasField(item.category, field);
+	if (subjects.some(takes)) return subjects.filter(takes);
+
+	const others = present.filter(takes);
+	const medicines = others.filter(({ category }) => category === 'medication');
+	const candidates = medicines.length ? medicines : others;
+	if (candidates.length === 0) return subjects;
+	// One dose beside two medicines belongs to neither for certain.
+	return detail === 'amount' && candidates.length > 1 ? [] : candidates.slice(0, 1);
+}
+
+/** @returns {{ items: Item[], leftOver: string[] }} `leftOver` are details that nothing could take. */
+export function itemsOf(record, context) {
+	const listed = record.lists.flatMap((list) => listedItems(list, record, context));
+	const present = listed.filter(({ isDenial, value }) => !isDenial && !(value && isAbsent(value)));
+	const subjects =
+		record.name || record.names
+			? namedSubjects(record, context)
+			: impliedSubjects(record, present, context);
+	if (subjects.length + present.length > MOST_ITEMS) {
+		throw new DiaryError(`It names more than ${MOST_ITEMS} things`);
 	}
+	for (const item of subjects) item.isSubject = true;
 
 	const leftOver = [];
-	function handOut(detail, text, field, label) {
-		if (text === undefined) return;
-		const fitting = subjects.filter((item) => hasField(item.category, field));
-		const others = takers(field).filter((item) => !item[detail] && item.value !== '0');
-		const medicines = others.filter((item) => item.category === 'medication');
-		const candidates = medicines.length ? medicines : others;
-		// One dose beside two medicines belongs to neither for certain.
-		const isShared = detail === 'amount' && candidates.length > 1;
-		const receivers = [fitting, isShared ? [] : candidates.slice(0, 1), isShared ? [] : subjects];
-		const chosen = receivers.find(({ length }) => length);
-		if (!chosen) leftOver.push(`${label}: ${text}`);
-		for (const item of chosen ?? []) item[detail] = text;
+	for (const each of DETAILS) {
+		const { detail, label } = each;
+		if (record[detail] === undefined) continue;
+		const text = withUnit(record[detail], detail === 'amount' && record.unit);
+		const receivers = receiversOf(each, subjects, present);
+		if (receivers.length === 0) leftOver.push(`${label}: ${text}`);
+		for (const item of receivers) item[detail] = text;
 	}
-	handOut('severity', record.severity, 'intensity', 'Severity');
-	handOut('duration', record.duration, 'durationMin', 'Duration');
-	handOut('bodyArea', record.bodyArea, 'bodyArea', 'Body area');
-	handOut('amount', record.amount && withUnit(record.amount, record.unit), 'amount', 'Amount');
-
-	return { items: [...new Set([...subjects, ...listed])], leftOver };
+	return { items: subjects.concat(listed.filter((item) => !item.isSubject)), leftOver };
 }

@@ -2,7 +2,8 @@
 import { isExists } from 'date-fns/isExists';
 import { DAY, MINUTE } from '../../../constants/time.js';
 import { atClock, clockOfMinute, utcDayOf } from '../../days.js';
-import { plainly } from '../../typed.js';
+import { foldText } from '../../text.js';
+import { typedWholeNumber } from '../../typed.js';
 import { monthNumber } from './calendarWords.js';
 
 /**
@@ -35,6 +36,7 @@ const YEAR_FIRST = /^(\d{4})[-/.年] ?(\d\d?)[-/.月] ?(\d\d?)[.日]?$/;
 const EITHER_ORDER = new RegExp(String.raw`^(\d\d?)[-/. ] ?(\d\d?)[-/. ] ?${YEAR}$`);
 const NAMED_SECOND = new RegExp(`^${DAY_NUMBER}${GAP}${WORD}${GAP}${YEAR}$`);
 const NAMED_FIRST = new RegExp(String.raw`^${WORD}${GAP}${DAY_NUMBER}[\s.,/-]+${YEAR}$`);
+const YEAR_THEN_NAME = new RegExp(String.raw`^(\d{4})${GAP}${WORD}${GAP}${DAY_NUMBER}\.?$`);
 const WEEKDAY = /^[^\d\s]+ |,? \(?[^\d\s]+\)?$/;
 
 function dayFrom(year, month, date) {
@@ -51,6 +53,7 @@ const DATE_FORMS = [
 	[YEAR_FIRST, (year, month, date) => eitherWay(dayFrom(year, month, date))],
 	[EITHER_ORDER, (a, b, year) => eitherWay(dayFrom(year, b, a), dayFrom(year, a, b))],
 	[NAMED_SECOND, (date, word, year) => eitherWay(dayFrom(year, monthNumber(word), date))],
+	[YEAR_THEN_NAME, (year, word, date) => eitherWay(dayFrom(year, monthNumber(word), date))],
 	[NAMED_FIRST, (word, date, year) => eitherWay(dayFrom(year, monthNumber(word), date))],
 ];
 
@@ -73,7 +76,10 @@ function timeIn([, hours, minutes = 0, seconds, half, zone, sign, zoneHours = 0,
 const tidied = (text) =>
 	text.length > LONGEST_MOMENT
 		? ''
-		: plainly(text)
+		: foldText(text)
+				.replace(/[٠-٩۰-۹०-९]/g, (digit) => typedWholeNumber(digit))
+				.replace(/[\u200e\u200f]/g, '')
+				.trim()
 				.replace(/\s+/g, ' ')
 				.replace(/ ?(uhr|hrs)$/, '');
 

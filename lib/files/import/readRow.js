@@ -1,28 +1,18 @@
 // Turns one row into entries, or throws the reason why it is left out.
-import { CATEGORIES, fieldLabel, hasField } from '../../../constants/categories.js';
 import { LIMITS } from '../../../constants/limits.js';
-import { HOUR } from '../../../constants/time.js';
-import { atClock, clockOf, toIso } from '../../days.js';
+import { MINUTE } from '../../../constants/time.js';
+import { toIso } from '../../days.js';
 import { isTooFarAhead } from '../../diary/entries.js';
-import { LONGEST_EPISODE_DAYS } from '../../diary/episodes.js';
 import { DiaryError } from '../../errors.js';
 import { formatCount } from '../../words.js';
-import {
-	decimalIn,
-	isNo,
-	isYes,
-	minutesIn,
-	ratingIn,
-	refuse,
-	wholeNumberIn,
-	withUnit,
-} from './cells.js';
-import { categoryOf } from './columns.js';
+import { refuse, wholeNumberIn } from './cells.js';
 import { fittedEntries } from './fitting.js';
 import { itemsOf } from './items.js';
+import { readItem } from './readItem.js';
 import { NAMED_CATEGORIES } from './roles.js';
-import { rescaled } from './scales.js';
+import { readRating } from './scales.js';
 import { minutesToEnd, readSleepSpan, readStart } from './times.js';
+import { categoryOf } from './vocabulary.js';
 
 /**
  * What one row holds.
@@ -31,181 +21,123 @@ import { minutesToEnd, readSleepSpan, readStart } from './times.js';
  * @property {number} instant
  * @property {object[]} entries Their fields
  * @property {number} [steps]
- * @property {boolean} [isFine] Whether it rates a symptom 0
- * @property {number} [loneQuality] A sleep quality that came without its sleep
+ * @property {boolean} isFine Whether it rates a symptom 0
+ * @property {?number} [loneQuality] A sleep quality that came without its sleep
  */
 
-function ratingOf(text, scaleTop, newTop, what) {
-	const { value, top = scaleTop } = ratingIn(text) ?? refuse(text, `is not a ${what}`);
-	if (value < 0 || value > top) refuse(text, `is outside the ${what} scale of 0 to ${top}`);
-	return rescaled(value, top, newTop);
-}
+const labelled = (...parts) => parts.filter(Boolean).join(': ');
 
-function intensityOf(text, top, context) {
-	if (text === undefined || isYes(text)) return null;
-	if (isNo(text)) return 0;
-	if (!top) context.noteRating(text);
-	return ratingOf(text, top ?? context.scaleTop, LIMITS.intensity, 'severity');
-}
+/**
+ * A record with its category as a key. Under one that takes no name, its cells move to the roles
+ * that they have there. A category that the diary lacks, such as "Weather", makes a note.
+ */
+function underCategory(record, { app, remembered }) {
+	if (!record.category) return record;
+	const category = remembered(categoryOf, record.category);
+	if (NAMED_CATEGORIES.includes(category)) return Object.assign(record, { category });
 
-function durationOf(text) {
-	const minutes = minutesIn(text);
-	if (minutes === null || minutes < 0) refuse(text, 'is not a duration, such as 90 min or 1.5 h');
-	if (minutes > LONGEST_EPISODE_DAYS * LIMITS.durationMin) {
-		refuse(text, `is longer than ${LONGEST_EPISODE_DAYS} days`);
+	const { name, value, amount, ...rest } = record;
+	if (category === 'steps') return { ...rest, category, steps: record.steps ?? amount ?? value };
+	if (category !== 'sleep') {
+		const line = labelled(!category && record.category, name, value);
+		return { ...rest, category: 'note', amount, notes: [line, ...record.notes] };
 	}
-	return minutes;
+	const { duration, end, sleepLength = duration ?? value ?? amount, ...night } = rest;
+	if (app.isExact && !sleepLength) throw new DiaryError('Its sleep has no length');
+	const span = end && { bedtime: record.time, wake: end, isDatedByBedtime: true };
+	return { ...night, ...span, category, sleepLength, notes: [name, ...record.notes] };
 }
 
-const VALUE_MEANS = { symptom: 'severity', activity: 'duration' };
-const DETAIL_FIELDS = [
-	['severity', 'intensity', 'Severity'],
-	['amount', 'amount', 'Amount'],
-	['duration', 'durationMin', 'Duration'],
-	['bodyArea', 'bodyArea', 'Body area'],
-];
-
-/** An item's values for an entry, or null when the row says that it did not happen. */
-function valuesOf(item, context) {
-	const { category, name, value } = item;
-	if (item.isDenial || (value && (isNo(value) || decimalIn(value) === 0))) return null;
-
-	const notes = [];
-	if (value && !isYes(value)) {
-		const detail = VALUE_MEANS[category] ?? 'amount';
-		const text = withUnit(value, category !== 'symptom' && item.unit);
-		if (item[detail]) notes.push(text);
-		else item[detail] = text;
-	}
-	for (const [detail, field, label] of DETAIL_FIELDS) {
-		const text = item[detail];
-		// "All day" or "2-3 hours" is worth keeping, though it is no one number of minutes.
-		const isVague = detail === 'duration' && /[a-z]/i.test(text ?? '') && minutesIn(text) === null;
-		if (text === undefined || (hasField(category, field) && !isVague)) continue;
-		notes.push(`${label}: ${text}`);
-		item[detail] = undefined;
-	}
-	if (category === 'note') return { category, notes: [name, ...notes, item.note] };
-
-	const intensity = intensityOf(item.severity, item.top, context);
-	const durationMin = item.duration && durationOf(item.duration);
-	if (intensity === 0 && !durationMin && !context.app.keepsZeros) return null;
-	const { amount, bodyArea } = item;
-	return { category, name, amount, intensity, durationMin, bodyArea, notes: [...notes, item.note] };
-}
-
-function stepsOf(text, { app }) {
-	if (text === undefined) return undefined;
-	const count = wholeNumberIn(text);
+function readSteps({ steps }, { app }) {
+	if (steps === undefined) return undefined;
+	const count = wholeNumberIn(steps);
 	if (count === null || count < 0 || count > LIMITS.steps) {
-		refuse(text, `is not a step count from 0 to ${formatCount(LIMITS.steps)}`);
+		refuse(steps, `is not a step count from 0 to ${formatCount(LIMITS.steps)}`);
 	}
 	return count === 0 && app.skipsZeroSteps ? undefined : count;
 }
 
-/** A row whose category takes no name, with its cells moved to the roles that they have there. */
-function underCategory(record, category, app) {
-	const { name, value, amount, duration, notes } = record;
-	const cleared = { ...record, name: undefined, value: undefined, amount: undefined };
-	if (category === 'steps') return { ...cleared, steps: record.steps ?? amount ?? value };
-	if (category === 'sleep') {
-		const span = record.end && { bedtime: record.time, wake: record.end, end: undefined };
-		const sleepLength = record.sleepLength ?? duration ?? value ?? amount;
-		if (app.isExact && !sleepLength) throw new DiaryError('Its sleep has no length');
-		return { ...cleared, duration: undefined, sleepLength, ...span, notes: [name, ...notes] };
-	}
-	const label = category ? name : [record.category, name].filter(Boolean).join(': ');
-	return { ...cleared, amount, notes: [[label, value].filter(Boolean).join(': '), ...notes] };
+const readQuality = ({ sleepQuality }, { qualityTop }) =>
+	(sleepQuality && readRating(sleepQuality, qualityTop, LIMITS.sleepQuality, 'sleep quality')) ||
+	null;
+
+function readSleep(record, start, context) {
+	const span = readSleepSpan(record, start, context);
+	return (
+		span && {
+			category: 'sleep',
+			occurredAt: span.end,
+			notes: [],
+			sleepStart: toIso(span.start),
+			sleepEnd: toIso(span.end),
+			sleepQuality: readQuality(record, context),
+		}
+	);
 }
 
-/** Our own rows are in time order, which tells the two passes of a repeated hour apart. */
-function inOrder(start, previous) {
-	if (!(start.instant < previous)) return start;
-	const instant = atClock(start.day, clockOf(start.instant), start.instant + HOUR);
-	return instant >= previous ? { ...start, instant } : start;
+/** The values that a row's items `made`, the first that it is about, and what else it says. */
+function readItems(record, start, context) {
+	const { items, leftOver } = itemsOf(record, context);
+	const read = { made: [], subject: null, isFine: false, notes: [...record.notes, ...leftOver] };
+	let isWanted;
+	for (const item of items) {
+		const isKept = item.isDenial || context.applyNameChoice(item);
+		if (item.isSubject) isWanted ||= isKept;
+		if (!isKept) continue;
+
+		const values = readItem(item, start.instant, context);
+		if (values) read.made.push(values);
+		else if (item.category === 'symptom') read.isFine = true;
+		if (item.isSubject) read.subject ??= values;
+	}
+	// The notes about something that was left out go with it.
+	if (isWanted === false) read.notes = [];
+	return read;
 }
 
-function refuseFuture({ day, instant, entries, isFine }, isTimed, { now, today, yesterday }) {
-	const isAhead = (time) => isTooFarAhead(time, now);
-	if (
-		entries.some(
-			(entry) => entry.occurredAt > yesterday && isAhead(Date.parse(entry.occurredAt)),
-		) ||
-		(isFine && isAhead(instant)) ||
-		(day > today && isAhead(instant))
-	) {
-		throw new DiaryError(
-			day === today && !isTimed
-				? 'It has no time, so it goes to noon today. Import it again after then'
-				: 'It is in the future',
-		);
-	}
+function refuseFuture(start, latest, { now, today }) {
+	if (!isTooFarAhead(latest, now)) return;
+	throw new DiaryError(
+		start.day === today && latest === start.instant && !start.isTimed
+			? 'It has no time, so it goes to noon today. Import it again after then'
+			: 'It is in the future',
+	);
 }
 
 /** @returns {Reading} */
 export function readRow(written, context) {
-	const { app } = context;
-	const known = written.category && context.remembered(categoryOf, written.category);
-	const category = written.category && (known ?? 'note');
-	const isNamed = !category || NAMED_CATEGORIES.includes(category);
-	const record = isNamed ? written : underCategory(written, known, app);
-	if (
-		category &&
-		isNamed &&
-		!(record.name || record.names || CATEGORIES[category].defaultName) &&
-		!record.lists.length
-	) {
-		throw new DiaryError(`It has no ${fieldLabel(category, 'name').toLowerCase()}`);
+	const record = underCategory(written, context);
+	const start = readStart(record, context);
+	if ((record.end || record.endDate) && !record.duration) {
+		const minutes = minutesToEnd(record, start, context);
+		record.duration = minutes && `${minutes} min`;
 	}
-
-	const start = inOrder(readStart(record, context), app.isExact && context.previousInstant);
-	if (record.end || record.endDate) {
-		const minutes = record.duration ? undefined : minutesToEnd(record, start, context);
-		if (minutes) record.duration = `${minutes} min`;
-	}
-	const { items, leftOver } = itemsOf(record, category, context);
-	const wanted = items.filter((item) => item.isDenial || context.applyNameChoice(item));
-	const reading = { day: start.day, instant: start.instant, steps: stepsOf(record.steps, context) };
-
-	const made = [];
-	let subject;
-	for (const item of wanted) {
-		const values = valuesOf(item, context);
-		if (values) made.push(Object.assign(values, { occurredAt: start.instant }));
-		else if (item.category === 'symptom') reading.isFine = true;
-		if (item.isSubject) subject ??= values;
-	}
-
-	const hasSleep = record.bedtime ?? record.wake ?? record.sleepLength;
-	const span = hasSleep && readSleepSpan(record, start, context);
-	const sleepQuality =
-		record.sleepQuality &&
-		(ratingOf(record.sleepQuality, context.qualityTop, LIMITS.sleepQuality, 'sleep quality') ||
-			null);
-	if (span) {
-		const [sleepStart, sleepEnd] = [toIso(span.start), toIso(span.end)];
-		made.push({
-			category: 'sleep',
-			occurredAt: span.end,
-			sleepStart,
-			sleepEnd,
-			sleepQuality,
-			notes: [],
-		});
-	} else reading.loneQuality = sleepQuality;
+	const { made, subject, isFine, notes } = readItems(record, start, context);
+	const sleep = readSleep(record, start, context);
+	if (sleep) made.push(sleep);
 
 	// A row's notes go with what it is about. If it is about several things, they stand alone.
-	const notes = [...record.notes, ...leftOver].filter(Boolean);
-	const isSubjectLeftOut =
-		items.some((item) => item.isSubject) && !wanted.some((item) => item.isSubject);
-	const holder =
-		category !== 'note' && (subject ?? (made.length === 1 && !reading.isFine && made[0]));
+	const isNote = record.category === 'note';
+	const holder = !isNote && (subject ?? (made.length === 1 && !isFine && made[0]));
 	if (holder) holder.notes.push(...notes);
-	else if ((notes.length && !isSubjectLeftOut) || (app.isExact && category === 'note')) {
+	else if (notes.some(Boolean) || (isNote && context.app.isExact)) {
 		made.push({ category: 'note', occurredAt: start.instant, notes });
 	}
 
-	reading.entries = made.flatMap(fittedEntries);
-	refuseFuture(reading, start.isTimed, context);
-	return reading;
+	const entries = [];
+	if (isFine || start.day > context.today) refuseFuture(start, start.instant, context);
+	for (const values of made) {
+		// The later pieces of a long attack are entries too.
+		const reach = values.durationMin > LIMITS.durationMin ? values.durationMin * MINUTE : 0;
+		refuseFuture(start, values.occurredAt + reach, context);
+		entries.push(...fittedEntries(values));
+	}
+	return {
+		day: start.day,
+		instant: start.instant,
+		entries,
+		steps: readSteps(record, context),
+		isFine,
+		loneQuality: sleep ? null : readQuality(record, context),
+	};
 }

@@ -21,6 +21,7 @@ import { settleDays } from './wholeDays.js';
  * @property {Object<string, string>} [names] A category, or 'none' to leave out, by a name's `key`
  * @property {'dayFirst'|'monthFirst'} [dateOrder]
  * @property {number} [scaleTop]
+ * @property {'before'|'after'} [night] Whether a sleep with no dates of its own came before its row's day
  * @property {string} [defaultName] For symptoms that the file does not name
  */
 
@@ -48,6 +49,7 @@ function tableFacts(columns) {
 		isListOfAttacks:
 			columns.every(({ role }) => role in ROLE_GROUPS.When) ||
 			(has(...ABOUT_AN_ATTACK) && hasOnly(...ABOUT_AN_ATTACK, 'note', 'remark')),
+		// A spreadsheet adds 00:00 to dates that have no time.
 		midnightIsBlank: date?.samples.map(dateCell).every(isBareMidnight),
 		qualityTop: quality[0]?.top ?? likelyTop(ratingsIn(quality), QUALITY_TOPS),
 		usualCategory: has('amount') && !has('severity') ? (isDose ? 'medication' : 'food') : 'symptom',
@@ -93,7 +95,7 @@ export async function readSheet({ app, tables: found }, choices, now, onProgress
 	const usualName = app.defaultName ?? CATEGORIES.symptom.defaultName;
 	const names = new Map();
 	const ignored = new Set();
-	const seen = { highestRating: null, usualName: null };
+	const seen = { highestRating: null, usualName: null, hasUndatedSleep: false };
 
 	const remembered = memory();
 	const shared = {
@@ -105,6 +107,10 @@ export async function readSheet({ app, tables: found }, choices, now, onProgress
 		scaleTop,
 		defaultName: choices.defaultName?.trim() || usualName,
 		remembered,
+		askNight() {
+			seen.hasUndatedSleep = true;
+			return choices.night;
+		},
 		noteRating(text) {
 			const rating = decimalIn(text);
 			if (rating !== null) seen.highestRating = Math.max(seen.highestRating, rating);
@@ -138,8 +144,9 @@ export async function readSheet({ app, tables: found }, choices, now, onProgress
 				const record = recordOf(source.cells);
 				if (record.ignored) ignored.add(record.ignored);
 				const reading = readRow(record, context);
-				context.previousInstant = record.time && reading.instant;
-				return Object.assign(reading, { source });
+				context.previousInstant = record.time ? reading.instant : undefined;
+				reading.source = source;
+				return reading;
 			} catch (error) {
 				if (!(error instanceof DiaryError)) throw error;
 				return { source, entries: [], problem: error.message };

@@ -22,10 +22,12 @@ const CLOCK = String.raw`(\d\d?[:.]\d\d(?: ?[ap]m)?|\d\d? ?[ap]m)`;
 const TIME_RANGE = new RegExp(`^${CLOCK} ?(?:-|–|to) ?${CLOCK}$`, 'i');
 
 const cleaned = (text) =>
-	text
-		.replace(INVISIBLE, '')
-		.replace(/\r\r?\n|\r/g, '\n')
-		.trim();
+	/[^ -~]/.test(text)
+		? text
+				.replace(INVISIBLE, '')
+				.replace(/\r\r?\n|\r/g, '\n')
+				.trim()
+		: text;
 
 const capitalised = (text) => text[0].toUpperCase() + text.slice(1);
 

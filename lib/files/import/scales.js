@@ -1,5 +1,6 @@
 // Other apps' rating scales, and how they become the diary's.
 import { LIMITS } from '../../../constants/limits.js';
+import { ratingIn, refuse } from './cells.js';
 
 export const SEVERITY_TOPS = [3, 4, 5, 10, 100];
 
@@ -8,8 +9,14 @@ const LONGEST_LISTED_SCALE = 5;
 const STRAY_SHARE = 1 / 3;
 
 /** A rating on a scale to `newTop`. Anything above 0 stays above 0. */
-export const rescaled = (value, top, newTop) =>
-	value && Math.max(1, Math.round((value * newTop) / top));
+const rescaled = (value, top, newTop) => value && Math.max(1, Math.round((value * newTop) / top));
+
+/** A cell's rating, moved from its scale to one that ends at `newTop`. `what` names it in a refusal. */
+export function readRating(text, scaleTop, newTop, what) {
+	const { value, top = scaleTop } = ratingIn(text) ?? refuse(text, `is not a ${what}`);
+	if (value < 0 || value > top) refuse(text, `is outside the ${what} scale of 0 to ${top}`);
+	return rescaled(value, top, newTop);
+}
 
 /** The lowest of `tops` that holds nearly all of the ratings above 0. */
 export function likelyTop(ratings, tops) {

@@ -4,6 +4,7 @@ import { yieldToScreen } from '../../slices.js';
 import { decodeText } from '../decodeText.js';
 import { castBy, recogniseApp } from './apps.js';
 import { columnsOf } from './columns.js';
+import { withGuessedRoles } from './guess.js';
 import { dateCell } from './moments.js';
 import { findTables } from './tables.js';
 
@@ -71,7 +72,7 @@ export async function openSheet(file) {
 				'This file has more than 1,000 columns. Save it as one table, with a row for each day or event.',
 			);
 		}
-		return { rows: table.rows, columns: columnsOf(table, index, width) };
+		return { rows: table.rows, columns: withGuessedRoles(columnsOf(table, index, width)) };
 	});
 	if (!tables.some(({ columns }) => columns.some(mayHoldDates))) {
 		throw new DiaryError(

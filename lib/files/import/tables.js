@@ -1,6 +1,8 @@
 // Finds the tables in a file's text, among titles, comments and empty rows.
 import Papa from 'papaparse';
 import { sum } from '../../collections.js';
+import { DiaryError } from '../../errors.js';
+import { formatCount } from '../../words.js';
 import { wordsOf } from './cells.js';
 import { momentIn } from './moments.js';
 import { HEADINGS } from './vocabulary.js';
@@ -13,6 +15,8 @@ import { HEADINGS } from './vocabulary.js';
  */
 
 const SEPARATORS = [',', ';', '\t', '|'];
+// More than this would not fit in a phone's memory.
+const MOST_ROWS = 500_000;
 const SAMPLE_LENGTH = 30_000;
 const LONGEST_PREAMBLE = 10;
 const COMMENT = /^#+ \S/;
@@ -35,7 +39,8 @@ function wellFormed(text, separator) {
 }
 
 const cellsOf = (text, delimiter) =>
-	Papa.parse(wellFormed(text, delimiter), { delimiter, newline: '\n' }).data;
+	Papa.parse(wellFormed(text, delimiter), { delimiter, newline: '\n', preview: MOST_ROWS + 1 })
+		.data;
 
 const hasDate = (cells) => cells.some((cell) => momentIn(cell)?.date);
 const hasDateHeading = (cells) => cells.some((cell) => HEADINGS.when.test(wordsOf(cell)));
@@ -55,9 +60,15 @@ const separatorOf = (text) =>
 
 /** @returns {SourceRow[]} */
 function rowsOf(text) {
+	const all = cellsOf(text, separatorOf(text));
+	if (all.length > MOST_ROWS) {
+		throw new DiaryError(
+			`This file has more than ${formatCount(MOST_ROWS)} rows. Save it as several smaller files.`,
+		);
+	}
 	const rows = [];
 	let [line, followsGap] = [1, false];
-	for (const written of cellsOf(text, separatorOf(text))) {
+	for (const written of all) {
 		const cells = written.map((cell) => cell.trim());
 		const isComment = COMMENT.test(cells[0]) && !(cells[1] && hasDateHeading(cells.slice(0, 1)));
 		const isEmpty = isComment || !cells.some(Boolean);

@@ -1,7 +1,7 @@
 // Works out when a row's events and its sleep took place.
 import { LIMITS } from '../../../constants/limits.js';
-import { HOUR, MINUTE } from '../../../constants/time.js';
-import { dayOf, shiftDay } from '../../days.js';
+import { DAY, EARLIEST_DAY, HOUR, MINUTE } from '../../../constants/time.js';
+import { atClock, clockOf, dayOf, dayStart, shiftDay, wallTime } from '../../days.js';
 import { minutesSince } from '../../diary/episodes.js';
 import { DiaryError } from '../../errors.js';
 import { minutesIn, refuse, withUnit } from './cells.js';
@@ -9,25 +9,27 @@ import { dayUnder } from './dateOrder.js';
 import { dateCell, instantOn, timeCell } from './moments.js';
 
 const NOON = { time: 12 * HOUR };
-// Exporters write 1970, or a spreadsheet's 1899, for a date that they do not have.
+// Exporters write the first day of 1970 for a date that they do not have.
 const EARLIEST_REAL_DAY = '1970-01-03';
 // Between bare clock times, a longer night is a bedtime that lacks its "pm".
 const LONGEST_UNDATED_SLEEP = 16 * HOUR;
 const SMALL_HOURS = 6 * HOUR;
 
 /** A cell's `{ day, time, offset }`, any of which may be missing. */
-function readMoment(text, order, read = timeCell) {
+function readMoment(text, context, read = timeCell) {
 	if (text === undefined) return {};
-	const moment = read(text);
+	const moment = context.remembered(read, text);
 	if (read === dateCell && !moment?.date) refuse(text, 'is not a date');
 	if (!moment) refuse(text, 'is not a time');
-	const day = moment.date && dayUnder(moment.date, order);
+	const day = moment.date && dayUnder(moment.date, context.order);
 	if (day === null) refuse(text, 'has its day and month the other way round from the rest');
-	return { day, time: moment.time, offset: moment.offset };
+	// A spreadsheet may write a bare time on its day zero.
+	const isBareTime = read === timeCell && day <= EARLIEST_DAY;
+	return { day: isBareTime ? undefined : day, time: moment.time, offset: moment.offset };
 }
 
-function readDated(text, order, read) {
-	const moment = readMoment(text, order, read);
+function readDated(text, context, read) {
+	const moment = readMoment(text, context, read);
 	if (moment.day < EARLIEST_REAL_DAY) refuse(text, 'is too long ago to be a real date');
 	return moment;
 }
@@ -40,34 +42,45 @@ function nextShowing(moment, start) {
 
 /**
  * When a row took place: its `day`, its `instant`, and whether it is `isTimed` or went to noon.
- * `midnightIsBlank` is for a column in which every date ends in 00:00.
  */
-export function readStart(record, { order, midnightIsBlank }) {
-	const dated = readDated(record.date, order, dateCell);
-	const timed = readMoment(record.time, order);
-	const day = dated.day ?? timed.day ?? eveningBefore(record, order);
+export function readStart(record, context) {
+	const dated = readDated(record.date, context, dateCell);
+	const timed = readMoment(record.time, context);
+	const day = dated.day ?? timed.day ?? eveningBefore(record, context);
 	if (!day) throw new DiaryError('It has no date');
 
-	// A stamp from another real day says when the row was written, not when it happened.
-	const isLaterStamp = timed.day >= EARLIEST_REAL_DAY && timed.day !== day;
-	const hasOwnTime = dated.time !== undefined && !(midnightIsBlank && dated.time === 0);
+	// A stamp from another day says when the row was written, not when it happened.
+	const isLaterStamp = timed.day && timed.day !== day;
+	const hasOwnTime = dated.time !== undefined && !(context.midnightIsBlank && dated.time === 0);
 	const clock = timed.time !== undefined && !isLaterStamp ? timed : hasOwnTime && dated;
-	return { day, instant: instantOn(day, clock || NOON), isTimed: Boolean(clock) };
+	return { day, instant: rowInstant(day, clock || NOON, context), isTimed: Boolean(clock) };
+}
+
+function rowInstant(day, clock, { app, remembered, previousInstant }) {
+	// Counting from midnight is much quicker, and right unless the clocks changed.
+	const counted = remembered(dayStart, day) + clock.time;
+	const isRight = clock.offset === undefined && wallTime(counted) % DAY === clock.time;
+	const instant = isRight ? counted : instantOn(day, clock);
+	if (!(app.isExact && instant < previousInstant)) return instant;
+
+	// Our own rows are in time order, which tells the two passes of a repeated hour apart.
+	const secondPass = atClock(day, clockOf(instant), instant + HOUR);
+	return secondPass >= previousInstant ? secondPass : instant;
 }
 
 /** A row that is only a night is about the day that the night ended: its steps were taken then. */
-function eveningBefore({ bedtime }, order) {
-	const moment = readDated(bedtime, order);
+function eveningBefore({ bedtime }, context) {
+	const moment = readDated(bedtime, context);
 	return moment.time === undefined || !moment.day
 		? moment.day
 		: dayOf(instantOn(moment.day, moment) - SMALL_HOURS);
 }
 
 /** The minutes from a row's start to its end, or undefined when the two do not give a length. */
-export function minutesToEnd(record, start, { order }) {
-	const dated = readDated(record.endDate, order, dateCell);
-	const timed = readMoment(record.end, order);
-	const day = dated.day ?? (timed.day >= EARLIEST_REAL_DAY ? timed.day : undefined);
+export function minutesToEnd(record, start, context) {
+	const dated = readDated(record.endDate, context, dateCell);
+	const timed = readMoment(record.end, context);
+	const day = dated.day ?? timed.day;
 	const clock = [timed, dated].find(({ time }) => time !== undefined);
 	if (!(clock && start.isTimed) && (day ?? start.day) === start.day) return undefined;
 
@@ -96,15 +109,19 @@ function spanBetween(bed, wake, wakeDay) {
 	return span;
 }
 
-function spanOf(record, start, { order, app }) {
-	const [bed, wake] = [record.bedtime, record.wake].map((text) => readDated(text, order));
+function spanOf(record, start, context) {
+	const [bed, wake] = [record.bedtime, record.wake].map((text) => readDated(text, context));
 	const [hasBed, hasWake] = [bed.time !== undefined, wake.time !== undefined];
-	const wakeDay = wake.day ?? start.day;
+	const isUndated = !bed.day && !wake.day && !context.app.isExact && !record.isDatedByBedtime;
+	const isNightAfter = isUndated
+		? context.askNight() === 'after'
+		: record.isDatedByBedtime && bed.time >= wake.time;
+	const wakeDay = wake.day ?? (isNightAfter ? shiftDay(start.day, 1) : start.day);
 	if (hasBed && hasWake) return spanBetween(bed, wake, wakeDay);
 
 	// Our own file writes a sleep of under three minutes as 0.0 hours. Elsewhere 0 is no sleep.
 	const written = sleepLengthOf(record.sleepLength);
-	const length = written === 0 && app.isExact ? MINUTE : written;
+	const length = written === 0 && context.app.isExact ? MINUTE : written;
 	if (!length) {
 		if (hasBed || hasWake)
 			throw new DiaryError(`Its sleep has no ${hasBed ? 'wake time' : 'bedtime'}`);
@@ -114,12 +131,13 @@ function spanOf(record, start, { order, app }) {
 		const bedDay = bed.day ?? shiftDay(wakeDay, bed.time + length >= 24 * HOUR ? -1 : 0);
 		return { start: instantOn(bedDay, bed), end: instantOn(bedDay, bed) + length };
 	}
-	const end = app.isExact ? start.instant : instantOn(wakeDay, hasWake ? wake : NOON);
+	const end = context.app.isExact ? start.instant : instantOn(wakeDay, hasWake ? wake : NOON);
 	return { start: end - length, end };
 }
 
-/** A row's sleep as `{ start, end }`, or null. Bare clock times make a sleep that ends on its day. */
+/** A row's sleep as `{ start, end }`, or null. */
 export function readSleepSpan(record, start, context) {
+	if (!(record.bedtime ?? record.wake ?? record.sleepLength)) return null;
 	const span = spanOf(record, start, context);
 	if (span && span.end <= span.start) throw new DiaryError('Its sleep ends before it starts');
 	if (span && span.end - span.start > LIMITS.sleepHours * HOUR) {

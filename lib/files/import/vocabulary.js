@@ -1,4 +1,6 @@
 // What headings and names usually mean. Each pattern is tested against `wordsOf` some text.
+import { wordsOf } from './cells.js';
+
 const oneOf = (...lines) => new RegExp(`^(${lines.join('|')})$`);
 const holding = (...lines) => new RegExp(`(^| )(${lines.join('|')})( |$)`);
 
@@ -49,8 +51,15 @@ export const NAME_WORDS = {
 	food: holding('dairy|gluten|sugar|chocolate|cheese|bread|eggs?|nuts|spicy|foods?'),
 };
 
-export const categoryAmong = (patterns, words) =>
-	Object.keys(patterns).find((category) => patterns[category].test(words));
+/** The key of the first of `patterns` that some words match. */
+export const firstMatch = (patterns, words) =>
+	Object.keys(patterns).find((key) => patterns[key].test(words));
+
+/** The category that a cell of a category column stands for. */
+export function categoryOf(text) {
+	const words = wordsOf(text);
+	return words === 'pain' ? 'symptom' : firstMatch(CATEGORY_WORDS, words);
+}
 
 const END = 'end(ed)?|stop(ped)?|finish(ed)?|until|recovered|resolved|ende|endzeit|fin|fine|einde';
 
@@ -63,8 +72,7 @@ export const HEADINGS = {
 		'((start|onset|local|event|entry|meal) )?time( of day| started| taken)?|when|start(ed)?|began|onset',
 		'(uhr|start)?zeit|beginn|heure( de debut)?|debut|hora( de inicio)?|inicio|ora|inizio|tijd',
 	),
-	// When a row was written, which a form adds beside the date that the person gave.
-	record: holding('timestamp|created|updated|modified|logged|submitted'),
+
 	timeUnit: oneOf('mins?|minutes|hrs|hours'),
 	year: oneOf('year|yr|jahr|annee|ano|anno|jaar'),
 	month: oneOf('month|monat|mois|mes|mese|maand'),

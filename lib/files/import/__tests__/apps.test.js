@@ -1,4 +1,12 @@
-import { BEARABLE, DAYLIO, FITBIT, MIGRAINE_BUDDY, OURA, SLEEP_CYCLE, VISIBLE } from '@/testing/csvFiles';
+import {
+	BEARABLE,
+	DAYLIO,
+	FITBIT,
+	MIGRAINE_BUDDY,
+	OURA,
+	SLEEP_CYCLE,
+	VISIBLE,
+} from '@/testing/csvFiles';
 import { setZone } from '@/testing/zone';
 import { planOf, resultOf } from './planning';
 
@@ -44,7 +52,8 @@ test('Daylio: moods are notes, and a tag is an activity until it is marked as a 
 });
 
 test('Daylio, early: the year is apart from a date in the language of the phone', async () => {
-	const file = 'year,date,weekday,time,mood,activities,note\n2018,9 października,wtorek,20:00,źle,"",""';
+	const file =
+		'year,date,weekday,time,mood,activities,note\n2018,9 października,wtorek,20:00,źle,"",""';
 	expect(await resultOf(file)).toEqual(['2018-10-09 20:00 note | Mood: źle']);
 });
 
@@ -67,7 +76,10 @@ test('Sleep Cycle: steps go to the day before the night, and impossible nights a
 });
 
 test('Fitbit, in French: only the sections of steps and sleep count', async () => {
-	expect(await resultOf(FITBIT)).toEqual(['2026-04-21 06:00 sleep | 7.3 h', '2026-04-20 steps | 10380']);
+	expect(await resultOf(FITBIT)).toEqual([
+		'2026-04-21 06:00 sleep | 7.3 h',
+		'2026-04-20 steps | 10380',
+	]);
 	expect((await planOf(FITBIT)).additions.rows).toEqual({ added: 2, here: 0, empty: 3 });
 });
 

@@ -20,7 +20,8 @@ describe('how a sheet was saved makes no difference', () => {
 		['2026-03-15', 'Gout', '7', ''],
 	];
 	const [head, first, second] = TABLE.map((cells) => cells.join(','));
-	const joined = (separator, newline = '\n') => TABLE.map((cells) => cells.join(separator)).join(newline);
+	const joined = (separator, newline = '\n') =>
+		TABLE.map((cells) => cells.join(separator)).join(newline);
 
 	test.each(
 		Object.entries({
@@ -91,7 +92,9 @@ async function expectSoundOrRefused(content, choices) {
 	const { entries, steps, rows, leftOut } = (await planOf(content, choices)).additions;
 	for (const fields of entries) entrySchema.parse(stored(fields));
 	for (const { date, count } of steps) dailyStepsSchema.parse(manualSteps(date, count));
-	expect(sum(Object.values(rows)) + leftOut.length).toBe(sum(sheet.tables.map((table) => table.rows.length)));
+	expect(sum(Object.values(rows)) + leftOut.length).toBe(
+		sum(sheet.tables.map((table) => table.rows.length)),
+	);
 }
 
 test('a mangled file, under any roles, is refused or gives valid entries and accounts for every row', async () => {
@@ -101,8 +104,42 @@ test('a mangled file, under any roles, is refused or gives valid entries and acc
 	].join('\r\n');
 	const samples = [ownFile, ...Object.values(files).filter((file) => typeof file === 'string')];
 	const junk = fc.constantFrom(
-		...['', ',', ';', '\t', '"', '""', '\n', '\r', '\n\n', ' ', '-', ':', '/', '.', '|', '(', ')', '#'],
-		...['0', '9', '99999', '1e99', '-1', '0000', '%', 'pm', 'Z', '+14:00', 'None', '\0', '\u0301', '😖'],
+		...[
+			'',
+			',',
+			';',
+			'\t',
+			'"',
+			'""',
+			'\n',
+			'\r',
+			'\n\n',
+			' ',
+			'-',
+			':',
+			'/',
+			'.',
+			'|',
+			'(',
+			')',
+			'#',
+		],
+		...[
+			'0',
+			'9',
+			'99999',
+			'1e99',
+			'-1',
+			'0000',
+			'%',
+			'pm',
+			'Z',
+			'+14:00',
+			'None',
+			'\0',
+			'\u0301',
+			'😖',
+		],
 		...['__proto__', 'constructor', 'x'.repeat(1500), '9999-12-31', '1900-01-01', '24:00', "'="],
 	);
 	const edit = fc.tuple(fc.nat(1000), fc.nat(12), junk);

@@ -2,7 +2,8 @@ import { setZone } from '@/testing/zone';
 import { planOf, resultOf } from './planning';
 
 const fileOf = (...dates) => ['Date\tSeverity', ...dates.map((date) => `${date}\t5`)].join('\n');
-const momentsOf = async (...input) => (await resultOf(...input)).map((line) => line.split(' symptom')[0]);
+const momentsOf = async (...input) =>
+	(await resultOf(...input)).map((line) => line.split(' symptom')[0]);
 
 beforeEach(() => setZone('Europe/Berlin'));
 
@@ -17,7 +18,12 @@ test.each([
 });
 
 test.each([
-	...['2026-03-14T19:30', '14/03/2026 19:30:00', '3/14/26 7:30\u202fPM', 'Mar 14, 2026 at 7:30 p.m.'],
+	...[
+		'2026-03-14T19:30',
+		'14/03/2026 19:30:00',
+		'3/14/26 7:30\u202fPM',
+		'Mar 14, 2026 at 7:30 p.m.',
+	],
 	...['2026-03-14T18:30:00.000Z', '2026-03-15 00:00:00+05:30', '2026-03-14 14:30:00 -0400'],
 	...['2026/03/14 8:30:00 PM GMT+2', '46095.8125', '1773513000'],
 ])('%j is 19:30 in Berlin', async (date) => {
@@ -60,7 +66,9 @@ describe('the order of day and month', () => {
 	});
 
 	test('once known, is never turned round for one row', async () => {
-		expect(await momentsOf(fileOf('1/2/26', '13/2/26', '2/14/26'), { dateOrder: 'dayFirst' })).toEqual([
+		expect(
+			await momentsOf(fileOf('1/2/26', '13/2/26', '2/14/26'), { dateOrder: 'dayFirst' }),
+		).toEqual([
 			'2026-02-01 12:00',
 			'2026-02-13 12:00',
 			'line 4: “2/14/26” has its day and month the other way round from the rest',

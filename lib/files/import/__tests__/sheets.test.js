@@ -33,14 +33,20 @@ describe('a row for each event', () => {
 		['Date,Time,Level\n2026-03-14,09:00-11:00,4', ['09:00 symptom | Pain | 4/10 | 120 min']],
 		['Started,Recovered\n2026-03-14 9:00,2026-03-14 10:15', ['09:00 symptom | Pain | 75 min']],
 		['Date,Level,Duration (hours)\n2026-03-14,4,"1,5"', ['12:00 symptom | Pain | 4/10 | 90 min']],
-		['Date,Level,Duration\n2026-03-14,4,all day', ['12:00 symptom | Pain | 4/10 | Duration: all day']],
+		[
+			'Date,Level,Duration\n2026-03-14,4,all day',
+			['12:00 symptom | Pain | 4/10 | Duration: all day'],
+		],
 		['Date,Symptom,Severity\n2026-03-14,Gout,Severe', ['12:00 symptom | Gout | 8/10']],
 		['Date,Symptom,Severity (1-5)\n2026-03-14,Gout,3', ['12:00 symptom | Gout | 6/10']],
 		['Date,Symptom,Severity\n2026-03-14,Gout,1/4', ['12:00 symptom | Gout | 3/10']],
 		['Date,Symptom,Severity\n2026-03-14,Gout,0.2', ['12:00 symptom | Gout | 1/10']],
 		['Date,Symptoms,Triggers\n2026-03-14,Gout,beer', ['12:00 symptom | Gout | Triggers: beer']],
 		['Date,Name,Dose,Unit\n2026-03-14,Zomig,2.5,mg', ['12:00 medication | Zomig | 2.5 mg']],
-		['Date,Type,Name,Severity\n2026-03-14,Meds,Zomig,7', ['12:00 medication | Zomig | Severity: 7']],
+		[
+			'Date,Type,Name,Severity\n2026-03-14,Meds,Zomig,7',
+			['12:00 medication | Zomig | Severity: 7'],
+		],
 		[
 			'Date,Severity,Medication,Dose\n2026-03-14,7,Zomig,5 mg',
 			['12:00 symptom | Pain | 7/10', '12:00 medication | Zomig | 5 mg'],
@@ -49,10 +55,7 @@ describe('a row for each event', () => {
 			'Date,Medication,Dose\n2026-03-14,"Zomig, Advil",5 mg',
 			['12:00 medication | Zomig', '12:00 medication | Advil', '12:00 note | Amount: 5 mg'],
 		],
-		[
-			'Timestamp,Date,Level\n2026-03-15 08:12:44,2026-03-14,4',
-			['12:00 symptom | Pain | 4/10'],
-		],
+		['Timestamp,Date,Level\n2026-03-15 08:12:44,2026-03-14,4', ['12:00 symptom | Pain | 4/10']],
 	])('%j', async (file, expected) => {
 		expect(await resultOf(file)).toEqual(expected.map((line) => `2026-03-14 ${line}`));
 	});
@@ -96,7 +99,11 @@ describe('a row for each day', () => {
 		['Sleep', '"7,5"', '2026-03-29 12:00 sleep | 7.5 h'],
 		['Sleep (min)', '390', '2026-03-29 12:00 sleep | 6.5 h'],
 		['Sleep quality (1-10)', '4', '2026-03-29 12:00 note | Sleep quality: 2 of 5'],
-		['Bedtime,Wake time', '11:00,7:00', 'line 2: Its sleep would last over 16 hours. Write its times with am and pm'],
+		[
+			'Bedtime,Wake time',
+			'11:00,7:00',
+			'line 2: Its sleep would last over 16 hours. Write its times with am and pm',
+		],
 	])('the night of a clock change, as %s: %s', async (headings, cells, expected) => {
 		expect(await resultOf(`Date,${headings}\n2026-03-29,${cells}`)).toEqual([expected]);
 	});
