@@ -30,7 +30,8 @@ export function entryFields(values) {
 	for (const field of CATEGORY_FIELDS) {
 		fields[field] = hasField(category, field) ? (values[field] ?? null) : null;
 	}
-	return { ...fields, note: values.note ?? null };
+	fields.note = values.note ?? null;
+	return fields;
 }
 
 export const isTooFarAhead = (instant, now) => instant - now > LIMITS.futureHours * HOUR;

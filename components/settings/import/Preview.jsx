@@ -15,6 +15,7 @@ import { ColumnChoices } from './ColumnChoices';
 import { DateOrderChoice } from './DateOrderChoice';
 import { FirstEntries } from './FirstEntries';
 import { DefaultName, NameChoices } from './NameChoices';
+import { NightChoice } from './NightChoice';
 import { ScaleChoice } from './ScaleChoice';
 import { LeftOutRows, Summary, totalOf, totalText } from './Summary';
 
@@ -82,6 +83,7 @@ export function Preview({ file, plan }) {
 						{plan.highestRating !== null && (
 							<ScaleChoice guessedTop={plan.scaleTop} highestRating={plan.highestRating} />
 						)}
+						{plan.hasUndatedSleep && <NightChoice />}
 						<NameChoices names={plan.names} />
 						<ColumnChoices columns={plan.columns} />
 					</>

@@ -110,6 +110,11 @@ describe('a row for each day', () => {
 });
 
 describe('choices', () => {
+	test('a sleep can be the night after its date', async () => {
+		const nights = 'Date,Bedtime,Wake time\n2026-03-14,23:00,7:00';
+		expect(await resultOf(nights, { night: 'after' })).toEqual(['2026-03-15 07:00 sleep | 8 h']);
+	});
+
 	const file = 'Päivä,Kahvi,Särky\n2026-03-14,2,3';
 
 	test('a column takes another role, and the scale another top', async () => {
