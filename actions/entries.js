@@ -9,6 +9,7 @@ import { formatDay } from '@/lib/format';
 import { countOf, listOf } from '@/lib/words';
 import { replaceEntries } from '@/storage/entries';
 import { settleBedtime } from './bedtime';
+import { offerToRenameAll } from './names';
 import { notify, reportingFailure } from './notices';
 
 // More would make the toast cover the rows that it is about. Every dose is named even so.
@@ -34,7 +35,7 @@ function savedText(entries, existing, shownDay) {
 }
 
 /**
- * Saves entries, in the place of any that are `stored`, and resolves to the `{ text, undo }` to show,
+ * Saves entries, in the place of any that are `stored`, and resolves to the notice to show for it,
  * or null if nothing changed. The text names the day when an edit moved to it, or when a new entry is
  * not on `expectedDay`, which is today unless given. `isUp` is for a sleep ended by "I'm up".
  */
@@ -45,6 +46,7 @@ export async function recordEntries(fieldSets, { stored = [], expectedDay, isUp 
 	const restoreBedtime = isSleep(entries[0]) ? await settleBedtime(entries[0], isUp) : null;
 	return {
 		text: savedText(entries, stored[0], expectedDay),
+		offer: stored.length > 0 ? offerToRenameAll(stored, entries[0]) : null,
 		async undo() {
 			await undo();
 			await restoreBedtime?.();

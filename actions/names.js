@@ -23,8 +23,9 @@ const changeAll = reportingFailure(async (from, name) => {
 	await notify(text, { undo });
 });
 
-/** After an edit: a notice's offer to correct the same name in the other entries, or null. */
-export async function offerToRenameAll(before, after) {
+/** Once `edited` entries have become `after`: the offer to correct their name elsewhere, or null. */
+export async function offerToRenameAll(edited, after) {
+	const [before] = edited;
 	const isRenamed = before.category === after.category && before.name !== after.name;
 	if (!isRenamed || !before.name || isFineDayMark(after)) return null;
 
@@ -33,7 +34,7 @@ export async function offerToRenameAll(before, after) {
 	if (count === 0) return null;
 	return {
 		text: `${isolated(before.name)} is in ${countOf(count, 'more entry', 'more entries')}`,
-		label: `Change all ${formatCount(count + 1)}`,
+		label: `Change all ${formatCount(count + edited.length)}`,
 		run: () => changeAll(before, after.name),
 	};
 }

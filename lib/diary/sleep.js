@@ -48,5 +48,3 @@ export function endsTimeInBed(span, instant, isUp) {
 	const isLaterNap = !isUp && isLaterSleep(span, instant) && lengthOf(span) < SHORTEST_NIGHT;
 	return span.end > instant && !isLaterNap;
 }
-
-export const followsGoingToBed = (sleep, instant) => endsTimeInBed(spanOf(sleep), instant, false);

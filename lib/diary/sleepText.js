@@ -6,7 +6,10 @@ import { hoursOn } from './nights.js';
 
 /** In a narrow card it wraps between its two times, never inside one. */
 export const formatSpan = ({ start, end }, uses24Hours) =>
-	sleepTimesText({ sleepStart: start, sleepEnd: end }, uses24Hours).replace(/ (?=[AP]M)/g, '\u00a0');
+	sleepTimesText({ sleepStart: start, sleepEnd: end }, uses24Hours).replace(
+		/ (?=[AP]M)/g,
+		'\u00a0',
+	);
 
 /** What a broken night's rows do not show: the time awake, and a part that is on the day before. */
 export function describeBreaks(night, day, uses24Hours) {

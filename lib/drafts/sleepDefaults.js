@@ -96,7 +96,7 @@ export function newSleepDraft({ day, now, history, nearby, wentToBedAt, isUp }) 
 
 	if (inBed) {
 		const endsNow = lengthOf(inBed) <= LONGEST_NIGHT && isFree(inBed);
-		const isLastNight = !isSettlingIn && (endsNow || !isLaterSleep(nights[0], inBed.start));
+		const isLastNight = !isSettlingIn && !isLaterSleep(nights[0], inBed.start);
 		if (isUp || isLastNight)
 			return { ...sleepDraft(endsNow ? inBed : { ...inBed, end: null }), isUp };
 	}
