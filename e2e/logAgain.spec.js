@@ -158,7 +158,7 @@ test('on a small phone with 200 names, logging stays within reach', async ({ app
 		entry(`${daysAgo(1 + (index % 40))}T1${index % 9}:30`, 'food', `Home-made dish ${index}`),
 	);
 	await app.open({ diary: { entries: [...dishes, ...usualWeek().entries] } });
-	await expect(app.button(CHIP)).toHaveCount(7);
+	await expect(app.button(CHIP)).toHaveCount(9);
 	await expect(app.field('Quick add')).toBeInViewport({ ratio: 1 });
 	await app.tap(chip(app, 'Coffee'));
 	await expect(app.row('Coffee')).toBeInViewport();

@@ -1,25 +1,45 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { MINUTE } from '@/constants/time';
 import { useRecentEntries } from '@/hooks/data/useHistory';
+import { useSettings } from '@/hooks/data/useSettings';
+import { arrivalIn, learnMedicines } from '@/lib/logAgain/doses';
+import { faceOf, plainFaceOf } from '@/lib/logAgain/faces';
+import { dockPages } from '@/lib/logAgain/pages';
 import { suggest } from '@/lib/logAgain/suggestions';
-import { useNow } from './useClock';
+import { useNow, useUses24Hours, useZone } from './useClock';
 
-const RANKING_STEP = 15 * MINUTE;
 const HOLD = 2 * MINUTE;
+const WIDEST_APP = 480;
+const NO_HISTORY = [];
 
 /**
- * The chips for Today. They are ranked anew each quarter of an hour and after each change, but
- * `hold()` keeps them where they are while the person is tapping them.
+ * The dock's `pages` of chips, and the `faceOf` each. `hold()` keeps the chips where they are while
+ * the person is tapping them; their faces always follow the diary and the clock.
  */
-export function useLogAgain() {
+export function useLogAgain(isToday) {
 	const now = useNow();
-	const { data: history } = useRecentEntries();
+	const zone = useZone();
+	const uses24Hours = useUses24Hours();
+	const { width, fontScale } = useWindowDimensions();
+	const history = useRecentEntries().data ?? NO_HISTORY;
+	const { medicineKinds: corrections, doseZone } = useSettings().data ?? {};
 	const [held, setHeld] = useState(null);
 	useFocusEffect(useCallback(() => () => setHeld(null), []));
 
-	const rankedFor = Math.floor(now / RANKING_STEP) * RANKING_STEP;
-	const isHeld = held !== null && now < held.until;
-	const chips = isHeld ? held.chips : history && suggest(history, rankedFor);
-	return { chips, history, hold: () => setHeld({ chips, until: Date.now() + HOLD }) };
+	const movedAt = arrivalIn(zone, doseZone, now);
+	const medicines = useMemo(
+		() => learnMedicines(history, now, { corrections, movedAt }),
+		[history, now, corrections, movedAt],
+	);
+	const faceNow = (chip) =>
+		isToday ? faceOf(chip, medicines, now, uses24Hours) : plainFaceOf(chip);
+	const isHeld = held !== null && now < held.until && held.width === width;
+	const layout = isHeld
+		? held.layout
+		: dockPages(suggest(history, medicines, now), faceNow, Math.min(width, WIDEST_APP), fontScale);
+	const hold = () => setHeld({ layout, width, until: Date.now() + HOLD });
+
+	return { ...layout, faceOf: faceNow, isHeld, hold };
 }

@@ -1,4 +1,3 @@
-import { useRef } from 'react';
 import { RefreshControl, ScrollView, View } from 'react-native';
 import { DamageNotice } from '@/components/diary/DamageNotice';
 import { EntryRow } from '@/components/diary/EntryRow';
@@ -8,43 +7,49 @@ import { useColors } from '@/components/ui/ColorScheme';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useDays } from '@/hooks/data/useDays';
 import { useToday } from '@/hooks/useClock';
+import { useOngoing } from '@/hooks/useOngoing';
+import { TOAST_ROOM, useRevealSaved } from '@/hooks/useRevealSaved';
 import { usePullToSync } from '@/hooks/useStepImport';
 import { dayRange, shiftDay } from '@/lib/days';
 import { emptyDay } from '@/lib/diary/day';
-import { SleepCard } from './SleepCard';
-import { StepsCard } from './StepsCard';
+import { rowsOfDay } from '@/lib/diary/rows';
+import { SleepAndSteps } from './SleepAndSteps';
+import { SymptomStatus } from './SymptomStatus';
 
-/** Everything that one day holds: its steps, its sleep and its entries. */
+/** Everything that one day holds: how the person is, their steps and sleep, and its entries. */
 export function DayContents({ day }) {
 	const isToday = day === useToday();
-	const weekStart = shiftDay(day, -6);
-	const query = useDays(weekStart, day);
-	const pull = usePullToSync();
-	const { muted, accent, card } = useColors();
-	const scroller = useRef(null);
-	const seen = useRef(null);
+	const weekAgo = shiftDay(day, -7);
+	const query = useDays(weekAgo, day);
+	const ongoing = useOngoing();
 
 	if (query.isError) return <ReadError query={query} />;
-	if (!query.data) return <View className="flex-1" />;
+	if (!query.data || !ongoing) return <View className="flex-1" />;
 
-	const week = dayRange(weekStart, day).map(
+	const days = dayRange(weekAgo, day).map(
 		(date) => query.data.find((found) => found.day === date) ?? emptyDay(date),
 	);
-	const { entries, steps, damaged } = week.at(-1);
+	return <LoadedDay days={days} ongoing={isToday ? ongoing : []} isToday={isToday} />;
+}
 
-	// A row logged just now lands at the end, which on a full day is out of sight.
-	function showNewLastRow() {
-		const ids = entries.map((entry) => entry.id);
-		const isNew = seen.current && ids.length > 0 && !seen.current.includes(ids.at(-1));
-		seen.current = ids;
-		if (isNew) scroller.current.scrollToEnd({ animated: false });
-	}
+function emptyTitle(isToday, ongoing) {
+	if (!isToday) return 'Nothing logged on this day';
+	return ongoing.length > 0 ? 'Nothing else logged today' : 'Nothing logged today';
+}
+
+/** The last of eight days. */
+function LoadedDay({ days, ongoing, isToday }) {
+	const pull = usePullToSync();
+	const { muted, accent, card } = useColors();
+	const day = days.at(-1);
+	const rows = rowsOfDay(day);
+	const { scrollerRef, onScroll, rowRef } = useRevealSaved(rows);
 
 	return (
 		<ScrollView
-			ref={scroller}
+			ref={scrollerRef}
 			className="flex-1"
-			contentContainerClassName="grow gap-2 px-4 pt-1"
+			contentContainerClassName="grow gap-2 px-4"
 			refreshControl={
 				<RefreshControl
 					{...pull}
@@ -53,27 +58,23 @@ export function DayContents({ day }) {
 					progressBackgroundColor={card}
 				/>
 			}
-			onContentSizeChange={showNewLastRow}
+			scrollEventThrottle={16}
+			onScroll={onScroll}
 		>
-			<StepsCard day={day} steps={steps} />
-			<SleepCard week={week} isToday={isToday} />
-			{damaged && <DamageNotice />}
-			{entries.length > 0 && (
-				<Card className="mb-16">
-					{entries.map((entry, index) => (
-						<EntryRow
-							key={entry.id}
-							entry={entry}
-							className={index ? 'border-t border-line px-3' : 'px-3'}
-						/>
+			<SymptomStatus ongoing={ongoing} day={day} weekBefore={days.slice(0, -1)} isToday={isToday} />
+			<SleepAndSteps week={days.slice(1)} isToday={isToday} />
+			{day.damaged && <DamageNotice />}
+			{rows.length > 0 && (
+				<Card style={{ marginBottom: TOAST_ROOM }}>
+					{rows.map((row, index) => (
+						<View key={row.id} ref={rowRef(row.id)} collapsable={false}>
+							<EntryRow {...row} className={index ? 'border-t border-line px-3' : 'px-3'} />
+						</View>
 					))}
 				</Card>
 			)}
-			{entries.length === 0 && !damaged && (
-				<EmptyState
-					title={isToday ? 'Nothing logged today' : 'Nothing logged on this day'}
-					detail="Add an entry with the buttons below."
-				/>
+			{rows.length === 0 && !day.damaged && (
+				<EmptyState title={emptyTitle(isToday, ongoing)} detail="Add an entry from below." />
 			)}
 		</ScrollView>
 	);

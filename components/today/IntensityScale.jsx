@@ -1,38 +1,46 @@
 import { View } from 'react-native';
-import { useAnnouncement } from '@/components/ui/Announcement';
+import { severityClasses } from '@/components/diary/SeverityBadge';
 import { IconButton } from '@/components/ui/Button';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { LIMITS } from '@/constants/limits';
+import { classNames } from '@/lib/classNames';
+import { intensityWord } from '@/lib/diary/symptoms';
+import { Question } from './Question';
 
 const VALUES = Array.from({ length: LIMITS.intensity + 1 }, (_, value) => value);
+const ANCHORS = [0, 2, 5, 8, 10];
 
-/** Every intensity as a button of its own. It opens above the chips, so none of them moves. */
-export function IntensityScale({ symptom, onRate, onCancel }) {
-	const question = `${symptom.name}: how strong?`;
-	useAnnouncement(question);
+/** Every intensity as a button of its own. */
+export function IntensityScale({ question, beside, onRate, onCancel }) {
 	return (
-		<View role="group" aria-label={question} className="gap-1 border-b border-line px-2.5 py-2">
-			<Text variant="label" className="px-1">
-				{question}
-			</Text>
-			<View className="flex-row flex-wrap">
+		<Question text={question} beside={beside} onCancel={onCancel}>
+			<View className="-mx-0.5 flex-row flex-wrap">
 				{VALUES.map((value) => (
-					<View key={value} className="w-[16.66%] p-0.5">
-						<Tappable
-							aria-label={`Intensity ${value}`}
-							className="items-center justify-center rounded-card bg-accent-fill"
-							onPress={() => onRate(symptom, value)}
-						>
+					<Tappable
+						key={value}
+						aria-label={`Intensity ${value}`}
+						accessibilityHint={intensityWord(value)}
+						className="min-h-12 w-[16.66%] p-0.5"
+						onPress={() => onRate(value)}
+					>
+						<View className="grow items-center justify-between overflow-hidden rounded-card bg-ink/10 pt-1">
 							<Text
 								variant="strong"
 								maxFontSizeMultiplier={1.5}
-								className="text-[18px] leading-[24px] text-on-fill"
+								className="text-[18px] leading-[24px]"
 							>
 								{value}
 							</Text>
-						</Tappable>
-					</View>
+							<Text
+								allowFontScaling={false}
+								className="h-3.5 text-[9px] leading-[11px] tracking-tight min-[360px]:text-[10px]"
+							>
+								{ANCHORS.includes(value) ? intensityWord(value) : ''}
+							</Text>
+							<View className={classNames('h-1 w-full', severityClasses(value).fill)} />
+						</View>
+					</Tappable>
 				))}
 				<IconButton
 					label="Cancel"
@@ -42,6 +50,6 @@ export function IntensityScale({ symptom, onRate, onCancel }) {
 					onPress={onCancel}
 				/>
 			</View>
-		</View>
+		</Question>
 	);
 }

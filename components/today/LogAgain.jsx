@@ -1,82 +1,80 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
-import { ScrollView, useWindowDimensions } from 'react-native';
-import { logAgainNow } from '@/actions/entries';
+import { View } from 'react-native';
+import { logAgainNow } from '@/actions/logAgain';
 import { openRepeat } from '@/actions/navigation';
-import { dismissNotice } from '@/actions/notices';
-import { useBackCloses } from '@/hooks/useBackCloses';
-import { useNow } from '@/hooks/useClock';
+import { RepeatDoseDialog } from '@/components/diary/RepeatDoseDialog';
+import { useDoseGuard } from '@/hooks/useDoseGuard';
 import { useLogAgain } from '@/hooks/useLogAgain';
 import { useSecondTap } from '@/hooks/useSecondTap';
-import { isSymptom } from '@/lib/diary/symptoms';
-import { recentDoses } from '@/lib/logAgain/doses';
-import { IntensityScale } from './IntensityScale';
+import { ChipPages } from './ChipPages';
+import { DoseQuestion } from './DoseQuestion';
 import { RepeatChip } from './RepeatChip';
+import { SymptomQuestion } from './SymptomQuestion';
 
-const SHARE_OF_SCREEN = 0.37;
-
-// A set fills a line, so it waits for a lone small chip before it to be joined by a second.
-function packed(chips) {
-	const isSet = (chip) => chip.entries.length > 1;
-	const placeOf = (chip) => {
-		const smallBefore = chips.slice(0, chips.indexOf(chip)).filter((other) => !isSet(other)).length;
-		return isSet(chip) ? smallBefore + (smallBefore % 2) - 0.5 : smallBefore;
-	};
-	return [...chips].sort((a, b) => placeOf(a) - placeOf(b));
-}
-
+/** The chips. A chip's question opens above them, so that none of them moves. */
 export function LogAgain({ otherDay }) {
-	const now = useNow();
-	const { chips, history, hold } = useLogAgain();
-	const maxHeight = useWindowDimensions().height * SHARE_OF_SCREEN;
+	const { pages, pageWidth, faceOf, isHeld, hold } = useLogAgain(!otherDay);
+	const { repeat, question } = useDoseGuard(logAgainNow);
 	const isSecondTap = useSecondTap();
-	const [rating, setRating] = useState(null);
-	const stopRating = useCallback(() => setRating(null), []);
-	useFocusEffect(useCallback(() => stopRating, [stopRating]));
-	useBackCloses(rating !== null, stopRating);
+	const [asking, setAsking] = useState(null);
+	useFocusEffect(useCallback(() => () => setAsking(null), []));
 
-	const all = chips ? [...chips.symptoms, ...packed(chips.repeats)] : [];
-	if (all.length === 0) return null;
+	if (pages.length === 0) return null;
 
-	function tap(chip) {
+	const asks = (chip, face) => !otherDay && (chip.kind === 'symptom' || Boolean(face.choices));
+	const takenOf = (face) => (face.isTaken ? face.entries : []);
+
+	function tap(chip, face) {
 		if (isSecondTap(chip.key)) return;
-		const isRated = !otherDay && isSymptom(chip.entries[0]);
-		setRating(isRated && rating?.key !== chip.key ? chip : null);
-		if (otherDay) openRepeat(chip.entries, otherDay);
-		else if (isRated) dismissNotice();
-		else logAgainNow(chip.entries);
+		setAsking(asks(chip, face) && asking?.key !== chip.key ? chip : null);
+		if (asks(chip, face)) return;
+		if (otherDay || (face.isInDoubt && !face.isTaken)) openRepeat(face.entries, otherDay);
+		else repeat(face.entries, takenOf(face));
 	}
 
-	function rate(symptom, intensity) {
+	function close() {
 		hold();
-		stopRating();
-		logAgainNow([symptom], intensity);
+		setAsking(null);
+	}
+
+	function renderQuestion(chip, face) {
+		if (!asks(chip, face)) return null;
+		return (
+			<View key={chip.key} className="border-b border-line">
+				{face.choices ? (
+					<DoseQuestion
+						choices={face.choices}
+						onChoose={(entries) => repeat(entries, takenOf(face))}
+						onClose={close}
+					/>
+				) : (
+					<SymptomQuestion symptom={chip.entries[0]} onClose={close} />
+				)}
+			</View>
+		);
+	}
+
+	function renderChip(chip, style) {
+		const face = faceOf(chip);
+		return (
+			<RepeatChip
+				key={chip.key}
+				face={face}
+				style={style}
+				isOpen={asks(chip, face) ? asking?.key === chip.key : undefined}
+				onTouch={hold}
+				onTap={() => tap(chip, face)}
+				onEdit={() => openRepeat(face.entries, otherDay)}
+			/>
+		);
 	}
 
 	return (
 		<>
-			{rating && !otherDay && (
-				<IntensityScale symptom={rating.entries[0]} onRate={rate} onCancel={stopRating} />
-			)}
-			<ScrollView
-				role="group"
-				aria-label="Log again"
-				style={{ maxHeight }}
-				className="grow-0"
-				contentContainerClassName="flex-row flex-wrap gap-1.5 px-3 pt-2"
-			>
-				{all.map((chip) => (
-					<RepeatChip
-						key={chip.key}
-						sources={chip.entries}
-						doses={otherDay ? null : recentDoses(chip.entries, history, now)}
-						isOpen={rating?.key === chip.key}
-						onTouch={hold}
-						onTap={() => tap(chip)}
-						onEdit={() => openRepeat(chip.entries, otherDay)}
-					/>
-				))}
-			</ScrollView>
+			{asking && renderQuestion(asking, faceOf(asking))}
+			<ChipPages {...{ pages, pageWidth, isHeld, renderChip }} onSwipe={hold} />
+			{question && <RepeatDoseDialog {...question} />}
 		</>
 	);
 }

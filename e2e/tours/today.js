@@ -1,4 +1,5 @@
 import { fullDiary } from '../diaries.js';
+import { daysAgo, entry, everyDay, TODAY, usualWeek } from '../samples.js';
 
 export default {
 	async Today({ app, see }) {
@@ -12,5 +13,33 @@ export default {
 		await see('toast', 'Undo');
 		await app.tap(/Jump to a date/);
 		await see('calendar', 'January 2027');
+	},
+
+	async 'an attack and the past week'({ app, see }) {
+		const entries = [
+			entry(`${daysAgo(3)}T09:00`, 'symptom', 'Migraine', { intensity: 5, durationMin: 60 }),
+			entry(`${TODAY}T02:00`, 'symptom', 'Migraine', { intensity: 8 }),
+			entry(`${TODAY}T09:00`, 'symptom', 'Nausea', { intensity: 2 }),
+		];
+		await app.open({ diary: { entries } });
+		await app.tap(/Migraine, 10 h so far/);
+		await see('two ongoing symptoms', 'How strong is it now?');
+		await app.tap('Ended earlier');
+		await see('ended earlier', 'When did it end?');
+		await app.tap('Previous day');
+		await app.tap(/^Past week/);
+		await see('past week', 'Sun 3 Jan');
+	},
+
+	async 'questions about a dose'({ app, see }) {
+		const warfarin = everyDay(5, (day) =>
+			entry(`${day}T12:00`, 'medication', 'Warfarin', { amount: `${day.at(-1) % 2 ? 5 : 7} mg` }),
+		);
+		await app.open({ diary: { entries: [...usualWeek().entries, ...warfarin] } });
+		await app.tap(/^Log again: Levothyroxine/);
+		await app.tap(/^Log again: Warfarin/);
+		await see('which dose', 'Another dose');
+		await app.tap(/^Log again: Levothyroxine/);
+		await see('a second dose', 'Log another dose');
 	},
 };

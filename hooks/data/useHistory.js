@@ -5,7 +5,7 @@ import { latestByText } from '@/lib/diary/names';
 import { RECENT_LOGGED_DAYS } from '@/lib/logAgain/suggestions';
 import { isBucketOf } from '@/storage/buckets';
 import { walkDays } from '@/storage/days';
-import { ENTRIES, findEntry, readLatestEntries, readLoggedYears } from '@/storage/entries';
+import { ENTRIES, readLatestEntries, readLoggedYears } from '@/storage/entries';
 
 const meta = { dependsOn: isBucketOf(ENTRIES) };
 
@@ -30,12 +30,3 @@ export const useEveryName = (enabled) =>
 
 export const useLoggedYears = () =>
 	useQuery({ queryKey: ['years'], queryFn: readLoggedYears, meta });
-
-/** Entries by `{ id, utcDay }`, as they were when first asked for. A missing one is null. */
-export const useEntriesToEdit = (references) =>
-	useQuery({
-		queryKey: ['entries', references],
-		queryFn: () => Promise.all(references.map(({ id, utcDay }) => findEntry(id, utcDay))),
-		initialData: references.length ? undefined : [],
-		gcTime: 0,
-	});

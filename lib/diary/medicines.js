@@ -9,6 +9,13 @@ const SHARE_OF_LOGGED_DAYS_IF_DAILY = 0.8;
 
 export const isMedicine = (entry) => entry.category === 'medication';
 
+/** Equal for the same tablets of one medicine, in any order and however they were spaced. */
+export const doseKey = (entries) =>
+	entries
+		.map((entry) => nameKey(entry.amount ?? ''))
+		.sort()
+		.join('\n');
+
 /** Of days in order, those that lie in some week which holds five or more of them. */
 const daysInFullWeeks = (days) =>
 	unique(

@@ -1,67 +1,146 @@
-// What a medicine's chip needs to know so that one tap never logs the wrong dose, or a second unawares.
+// Where each medicine stands now, so that one tap never logs a wrong dose, or a second unawares.
 import { DAY, HOUR } from '../../constants/time.js';
-import { unique } from '../collections.js';
-import { dayOf, minutesApart } from '../days.js';
+import { groupBy, unique } from '../collections.js';
+import { dayOf, minuteOfDay } from '../days.js';
+import { isMedicine, medicineKinds } from '../diary/medicines.js';
 import { itemKey, nameKey } from '../diary/names.js';
+import { isInDoubtAtAnyHour, isSlotInDoubt, tabletsLeft } from './doubts.js';
+import { asDose, nearestFirst, routineOf, STOPPED_AFTER } from './slots.js';
+import { happenedBy, usesByItem } from './uses.js';
 
-const JUDGED_DOSES = 6;
-const SAME_SLOT_MINUTES = 180;
-const LONGEST_GAP_WITHIN_A_DAY = 18 * HOUR;
+/**
+ * One medicine at one moment.
+ * @typedef {object} Standing
+ * @property {import('./slots.js').Dose} last Its latest dose
+ * @property {import('./slots.js').Dose[]} doses Those of the nearest slot, or all if it has none
+ * @property {?import('./slots.js').Dose} taken The dose that makes another one now a second
+ * @property {import('../diary/entries.js').Entry[]} next What is left to take
+ * @property {boolean} isInDoubt Whether `next` is only a guess
+ * @property {import('./slots.js').Dose[]} choices Its recent doses, the slot's own first
+ * @property {boolean} isExpected Whether it is daily and has not been stopped
+ * @property {boolean} isDue Whether it is coming due by elapsed time, which holds in any time zone
+ */
+
+const ROUTINE_SPAN = 21 * DAY;
+const FEWEST_ROUTINE_DAYS = 4;
+const DAYS_TO_SETTLE = 14;
+const NO_ROUTINE = { slots: [], extras: [] };
+const JUST_LOGGED = HOUR;
+const TAKEN_FOR = { sameDay: 18 * HOUR, pastMidnight: 8 * HOUR };
 const DUE_AFTER = 16 * HOUR;
-const STOPPED_AFTER = 3 * DAY;
-const DAYS_A_WEEK_IF_DAILY = 5;
-const STILL_RECENT = 8 * HOUR;
+const MOST_CHOICES = 4;
 
-export const isMedicine = (entry) => entry.category === 'medication';
+const dayCount = (doses) => unique(doses.map(({ time }) => dayOf(time))).length;
 
-const doseOf = (use) => nameKey(use.entry.amount ?? '');
+const isTidy = ({ slots, extras }) =>
+	extras.length === 0 &&
+	slots.every(
+		({ doses }) =>
+			doses.length >= FEWEST_ROUTINE_DAYS && doses.every(({ key }) => key === doses[0].key),
+	);
 
-/** Whether different doses keep alternating within a day, as with a morning and an evening dose. */
-function hasSeveralDoses(uses) {
-	const latest = uses.slice(-JUDGED_DOSES);
-	const switches = latest
-		.slice(1)
-		.filter(
-			(use, index) =>
-				doseOf(use) !== doseOf(latest[index]) &&
-				use.time - latest[index].time < LONGEST_GAP_WITHIN_A_DAY,
-		);
-	return switches.length >= 2;
+/** Clock times from before a change of time zone say nothing, and the first few since say little. */
+function trustedRoutine(doses, movedAt) {
+	const recent = doses.filter(({ time }) => doses.at(-1).time - time < ROUTINE_SPAN);
+	const local = recent.filter(({ time }) => time >= movedAt);
+	const days = dayCount(local);
+	if (days < FEWEST_ROUTINE_DAYS) return NO_ROUTINE;
+	const routine = routineOf(local);
+	const isSettling = local.length < recent.length && days < DAYS_TO_SETTLE;
+	return isSettling && !isTidy(routine) ? NO_ROUTINE : routine;
 }
 
 /**
- * For each `{ entry, time, minute }` use of one item, oldest first, the use that now stands for it.
- * That is the latest, unless a medicine has a dose for each time of day: then the latest at that time.
+ * What the history says of each medicine, by `itemKey`. `corrections` is the setting
+ * `medicineKinds`, and `movedAt` comes from `arrivalIn`.
  */
-export function currentVersions(uses) {
-	if (!isMedicine(uses[0].entry) || !hasSeveralDoses(uses)) return uses.map(() => uses.at(-1));
-	const latest = uses.slice(-JUDGED_DOSES);
-	return uses.map(
-		(use) =>
-			latest.findLast(({ minute }) => minutesApart(minute, use.minute) <= SAME_SLOT_MINUTES) ??
-			uses.at(-1),
+export function learnMedicines(history, now, { corrections, movedAt = -Infinity } = {}) {
+	const past = happenedBy(history, now);
+	const kinds = medicineKinds(past, corrections);
+	const medicines = [...usesByItem(past.filter(isMedicine))].map(([key, uses]) => {
+		const doses = uses.map(asDose);
+		const isDaily = kinds.get(nameKey(uses[0].entries[0].name)) === 'daily';
+		return [key, { doses, isDaily, ...(isDaily ? trustedRoutine(doses, movedAt) : NO_ROUTINE) }];
+	});
+	return new Map(medicines);
+}
+
+/** The instant since which the phone has been in `zone`, going by the setting `doseZone`. */
+export function arrivalIn(zone, doseZone, now) {
+	if (doseZone && doseZone.zone !== zone) return now;
+	return doseZone?.since ? Date.parse(doseZone.since) : undefined;
+}
+
+function countsAsTaken({ time }, isDaily, now) {
+	if (!isDaily) return now - time < JUST_LOGGED;
+	return now - time < (dayOf(time) === dayOf(now) ? TAKEN_FOR.sameDay : TAKEN_FOR.pastMidnight);
+}
+
+function recentChoices(own, all) {
+	const recent = (doses) => doses.filter(({ time }) => all.at(-1).time - time < ROUTINE_SPAN);
+	const newestFirst = [...recent(all), ...own.slice(-8)].reverse();
+	return [...groupBy(newestFirst, ({ key }) => key).values()]
+		.map(([latest]) => latest)
+		.slice(0, MOST_CHOICES);
+}
+
+/** @returns {Standing} */
+export function standingOf(medicine, now) {
+	const { isDaily, extras } = medicine;
+	const moment = { time: now, minute: minuteOfDay(now) };
+	const isTaken = (doses) => countsAsTaken(doses.at(-1), isDaily, now);
+	const slots = medicine.slots.map((slot) => ({ ...slot, isTaken: isTaken(slot.doses) }));
+	const [slot] = nearestFirst(slots, moment.minute);
+	const { doses } = slot ?? medicine;
+	const taken = isTaken(doses) ? doses.at(-1) : null;
+	const last = medicine.doses.at(-1);
+	const isExpected = isDaily && now - last.time < STOPPED_AFTER;
+	// Only a dose that was the same twice running can be known to be incomplete.
+	const usual = doses.at(-2)?.key === doses.at(-3)?.key ? doses.at(-2) : null;
+	return {
+		last,
+		doses,
+		taken,
+		next: taken ? tabletsLeft(usual ?? taken, taken) : doses.at(-1).entries,
+		isInDoubt: slot ? isSlotInDoubt(slot, { slots, extras }, moment) : isInDoubtAtAnyHour(doses),
+		choices: recentChoices(doses, medicine.doses),
+		isExpected,
+		isDue: isExpected && !taken && now - last.time >= DUE_AFTER,
+	};
+}
+
+/**
+ * What a tap on a chip of these medicines is about: whatever is left to take, or else what was taken.
+ * It is saved at once only if it is neither taken nor in doubt.
+ */
+export function offerOf(standings) {
+	const open = standings.filter(({ next }) => next.length > 0);
+	const isTaken = open.length === 0;
+	const offered = isTaken ? standings : open;
+	return {
+		entries: offered.flatMap(({ next, taken }) => (isTaken ? taken.entries : next)),
+		isTaken,
+		isInDoubt: offered.some(({ isInDoubt }) => isInDoubt),
+	};
+}
+
+/**
+ * The dose for an editor to fill in: that of the medicine's slot nearest to `instant`. It is null
+ * when that would be a guess, or is more than one tablet.
+ */
+export function usualDoseAt(medicines, entry, instant) {
+	if (!medicines.has(itemKey(entry))) return entry.amount;
+	const { doses, taken, next, isInDoubt } = standingOf(medicines.get(itemKey(entry)), instant);
+	const tablets = taken && next.length > 0 ? next : doses.at(-1).entries;
+	return isInDoubt || tablets.length > 1 ? null : tablets[0].amount;
+}
+
+/** The latest entry of each medicine among `entries` that `logged` holds within an hour of now. */
+export function justLogged(entries, logged, now) {
+	const recent = logged.filter(
+		(entry) => isMedicine(entry) && Math.abs(now - Date.parse(entry.occurredAt)) < JUST_LOGGED,
 	);
-}
-
-export const doseKey = (use) => `${itemKey(use.entry)}:${doseOf(use)}`;
-
-/** Whether a daily medicine is coming due by elapsed time, which holds in any time zone. */
-export function isDue(uses, now) {
-	const { entry, time } = uses.at(-1);
-	if (!isMedicine(entry) || now - time < DUE_AFTER || now - time >= STOPPED_AFTER) return false;
-	// A painkiller taken as needed must not be offered as if it were owed.
-	const lastWeek = uses.filter((use) => time - use.time < 6.5 * DAY);
-	return unique(lastWeek.map((use) => dayOf(use.time))).length >= DAYS_A_WEEK_IF_DAILY;
-}
-
-/** The latest dose of each medicine among a chip's entries, if it was today or a few hours ago. */
-export function recentDoses(chipEntries, history, now) {
-	const today = dayOf(now);
-	const isRecent = ({ occurredAt }) =>
-		dayOf(occurredAt) === today || Math.abs(now - Date.parse(occurredAt)) < STILL_RECENT;
-	const latestDoseOf = (item) =>
-		history.findLast(
-			(entry) => isMedicine(entry) && isRecent(entry) && itemKey(entry) === itemKey(item),
-		);
-	return chipEntries.filter(isMedicine).map(latestDoseOf).filter(Boolean);
+	return unique(entries.filter(isMedicine).map(itemKey))
+		.map((key) => recent.findLast((entry) => itemKey(entry) === key))
+		.filter(Boolean);
 }

@@ -1,162 +1,154 @@
 // What this person is most likely to log now, worked out from their latest entries alone.
-import { DAY, HOUR, MINUTE } from '../../constants/time.js';
+import { HOUR, MINUTE } from '../../constants/time.js';
 import { groupBy, sum, unique } from '../collections.js';
 import { minuteOfDay, minutesApart } from '../days.js';
-import { itemKey, nameKey } from '../diary/names.js';
-import { isSymptom } from '../diary/symptoms.js';
-import { currentVersions, doseKey, isDue } from './doses.js';
+import { isMedicine } from '../diary/medicines.js';
+import { nameKey } from '../diary/names.js';
+import { BAD_DAY_MIN_PAIN, highestPain, isRealSymptom, isSymptom } from '../diary/symptoms.js';
+import { standingOf } from './doses.js';
+import { STOPPED_AFTER } from './slots.js';
+import { closeness, freshness, happenedBy, rankedBy, usesByItem } from './uses.js';
+
+/**
+ * One usual item, or a set of them, that Today offers to log again. An item is on one chip at most.
+ * @typedef {object} Chip
+ * @property {string} key The same for as long as it holds the same items
+ * @property {'symptom'|'medicine'|'habit'} kind A habit is a food, drink or activity
+ * @property {string[]} items Their `itemKey`s
+ * @property {import('../diary/entries.js').Entry[]} entries What it repeats. A medicine's chip may
+ *   log less, or ask: `offerOf` decides that at the moment of the tap.
+ */
 
 /** How many of the latest days with entries the app learns from. */
 export const RECENT_LOGGED_DAYS = 45;
+export const REPEAT_CHIPS = 8;
 
-const REPEAT_CHIPS = 6;
-const PLACES_FOR_DUE = 2;
-const SYMPTOM_CHIPS = 2;
-const HALF_LIFE = 21 * DAY;
-const NEAR_MINUTES = 90;
+const SYMPTOM_CHIPS = 10;
+const HALF_LIFE_DAYS = 21;
+const SPREAD_MINUTES = 90;
 const AT_ANY_HOUR = 0.03;
 const JUST_LOGGED = 2 * HOUR;
-const JUST_LOGGED_DEMOTION = 0.1;
-const SITTING_GAP = 5 * MINUTE;
-const LARGEST_SET = 6;
-// A set is usual if it was whole at two of each member's last three sittings at its time of day.
-const FEWEST_SET_SITTINGS = 2;
+const RANKING_STEP = 15 * MINUTE;
+const DEMOTION = 0.1;
+// A forgotten dose matters more than a forgotten coffee.
+const DOSE_WEIGHT = 1.5;
+const RELIEF_WEIGHT = 2;
+const SITTING = 5 * MINUTE;
 const JUDGED_SITTINGS = 3;
+const FEWEST_SHARED_SITTINGS = 2;
+const SAME_ROUND = 12 * HOUR;
 
-const setKey = (keys) => [...keys].sort().join('\n');
-const weightOf = (uses) => sum(uses.map((use) => use.weight));
-const strongest = (candidates, count) =>
-	candidates.sort((a, b) => b.score - a.score).slice(0, count);
+const wasJustLogged = (uses, now) => now - uses.at(-1).time < JUST_LOGGED;
 
-/** Each named entry with its weight as evidence for now, and the sitting in which it was logged. */
-function weigh(entries, now) {
-	const keys = new Map();
-	const minuteNow = minuteOfDay(now);
-	const newest = Date.parse(entries.at(-1)?.occurredAt);
-	let previous = { time: -Infinity, sitting: 0 };
-
-	return entries.map((entry, order) => {
-		const time = Date.parse(entry.occurredAt);
-		const spelling = `${entry.category}:${entry.name}`;
-		if (!keys.has(spelling)) keys.set(spelling, itemKey(entry));
-		const minute = minuteOfDay(time);
-		const minutesAway = minutesApart(minute, minuteNow);
-		const closeness = AT_ANY_HOUR + Math.exp(-0.5 * (minutesAway / NEAR_MINUTES) ** 2);
-		previous = {
-			entry,
-			order,
-			time,
-			minute,
-			key: keys.get(spelling),
-			weight: closeness * 0.5 ** ((newest - time) / HALF_LIFE),
-			sitting: previous.sitting + Number(time - previous.time > SITTING_GAP),
-		};
-		return previous;
-	});
-}
-
-/** Gives each use the entry that its chip repeats. Each current dose of a medicine is its own item. */
-const withCurrentVersions = (uses) =>
-	[...groupBy(uses, (use) => use.key).values()]
-		.flatMap((own) => {
-			const versions = currentVersions(own);
-			const keys = new Map(unique(versions).map((version) => [version, doseKey(version)]));
-			return own.map((use, index) => ({
-				...use,
-				key: keys.get(versions[index]),
-				entry: versions[index].entry,
-			}));
-		})
-		.sort((a, b) => a.order - b.order);
-
-/** The groups of items that were logged at one sitting: all of it, and each category within it. */
-function candidateSets(uses) {
-	const sittings = [...groupBy(uses, (use) => use.sitting).values()];
-	const groups = sittings.flatMap((all) => [
-		all,
-		...groupBy(all, (use) => use.entry.category).values(),
-	]);
-	const sets = groups
-		.map((group) => unique(group.map((use) => use.key)))
-		.filter((keys) => keys.length > 1 && keys.length <= LARGEST_SET);
-	const distinct = new Map(sets.map((keys) => [setKey(keys), keys]));
-	return [...distinct.values()].sort((a, b) => b.length - a.length);
-}
-
-/** Whether an item's latest uses still go with a set, so that a stopped medicine soon leaves it. */
-function stillBelongs(uses, latestOfSet, setSittings) {
-	const atSetTime = uses.filter(
-		(use) =>
-			minutesApart(use.minute, latestOfSet.minute) <= NEAR_MINUTES || setSittings.has(use.sitting),
-	);
-	const judged = unique(atSetTime.map((use) => use.sitting)).slice(-JUDGED_SITTINGS);
-	return judged.filter((sitting) => setSittings.has(sitting)).length >= FEWEST_SET_SITTINGS;
-}
-
-function rankRepeats(uses, now) {
-	const usesOf = groupBy(uses, (use) => use.key);
-	const wasJustLogged = (key) =>
-		usesOf.get(key).some(({ time }) => Math.abs(now - time) < JUST_LOGGED);
-	const chip = (keys, evidence) => ({
-		key: setKey(keys),
-		entries: keys.map((key) => usesOf.get(key).at(-1).entry),
-		isDue: keys.some((key) => isDue(usesOf.get(key), now)),
-		score: weightOf(evidence) * (wasJustLogged(keys[0]) ? JUST_LOGGED_DEMOTION : 1),
-	});
-
-	const chips = [];
-	const unclaimed = new Map(usesOf);
-	for (const keys of candidateSets(uses)) {
-		const members = keys.map((key) => unclaimed.get(key));
-		const shared = members
-			.map((own) => new Set(own.map((use) => use.sitting)))
-			.reduce((a, b) => new Set([...a].filter((sitting) => b.has(sitting))));
-		if (shared.size < FEWEST_SET_SITTINGS) continue;
-
-		const together = members[0].filter((use) => shared.has(use.sitting));
-		const isUsual = keys.every((key) => stillBelongs(usesOf.get(key), together.at(-1), shared));
-		// Once part of a set is logged, the rest must be reachable without logging that part twice.
-		if (!isUsual || unique(keys.map(wasJustLogged)).length > 1) continue;
-
-		chips.push(chip(keys, together));
-		keys.forEach((key, index) =>
-			unclaimed.set(
-				key,
-				members[index].filter((use) => !shared.has(use.sitting)),
-			),
-		);
-	}
-	for (const [key, own] of unclaimed) {
-		if (own.length) chips.push(chip([key], own));
-	}
-	// After travel the usual hours are wrong, so medicines that are coming due keep places of their own.
-	const due = strongest(
-		chips.filter((candidate) => candidate.isDue),
-		PLACES_FOR_DUE,
-	);
-	const others = strongest(
-		chips.filter((candidate) => !due.includes(candidate)),
-		REPEAT_CHIPS - due.length,
-	);
-	return strongest([...due, ...others], REPEAT_CHIPS);
-}
-
-function rankSymptoms(uses) {
-	const chips = [...groupBy(uses, (use) => use.key)].map(([key, own]) => {
-		const areas = [...groupBy(own, ({ entry }) => nameKey(entry.bodyArea ?? '')).values()];
-		const usual = areas.reduce((best, area) => (area.length >= best.length ? area : best));
-		const entry = { ...own.at(-1).entry, bodyArea: usual.at(-1).entry.bodyArea };
-		return { key, entries: [entry], score: weightOf(own) };
-	});
-	return strongest(chips, SYMPTOM_CHIPS);
-}
-
-/** Chips of `{ key, entries }`, likeliest first. `history` runs oldest first. */
-export function suggest(history, now) {
-	const named = history.filter((entry) => entry.name !== null);
-	const repeatable = named.filter((entry) => !isSymptom(entry));
+function habitItem([key, uses], { weightOf, now }) {
+	const [likeliest] = rankedBy(uses, weightOf);
+	const isDone = wasJustLogged(uses, now);
 	return {
-		symptoms: rankSymptoms(weigh(named.filter(isSymptom), now)),
-		repeats: rankRepeats(withCurrentVersions(weigh(repeatable, now)), now),
+		key,
+		kind: 'habit',
+		entries: uses.at(-1).entries.slice(-1),
+		score: sum(uses.map(weightOf)) * (isDone ? DEMOTION : 1),
+		sittings: uses.filter(({ minute }) => minutesApart(minute, likeliest.minute) <= SPREAD_MINUTES),
+		// Once part of a meal is logged, the rest must be reachable without logging that part twice.
+		company: `habit ${isDone}`,
+	};
+}
+
+function medicineItem([key, medicine], { weightOf, now, newest, earlierAttacks }) {
+	const { last, doses, taken, next, isInDoubt, isDue } = standingOf(medicine, now);
+	const isStopped = medicine.isDaily && newest - last.time >= STOPPED_AFTER;
+	const wasRelief = ({ time }) =>
+		!medicine.isDaily &&
+		earlierAttacks.some((attack) => Math.abs(time - attack.time) < JUST_LOGGED);
+	const weight = sum(
+		medicine.doses.map((dose) => (wasRelief(dose) ? RELIEF_WEIGHT : weightOf(dose))),
+	);
+	return {
+		key,
+		kind: 'medicine',
+		entries: [...(taken?.entries ?? []), ...next],
+		score: weight * (next.length === 0 || isStopped ? DEMOTION : DOSE_WEIGHT),
+		keepsPlace: isDue,
+		sittings: taken ? doses.slice(0, -1) : doses,
+		company: isInDoubt ? key : `medicine ${medicine.isDaily}`,
+	};
+}
+
+function symptomItem([key, uses], { weightOf }) {
+	const entries = uses.flatMap((use) => use.entries);
+	const areas = [...groupBy(entries, (entry) => nameKey(entry.bodyArea ?? '')).values()];
+	const usual = areas.reduce((best, area) => (area.length >= best.length ? area : best));
+	return {
+		key,
+		kind: 'symptom',
+		entries: [{ ...entries.at(-1), bodyArea: usual.at(-1).bodyArea }],
+		score: sum(uses.map(weightOf)),
+		keepsPlace: highestPain(entries) >= BAD_DAY_MIN_PAIN,
+	};
+}
+
+/** Whether two items of the same `company` were logged together at two of their last three sittings. */
+function goTogether(a, b) {
+	if (a.company !== b.company) return false;
+	const [ours, theirs] = [a, b].map(({ sittings }) => sittings.slice(-JUDGED_SITTINGS));
+	const gap = (one, other) => Math.abs(one.time - other.time);
+	const shared = ours.filter((one) => theirs.some((other) => gap(one, other) <= SITTING));
+	if (shared.length < FEWEST_SHARED_SITTINGS) return false;
+	// A medicine that was left out last time may have been stopped.
+	return a.kind !== 'medicine' || gap(ours.at(-1), theirs.at(-1)) < SAME_ROUND;
+}
+
+function inSets(items) {
+	const sets = [];
+	for (const item of items) {
+		const set = sets.find((members) => members.every((member) => goTogether(member, item)));
+		if (set) set.push(item);
+		else sets.push([item]);
+	}
+	return sets;
+}
+
+/** @returns {Chip[]} The likeliest `count` sets, making room for those that keep their place. */
+function likeliestChips(sets, count) {
+	const ranked = rankedBy(sets, (set) => Math.max(...set.map(({ score }) => score)));
+	const kept = ranked.filter((set) => set.some(({ keepsPlace }) => keepsPlace));
+	const shown = unique([...kept, ...ranked]).slice(0, Math.max(count, kept.length + count / 2));
+	return ranked
+		.filter((set) => shown.includes(set))
+		.map((set) => {
+			const items = set.map(({ key }) => key);
+			const entries = set.flatMap((item) => item.entries);
+			return { key: items.join('\n'), kind: set[0].kind, items, entries };
+		});
+}
+
+/**
+ * @param {import('../diary/entries.js').Entry[]} history Oldest first
+ * @param {Map} medicines From `learnMedicines`
+ * @returns {{ symptoms: Chip[], repeats: Chip[] }} Likeliest first
+ */
+export function suggest(history, medicines, now) {
+	const named = happenedBy(history, now).filter((entry) => entry.name !== null);
+	const newest = Date.parse(named.at(-1)?.occurredAt);
+	// In steps, so that the order does not shift from one minute to the next.
+	const minute = minuteOfDay(now - (now % RANKING_STEP));
+	const weightOf = (use) =>
+		(AT_ANY_HOUR + closeness(use, minute, SPREAD_MINUTES)) * freshness(use, newest, HALF_LIFE_DAYS);
+
+	const symptoms = [...usesByItem(named.filter(isRealSymptom))];
+	const habits = [...usesByItem(named.filter((entry) => !isSymptom(entry) && !isMedicine(entry)))];
+	// Of a symptom that was just logged, so that what is taken for it comes forward at any hour.
+	const earlierAttacks = symptoms.flatMap(([, uses]) => (wasJustLogged(uses, now) ? uses : []));
+	const moment = { weightOf, now, newest, earlierAttacks };
+	const repeats = [
+		...[...medicines].map((medicine) => medicineItem(medicine, moment)),
+		...habits.map((habit) => habitItem(habit, moment)),
+	];
+	return {
+		symptoms: likeliestChips(
+			symptoms.map((symptom) => [symptomItem(symptom, moment)]),
+			SYMPTOM_CHIPS,
+		),
+		repeats: likeliestChips(inSets(repeats), REPEAT_CHIPS),
 	};
 }

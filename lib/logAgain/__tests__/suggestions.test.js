@@ -1,36 +1,30 @@
-import { at } from '@/testing/drafts';
-import { fieldsAt, stored } from '@/testing/entries';
+import { fieldsAt } from '@/testing/entries';
+import { chipsAt, daily, LAST_WEEK, once, TODAY } from '@/testing/habits';
 import { setZone } from '@/testing/zone';
 import { dayRange } from '../../days';
-import { inTimeOrder } from '../../diary/entries';
 import { latestByText, repeatOf } from '../../diary/names';
-import { recentDoses } from '../doses';
-import { suggest } from '../suggestions';
 
-const TODAY = '2027-01-15';
-const LAST_DAYS = dayRange('2027-01-05', '2027-01-14');
-
-const once = (day, clock, category, name, values) =>
-	stored(fieldsAt(`${day}T${clock}`, category, { name, ...values }));
-const daily = (...habit) => LAST_DAYS.map((day) => once(day, ...habit));
-const diary = (...entries) => entries.flat().sort(inTimeOrder);
-const chipsAt = (clock, ...entries) => suggest(diary(...entries), at(`${TODAY}T${clock}`));
-const namesAt = (...moment) =>
-	chipsAt(...moment).repeats.map((chip) => chip.entries.map(({ name }) => name).join(' + '));
+const namesOf = (chips) => chips.map((chip) => chip.entries.map(({ name }) => name).join(' + '));
+const namesAt = (clock, ...entries) => namesOf(chipsAt(clock, entries).repeats);
+const many = (category, hour) =>
+	[...'abcdefghijkl'].flatMap((name, index) =>
+		daily(`${hour + Math.floor(index / 6)}:${index % 6}0`, category, name),
+	);
 const pills = () => ['A', 'B', 'C'].flatMap((name) => daily('07:00', 'medication', name));
 
 beforeEach(() => setZone('Europe/Berlin'));
 
-test('an empty diary, and one with only notes, suggest nothing', () => {
-	expect(chipsAt('08:00')).toEqual({ symptoms: [], repeats: [] });
-	expect(chipsAt('08:00', daily('08:00', 'note', null))).toEqual({ symptoms: [], repeats: [] });
+test('notes and fine days suggest nothing', () => {
+	const entries = [daily('08:00', 'note', null), daily('09:00', 'symptom', 'No symptoms')];
+	expect(chipsAt('08:00', entries)).toMatchObject({ symptoms: [], repeats: [] });
 });
 
-test('there are at most six repeats and two symptoms', () => {
-	const many = (category) =>
-		[...'abcdefghi'].flatMap((name, hour) => daily(`1${hour}:00`, category, name));
-	const { repeats, symptoms } = chipsAt('12:00', many('food'), many('symptom'));
-	expect([repeats.length, symptoms.length]).toEqual([6, 2]);
+test('there are eight repeats and ten symptoms, among them one that is rare but severe', () => {
+	const rare = (name, intensity) => once('2026-12-20', '03:00', 'symptom', name, { intensity });
+	const entries = [many('food', 11), many('symptom', 11), rare('Migraine', 7), rare('Itch', 6)];
+	const { repeats, symptoms } = chipsAt('12:00', entries);
+	expect([repeats.length, symptoms.length]).toEqual([8, 10]);
+	expect(namesOf(symptoms).filter((name) => name.length > 1)).toEqual(['Migraine']);
 });
 
 test.each([
@@ -70,10 +64,13 @@ describe('sets', () => {
 		expect(namesAt('12:00', meal).sort()).toEqual(['Bread', 'Soup']);
 	});
 
-	test('after one of them is logged, no chip logs it again together with the rest', () => {
-		const chips = namesAt('07:10', pills(), once(TODAY, '07:00', 'medication', 'A'));
-		expect(chips.filter((chip) => chip.includes('A'))).toEqual(['A']);
-		expect(chips[0]).toContain('B');
+	test('after part of a usual meal is logged, no chip logs it again with the rest', () => {
+		const meal = ['Egg', 'Toast', 'Jam'].map((name) => daily('07:00', 'food', name));
+		expect(namesAt('07:10', ...meal)).toEqual(['Egg + Toast + Jam']);
+		expect(namesAt('07:10', ...meal, once(TODAY, '07:00', 'food', 'Egg'))).toEqual([
+			'Toast + Jam',
+			'Egg',
+		]);
 	});
 
 	test('a week after one medicine is stopped, the rest are one tap', () => {
@@ -86,87 +83,44 @@ describe('sets', () => {
 	});
 });
 
-describe('doses', () => {
-	const dose = (amount) => ['medication', 'Metformin', { amount }];
-	const doseAt = (...moment) => chipsAt(...moment).repeats[0].entries[0].amount;
+describe('a place for medicines', () => {
+	const attacks = () =>
+		['2027-01-03', '2027-01-09', '2027-01-12'].flatMap((day) => [
+			once(day, '19:00', 'symptom', 'Migraine'),
+			once(day, '19:20', 'medication', 'Sumatriptan'),
+		]);
 
-	test('a changed dose replaces the old habit', () => {
-		const changed = once('2027-01-14', '08:30', ...dose('850 mg'));
-		expect(doseAt('08:00', daily('08:00', ...dose('500 mg')), changed)).toBe('850 mg');
+	test('one taken as needed has none outside its hours, until its symptom is logged', () => {
+		const history = [attacks(), many('food', 11)];
+		expect(namesAt('12:00', ...history)).not.toContain('Sumatriptan');
+		const attack = once(TODAY, '11:55', 'symptom', 'Migraine');
+		expect(namesAt('12:00', ...history, attack)[0]).toBe('Sumatriptan');
 	});
 
-	test('morning and evening keep their own doses', () => {
-		const both = [daily('08:00', ...dose('500 mg')), daily('20:00', ...dose('1 g'))];
-		expect([doseAt('08:00', ...both), doseAt('20:00', ...both)]).toEqual(['500 mg', '1 g']);
-	});
-
-	test('a medicine already logged today gives its latest time, however it was spelt', () => {
-		const today = [
-			once(TODAY, '00:00', ...dose()),
-			once(TODAY, '06:00', 'medication', 'metformin'),
-		];
-		const before = daily('23:59', ...dose());
-		const evening = at(`${TODAY}T20:00`);
-		expect(recentDoses([before[0]], diary(before, today), evening)).toEqual([today[1]]);
-		expect(recentDoses([before[0]], before, evening)).toEqual([]);
-	});
-
-	test('a dose from just before midnight still shows just after it', () => {
-		const late = once('2027-01-14', '23:42', ...dose('50 mg'));
-		expect(recentDoses([late], [late], at(`${TODAY}T00:12`))).toEqual([late]);
-	});
-
-	test('a changed dose replaces the old one even when it was taken at another hour', () => {
-		const usual = daily('08:00', ...dose('20 mg')).slice(0, -1);
-		const { repeats } = chipsAt('08:00', usual, once('2027-01-14', '12:00', ...dose('10 mg')));
-		expect(repeats.map(({ entries }) => entries[0].amount)).toEqual(['10 mg']);
-	});
-
-	test('a missed morning does not give the morning the evening dose', () => {
-		const mornings = daily('08:00', ...dose('300 mg')).slice(0, -1);
-		expect(doseAt('08:00', mornings, daily('20:00', ...dose('900 mg')))).toBe('300 mg');
-	});
-
-	test('a changed evening dose leaves the morning one alone', () => {
-		const taken = [
-			daily('08:00', ...dose('300 mg')),
-			daily('20:00', ...dose('900 mg')).slice(0, -1),
-			once('2027-01-14', '20:00', ...dose('600 mg')),
-		];
-		const { repeats } = chipsAt('20:00', ...taken);
-		expect(repeats.map(({ entries }) => entries[0].amount)).toEqual(['600 mg', '300 mg']);
-	});
-
-	test('a painkiller taken as needed keeps no place outside its hours', () => {
-		const attack = ['13T18:00', '13T22:00', '14T02:00', '14T18:00'].map((time) =>
-			once(...`2027-01-${time}`.split('T'), 'medication', 'Ibuprofen'),
-		);
-		const lunch = [...'abcdef'].flatMap((name, index) =>
-			daily(`12:${index * 7 + 10}`, 'food', name),
-		);
-		expect(namesAt('12:30', attack, lunch)).not.toContain('Ibuprofen');
-	});
-
-	test('daily medicines stay one tap away in a zone where the usual hours are wrong', () => {
-		const lunch = [...'abcdefgh'].flatMap((name, index) =>
-			daily(`${13 + (index % 2)}:${index * 7 + 10}`, 'food', name),
-		);
-		const habits = [pills(), lunch];
+	test('daily ones keep theirs in a zone where the usual hours are wrong', () => {
+		const habits = [pills(), many('food', 13)];
 		setZone('America/New_York');
 		expect(namesAt('07:42', ...habits)).toContain('A + B + C');
+	});
+
+	test('a stopped one gives its own up', () => {
+		const stopped = dayRange('2026-12-20', '2027-01-10').map((day) =>
+			once(day, '12:00', 'medication', 'Old'),
+		);
+		expect(namesAt('12:00', stopped, many('food', 11))).not.toContain('Old');
 	});
 });
 
 test('a symptom repeats with its usual body area, and with no intensity or note', () => {
 	const usual = daily('09:00', 'symptom', 'Ache', { bodyArea: 'Neck', intensity: 7, note: 'Bad' });
 	const odd = once(TODAY, '06:00', 'symptom', 'Ache', { bodyArea: 'Knee', durationMin: 20 });
-	const [entry] = chipsAt('09:00', usual, odd).symptoms[0].entries;
+	const [entry] = chipsAt('09:00', [usual, odd]).symptoms[0].entries;
 	expect(repeatOf(entry, 0)).toEqual(fieldsAt(0, 'symptom', { name: 'Ache', bodyArea: 'Neck' }));
 });
 
 test('names that differ only in case or spacing are one chip, as last written', () => {
 	const teas = ['green tea', 'Green  Tea', 'Green tea'].map((name, index) =>
-		once(LAST_DAYS[index], '08:00', 'drink', name),
+		once(LAST_WEEK[index], '08:00', 'drink', name),
 	);
 	expect(namesAt('08:00', teas)).toEqual(['Green tea']);
 	expect(latestByText(teas, 'name')).toEqual([teas[2]]);

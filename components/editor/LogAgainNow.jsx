@@ -1,0 +1,22 @@
+import { recordRepeats } from '@/actions/logAgain';
+import { replaceWithRepeat } from '@/actions/navigation';
+import { RepeatDoseDialog } from '@/components/diary/RepeatDoseDialog';
+import { Button } from '@/components/ui/Button';
+import { useDoseGuard } from '@/hooks/useDoseGuard';
+import { isSymptom } from '@/lib/diary/symptoms';
+
+/** Repeats a stored entry through the sheet's `write`. A symptom gets an editor, for its intensity. */
+export function LogAgainNow({ entry, write }) {
+	const { repeat, question } = useDoseGuard((entries) => write(() => recordRepeats(entries)));
+	return (
+		<>
+			<Button
+				label="Log again now"
+				icon="repeat-outline"
+				variant="secondary"
+				onPress={() => (isSymptom(entry) ? replaceWithRepeat(entry) : repeat([entry]))}
+			/>
+			{question && <RepeatDoseDialog {...question} />}
+		</>
+	);
+}

@@ -1,0 +1,94 @@
+// A daily medicine's routine, as slots: the times of day at which it is taken.
+import { DAY } from '../../constants/time.js';
+import { groupBy, sum } from '../collections.js';
+import { dayOf, minutesApart } from '../days.js';
+import { doseKey } from '../diary/medicines.js';
+import { closeness, freshness, rankedBy } from './uses.js';
+
+/**
+ * @typedef {import('./uses.js').Use & { key: string }} Dose A use of a medicine, and its `doseKey`
+ * @typedef {object} Slot
+ * @property {number} minute Its usual minute of the day
+ * @property {number} time Some instant at that minute
+ * @property {Dose[]} doses Oldest first
+ */
+
+export const STOPPED_AFTER = 3 * DAY;
+const SPREAD_MINUTES = 60;
+const HALF_LIFE_DAYS = 5;
+// Further than this from its usual time, a different dose is an extra one and not a change.
+const REACH_MINUTES = 270;
+// How much further away a slot may be, and still claim a dose, if that dose is its own.
+const PULL_OF_OWN_DOSE = 4;
+
+/** @returns {Dose} */
+export const asDose = (use) => ({ ...use, key: doseKey(use.entries) });
+
+export const nearestFirst = (items, minute) =>
+	rankedBy(items, (item) => -minutesApart(item.minute, minute));
+
+const roundOf = (slot, dose) => Math.round((dose.time - slot.time) / DAY);
+
+/** The most doses that two of the last seven days had, so that one extra dose makes no slot. */
+function dosesADay(doses) {
+	const days = [...groupBy(doses, (dose) => dayOf(dose.time)).values()].slice(-7);
+	const [most, next = most] = days.map((day) => day.length).sort((a, b) => b - a);
+	return next;
+}
+
+/** Takes the busiest time of day, sets aside each day's dose nearest to it, and looks again. */
+function usualTimes(doses, count) {
+	if (count === 0 || doses.length < 2) return [];
+	const weights = doses.map((dose) => freshness(dose, doses.at(-1).time, HALF_LIFE_DAYS));
+	const [busiest] = rankedBy(doses, ({ minute }) =>
+		sum(doses.map((dose, index) => weights[index] * closeness(dose, minute, SPREAD_MINUTES))),
+	);
+	const near = doses.filter((dose) => minutesApart(dose.minute, busiest.minute) <= REACH_MINUTES);
+	const claimed = [...groupBy(near, (dose) => roundOf(busiest, dose)).values()].map(
+		(round) => nearestFirst(round, busiest.minute)[0],
+	);
+	const rest = doses.filter((dose) => !claimed.includes(dose));
+	return [busiest, ...usualTimes(rest, count - 1)];
+}
+
+/** Puts a dose in its slot, and says whether it has one. */
+function place(dose, slots) {
+	const byDistance = nearestFirst(slots, dose.minute);
+	const [nearest] = byDistance;
+	const distance = (slot) => minutesApart(slot.minute, dose.minute);
+	const isOwn = (slot) => slot.doses.at(-1)?.key === dose.key;
+	const isFree = (slot) =>
+		slot.doses.length === 0 || roundOf(slot, slot.doses.at(-1)) !== roundOf(slot, dose);
+
+	const slot =
+		byDistance.find(
+			(one) => isOwn(one) && isFree(one) && distance(one) <= PULL_OF_OWN_DOSE * distance(nearest),
+		) ?? nearest;
+	if (isOwn(slot) || (isFree(slot) && distance(slot) <= REACH_MINUTES)) {
+		slot.doses.push(dose);
+		return true;
+	}
+	if (isFree(slot)) return false;
+
+	// Tablets taken apart are still one dose, if together they make up the usual one.
+	const whole = asDose({ ...dose, entries: [...slot.doses.at(-1).entries, ...dose.entries] });
+	if (whole.key !== slot.doses.at(-2)?.key) return false;
+	slot.doses.splice(-1, 1, whole);
+	return true;
+}
+
+/**
+ * Sorts one medicine's doses, oldest first, into the slots that are still kept and the `extras`.
+ * @returns {{ slots: Slot[], extras: Dose[] }}
+ */
+export function routineOf(doses) {
+	const all = usualTimes(doses, dosesADay(doses)).map(({ minute, time }) => ({
+		minute,
+		time,
+		doses: [],
+	}));
+	const extras = doses.filter((dose) => all.length === 0 || !place(dose, all));
+	const isKept = (slot) => doses.at(-1).time - slot.doses.at(-1)?.time < STOPPED_AFTER;
+	const givenUp = all.filter((slot) => !isKept(slot)).flatMap((slot) => slot.doses);
+	return { slots: all.filter(isKept), extras: [...givenUp, ...extras] };
+}
