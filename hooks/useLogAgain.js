@@ -1,14 +1,13 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { MINUTE } from '@/constants/time';
 import { useRecentEntries } from '@/hooks/data/useHistory';
-import { useSettings } from '@/hooks/data/useSettings';
-import { arrivalIn, learnMedicines } from '@/lib/logAgain/doses';
 import { faceOf, plainFaceOf } from '@/lib/logAgain/faces';
 import { dockPages } from '@/lib/logAgain/pages';
 import { suggest } from '@/lib/logAgain/suggestions';
-import { useNow, useUses24Hours, useZone } from './useClock';
+import { useNow, useUses24Hours } from './useClock';
+import { useMedicines } from './useMedicines';
 
 const HOLD = 2 * MINUTE;
 const WIDEST_APP = 480;
@@ -20,19 +19,13 @@ const NO_HISTORY = [];
  */
 export function useLogAgain(isToday) {
 	const now = useNow();
-	const zone = useZone();
 	const uses24Hours = useUses24Hours();
 	const { width, fontScale } = useWindowDimensions();
 	const history = useRecentEntries().data ?? NO_HISTORY;
-	const { medicineKinds: corrections, doseZone } = useSettings().data ?? {};
+	const medicines = useMedicines();
 	const [held, setHeld] = useState(null);
 	useFocusEffect(useCallback(() => () => setHeld(null), []));
 
-	const movedAt = arrivalIn(zone, doseZone, now);
-	const medicines = useMemo(
-		() => learnMedicines(history, now, { corrections, movedAt }),
-		[history, now, corrections, movedAt],
-	);
 	const faceNow = (chip) =>
 		isToday ? faceOf(chip, medicines, now, uses24Hours) : plainFaceOf(chip);
 	const isHeld = held !== null && now < held.until && held.width === width;
