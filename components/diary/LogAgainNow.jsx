@@ -1,9 +1,9 @@
 import { recordRepeats } from '@/actions/logAgain';
 import { replaceWithRepeat } from '@/actions/navigation';
-import { RepeatDoseDialog } from '@/components/diary/RepeatDoseDialog';
 import { Button } from '@/components/ui/Button';
 import { useDoseGuard } from '@/hooks/useDoseGuard';
 import { isSymptom } from '@/lib/diary/symptoms';
+import { RepeatDoseDialog } from './RepeatDoseDialog';
 
 /** Repeats a stored entry through the sheet's `write`. A symptom gets an editor, for its intensity. */
 export function LogAgainNow({ entry, write }) {
