@@ -4,8 +4,8 @@ import { openNewEntry } from '@/actions/navigation';
 import { useSettings } from '@/hooks/data/useSettings';
 import { mainNight, nightsOf } from '@/lib/diary/nights';
 import { BedtimeBar, BedtimeButton } from './BedtimeControls';
+import { SleepCard } from './SleepCard';
 import { SleepDetails } from './SleepDetails';
-import { SleepSummary } from './SleepSummary';
 import { StepsCard } from './StepsCard';
 
 const LARGEST_TEXT_SIDE_BY_SIDE = 1.2;
@@ -27,14 +27,14 @@ export function SleepAndSteps({ week, isToday }) {
 					<StepsCard day={day} steps={steps} />
 				</View>
 				<View className="max-w-full grow-[5] basis-[10.25rem]">
-					<SleepSummary
+					<SleepCard
 						week={week}
 						night={night}
 						isOpen={isOpen}
 						onPress={night ? () => setIsOpen(!isOpen) : addSleep}
 					>
 						{isToday && !inBedSince && <BedtimeButton />}
-					</SleepSummary>
+					</SleepCard>
 				</View>
 			</View>
 			{isToday && inBedSince && <BedtimeBar since={inBedSince} />}
