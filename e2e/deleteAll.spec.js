@@ -1,5 +1,6 @@
-import { readRows, readStore } from '../testing/browserStore.js';
-import { damagedDay, fullDiary } from './diaries.js';
+import { readdir, readFile } from 'node:fs/promises';
+import { readRows, readStore, seedStore } from '../testing/browserStore.js';
+import { damagedDay, fullDiary, PRIVATE_NOTE } from './diaries.js';
 import { deleteAllData, expect, stepsCard, test } from './surroundings.js';
 
 test('typing DELETE empties every list, and onboarding stays done', async ({ app, page }) => {
@@ -80,4 +81,55 @@ test('what was typed in the Timeline goes too', async ({ app }) => {
 	await app.goToTab('Timeline');
 	await expect(app.field('Search')).toHaveValue('');
 	await expect(app.text('Your history will appear here.')).toBeVisible();
+});
+
+test('it works when the browser has no storage left for the app', async ({
+	app,
+	page,
+	baseURL,
+}) => {
+	await app.open({ path: '/entry?category=food', diary: fullDiary() });
+	const browser = await page.context().newCDPSession(page);
+	await browser.send('Storage.overrideQuotaForOrigin', { origin: baseURL, quotaSize: 1 });
+	await page.goto('/');
+	await deleteAllData(app);
+	await app.goToTab('Today');
+	await expect(app.text('Nothing logged today')).toBeVisible();
+	expect(await app.stored()).toEqual([]);
+});
+
+test('no diary text is left in the files of the browser’s profile', async ({
+	playwright,
+	launchOptions,
+	baseURL,
+}, testInfo) => {
+	const profile = testInfo.outputPath('profile');
+	async function filesWithText() {
+		const found = [];
+		for (const name of await readdir(profile, { recursive: true })) {
+			const bytes = await readFile(`${profile}/${name}`).catch(() => Buffer.alloc(0));
+			if (['utf8', 'utf16le'].some((form) => bytes.includes(Buffer.from(PRIVATE_NOTE, form))))
+				found.push(name);
+		}
+		return found;
+	}
+	async function visit(act) {
+		const context = await playwright.chromium.launchPersistentContext(profile, {
+			...launchOptions,
+			baseURL,
+		});
+		await act(await context.newPage());
+		await context.close();
+	}
+
+	await visit((page) => seedStore(page, fullDiary()));
+	expect(await filesWithText()).not.toEqual([]);
+	await visit(async (page) => {
+		await seedStore(page, fullDiary());
+		await page.goto('/delete-all');
+		await page.getByLabel('Type DELETE to confirm').fill('DELETE');
+		await page.getByRole('button', { name: 'Delete everything' }).click();
+		await expect(page.getByText('All data deleted')).toBeVisible();
+	});
+	expect(await filesWithText()).toEqual([]);
 });

@@ -4,51 +4,24 @@
 //   lastKeys(prefix, count)  the last keys that start with `prefix`, in sorted order
 //   update(keys, decide)     reads the keys, then stores all or none of `decide(values)`: an object
 //                            of new values, where null removes a key
-//   replaceAll(values)       leaves only these values, and no trace of the others
-import { MMKVLoader } from 'react-native-mmkv-storage';
+//   replaceAll(values)       leaves only these values, and no trace of the others, even on a full disk
+//   mendCopies()             puts right what any copy of the data has lost, and resolves to
+//                            `{ recoveredKeys, isSecondCopyMended }`
+import { inSlices } from '@/lib/slices';
+import * as copies from './phone/bothCopies';
 
-const JOURNAL = 'journal';
-const FILLER = ' '.repeat(64 * 1024);
+const KEYS_PER_SLICE = 32;
 
-let instance;
-const mmkv = () =>
-	(instance ??= new MMKVLoader().withInstanceID('diary').disableIndexing().initialize());
-
-function get(key) {
-	const value = mmkv().getString(key);
-	if (value === undefined) throw new Error('The store is not open');
-	return value;
+let lastCall = Promise.resolve();
+function inTurn(call) {
+	const result = lastCall.then(call);
+	lastCall = result.catch(() => {});
+	return result;
 }
 
-// MMKV reports success even when the write failed, so only reading back confirms it.
-function put(key, value) {
-	if (value === null) mmkv().removeItem(key);
-	else mmkv().setString(key, value);
-	if (get(key) !== value) throw new Error('The store refused a write');
-}
+export const read = (keys) => inTurn(() => copies.read(keys));
 
-const readJournal = () => JSON.parse(get(JOURNAL) ?? '{}');
-
-function applyJournal() {
-	const writes = Object.entries(readJournal());
-	for (const [key, value] of writes) put(key, value);
-	if (writes.length) put(JOURNAL, null);
-}
-
-// A journal left by a kill or a full disk holds confirmed writes, so reads see it first.
-function readThroughJournal(keys) {
-	const journal = readJournal();
-	return keys.map((key) => (key in journal ? journal[key] : get(key)));
-}
-
-export const read = async (keys) => readThroughJournal(keys);
-
-export async function listKeys() {
-	const stored = await mmkv().indexer.getKeys();
-	const journal = readJournal();
-	const keys = new Set([...stored, ...Object.keys(journal)]);
-	return [...keys].filter((key) => key !== JOURNAL && journal[key] !== null);
-}
+export const listKeys = () => inTurn(copies.listKeys);
 
 export const lastKeys = async (prefix, count) =>
 	(await listKeys())
@@ -56,25 +29,20 @@ export const lastKeys = async (prefix, count) =>
 		.sort()
 		.slice(-count);
 
-export async function update(keys, decide) {
-	applyJournal();
-	const writes = decide(readThroughJournal(keys));
-	const pairs = Object.entries(writes);
-	if (pairs.length === 0) return;
-	if (pairs.length === 1) return put(...pairs[0]);
+export const update = (keys, decide) => inTurn(() => copies.update(keys, decide));
 
-	put(JOURNAL, JSON.stringify(writes));
-	try {
-		applyJournal();
-	} catch {
-		// The change is safe in the journal, and the next update applies it or fails.
-	}
+export const replaceAll = (values) => inTurn(() => copies.replaceAll(values));
+
+async function compareCopies() {
+	const comparison = await inTurn(copies.startComparison);
+	if (!comparison) return;
+	await inSlices(comparison.keys, KEYS_PER_SLICE, (keys) => inTurn(() => copies.mend(keys)));
+	await inTurn(() => copies.finishComparison(comparison));
 }
 
-export async function replaceAll(values) {
-	// Cleared text stays in the file's first pages until something is written over it.
-	mmkv().clearStore();
-	mmkv().setString(JOURNAL, `{}${FILLER}`);
-	mmkv().clearStore();
-	await update([], () => values);
+export async function mendCopies() {
+	await compareCopies();
+	// If the first pass found the second copy's file broken, this one fills the new file.
+	await compareCopies();
+	return copies.takeRepairs();
 }

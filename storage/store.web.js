@@ -1,19 +1,37 @@
 // The key-value port in a browser. store.js states the contract.
-import { openDB } from 'idb';
+import { deleteDB, openDB } from 'idb';
 
+const NAME = 'symptom-trigger-log';
 const TABLE = 'values';
+const PUTS_AT_ONCE = 100;
 
 let opening;
-function database() {
-	opening ??= openDB('symptom-trigger-log', 1, {
-		upgrade: (db) => db.createObjectStore(TABLE),
-		terminated: () => (opening = undefined),
-	}).catch((error) => {
-		opening = undefined;
-		throw error;
+
+/** Connects, and makes the database with `firstValues` in it if there is none. */
+function connect(firstValues) {
+	const forget = () => {
+		if (opening === connecting) opening = undefined;
+	};
+	const connecting = openDB(NAME, 1, {
+		upgrade(db, _oldVersion, _newVersion, transaction) {
+			const table = db.createObjectStore(TABLE);
+			const adding = Object.entries(firstValues).map(async ([key, value]) => table.add(value, key));
+			// If these fail, so does the opening.
+			Promise.allSettled([...adding, transaction.done]);
+		},
+		// A tab is erasing the diary, and waits for every connection to close.
+		blocking(_oldVersion, _newVersion, event) {
+			event.target.close();
+			forget();
+		},
+		terminated: forget,
 	});
-	return opening;
+	connecting.catch(forget);
+	opening = connecting;
+	return connecting;
 }
+
+const database = () => opening ?? connect({});
 
 async function inTransaction(mode, work) {
 	const transaction = (await database()).transaction(TABLE, mode, { durability: 'strict' });
@@ -31,12 +49,12 @@ async function inTransaction(mode, work) {
 const getEach = (table, keys) =>
 	Promise.all(keys.map(async (key) => (await table.get(key)) ?? null));
 
-const putEach = (table, values) =>
-	Promise.all(
-		Object.entries(values).map(async ([key, value]) =>
-			value === null ? table.delete(key) : table.put(value, key),
-		),
-	);
+// Waiting for a batch lets the screen draw, and unlike a timer it keeps the transaction open.
+async function putEach(table, values) {
+	const put = async ([key, value]) => (value === null ? table.delete(key) : table.put(value, key));
+	const pairs = Object.entries(values);
+	while (pairs.length) await Promise.all(pairs.splice(0, PUTS_AT_ONCE).map(put));
+}
 
 export const read = (keys) => inTransaction('readonly', (table) => getEach(table, keys));
 
@@ -58,8 +76,13 @@ export const update = (keys, decide) =>
 		await putEach(table, decide(await getEach(table, keys)));
 	});
 
-export const replaceAll = (values) =>
-	inTransaction('readwrite', async (table) => {
-		await table.clear();
-		await putEach(table, values);
-	});
+// Emptying the table would need free space, and would leave the text in the browser's files.
+export async function replaceAll(values) {
+	const deleting = deleteDB(NAME);
+	// Asked for at once, so that no other tab gets in between and finds a diary without `values`.
+	const remaking = connect(values).catch(() => {});
+	await Promise.all([deleting, remaking]);
+}
+
+/** IndexedDB has a write on the disk before it confirms it, so a browser keeps one copy. */
+export const mendCopies = async () => ({ recoveredKeys: [], isSecondCopyMended: false });

@@ -4,7 +4,7 @@ Object.assign(require('@react-native/jest-preset/jest/MockNativeMethods').defaul
 });
 
 jest.mock('react-native-mmkv-storage', () => require('./fakes/mmkv'));
-
+jest.mock('expo-sqlite', () => require('./fakes/sqlite'));
 jest.mock('expo-file-system', () => require('./fakes/files'));
 jest.mock('expo-sharing', () => require('./fakes/files'));
 jest.mock('expo-print', () => require('./fakes/print'));

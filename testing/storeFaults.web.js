@@ -21,3 +21,7 @@ export function failAfter(count, fault) {
 export function heal() {
 	coming = null;
 }
+
+// A browser has one copy, so nothing may befall it between two visits.
+export const snapshotFiles = () => null;
+export const MISHAPS = { 'the page is reloaded': () => {} };

@@ -52,7 +52,7 @@ describe('after onboarding', () => {
 		expect(screen.getByText("Couldn't read your diary")).toBeOnTheScreen();
 		await tap('Retry');
 		expect(screen.getByText('Nothing logged today')).toBeOnTheScreen();
-		expect(console.error).toHaveBeenCalledWith(expect.stringMatching(/^Error\n.*store\.js/));
+		expect(console.error).toHaveBeenCalledWith(expect.stringMatching(/^Error\n.*mainCopy\.js/));
 		console.error.mockClear();
 	});
 

@@ -57,3 +57,9 @@ test('replacing everything leaves only the new values', async () => {
 	await store.replaceAll({ b: '3', c: '4' });
 	expect(await dumpStore()).toEqual({ b: '3', c: '4' });
 });
+
+test('replacing everything erases on a full disk too', async () => {
+	failAfter(0, 'full');
+	await store.replaceAll({ c: '4' });
+	expect(await store.read(['a', 'b'])).toEqual([null, null]);
+});

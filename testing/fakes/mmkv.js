@@ -14,9 +14,16 @@ export const disk = (globalThis.mmkvDisk ??= {
 	writesUntilKill: Infinity,
 });
 
-function write(action) {
+/** Counts a change to any file on the disk, which a killed app no longer makes. */
+export function checkAlive() {
 	if (disk.writesUntilKill-- <= 0) throw new Killed('The app was killed');
-	if (disk.writesUntilFull-- > 0) action();
+}
+
+export const hasRoom = () => disk.writesUntilFull-- > 0;
+
+function write(action) {
+	checkAlive();
+	if (hasRoom()) action();
 	return true;
 }
 
@@ -34,12 +41,14 @@ const instance = {
 		}),
 	removeItem: (key) => write(() => disk.values.delete(key)),
 	clearStore() {
+		checkAlive();
 		disk.values.clear();
 		Object.assign(disk, { file: disk.file.slice(0, FIRST_PAGE), cursor: 0 });
 		return true;
 	},
 	indexer: {
-		getKeys: async () => (disk.isOpen ? ['stringIndex', ...disk.values.keys()] : undefined),
+		getKeys: async () =>
+			disk.isOpen ? ['diary', 'boolIndex', 'stringIndex', ...disk.values.keys()] : undefined,
 	},
 };
 
