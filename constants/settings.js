@@ -17,4 +17,11 @@ export const DEFAULT_SETTINGS = {
 	doseZone: null,
 	// The day, such as the start of a diet, around which Insights compares symptoms.
 	comparedDay: null,
+	lastBackupAt: null,
+	// When Today's offer of a backup was last put off.
+	backupPutOffAt: null,
+	// `{ folder: { uri, name }, files: [{ uri, day }], failedOn }` while daily backups are on.
+	dailyBackup: null,
+	// What was last recovered from the phone's second copy, until the user has read it.
+	recoveryNote: null,
 };

@@ -1,7 +1,14 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
-import { WriteError } from '@/lib/errors';
+import { DiaryError, WriteError } from '@/lib/errors';
+
+const CANCELLED = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
+
+/** On iOS the right to write to a picked folder ends when the app closes. */
+export const KEEPS_FOLDER_ACCESS = Platform.OS === 'android';
+
+export const HAS_SHARE_SHEET = true;
 
 // Every copy of the diary outside the store is in this folder, so that one delete removes them all.
 const copies = () => new Directory(Paths.cache, 'diary-files');
@@ -32,16 +39,74 @@ export async function shareFileAt(uri, { name, mimeType }) {
 	await shareAsync(file.uri, { mimeType, dialogTitle: name });
 }
 
+// Android puts the drive before the name, as in "primary:Backups".
+const plainName = ({ name }) => name.split(':').at(-1);
+
+function nullIfCancelled(cause) {
+	if (CANCELLED.includes(cause.code)) return null;
+	throw new DiaryError('The file picker failed. Try again, or choose another place in it.', {
+		cause,
+	});
+}
+
 /** Resolves to `{ name, size, bytes() }` with nothing read yet, or null on cancel. */
 export async function pickFile() {
 	// No filter by type: apps that a backup passes through often label it as something else.
-	const { canceled, result: file } = await File.pickFileAsync({ mimeTypes: ['*/*'] });
-	if (canceled) return null;
+	// Given an options object instead, the library would report any error as a cancel.
+	const file = await File.pickFileAsync(undefined, '*/*').catch(nullIfCancelled);
+	if (!file) return null;
 
-	const { name } = file;
+	const name = plainName(file);
 	// iOS hands over a copy of its own making. Android hands over the user's file, which must stay.
 	if (Platform.OS === 'ios') await file.move(fileAmongCopies('picked'), { overwrite: true });
 	return { name, size: file.size, bytes: () => file.bytes() };
+}
+
+/** Resolves to the `{ uri, name }` of a folder to save in, or null on cancel. */
+export async function pickFolder() {
+	const folder = await Directory.pickDirectoryAsync().catch(nullIfCancelled);
+	return folder && { uri: folder.uri, name: plainName(folder) };
+}
+
+/** Removes a file that `saveTextFile` made. Resolves to whether it is gone. */
+export async function deleteSavedFile(uri) {
+	try {
+		const file = new File(uri);
+		if (file.exists) file.delete();
+		return true;
+	} catch {
+		return false;
+	}
+}
+
+// Android finds a free name by itself, in the same form.
+function freeName(folder, name) {
+	let free = name;
+	for (let copy = 1; Platform.OS === 'ios' && new File(folder, free).exists; copy++) {
+		free = name.replace(/(?=\.\w+$)/, ` (${copy})`);
+	}
+	return free;
+}
+
+/**
+ * Writes a new file in a picked folder, replacing none, and resolves to `{ uri, isReadBack }` only
+ * once it reads back whole. A file that does not is removed, so that nobody relies on it.
+ */
+export async function saveTextFile({ uri }, { name, mimeType, text }) {
+	let file;
+	try {
+		const folder = new Directory(uri);
+		file = folder.createFile(freeName(folder, name), mimeType);
+		await file.write(text);
+		if ((await file.text()) !== text) throw new Error('The file did not read back as written');
+		return { uri: file.uri, isReadBack: true };
+	} catch (cause) {
+		if (file) await deleteSavedFile(file.uri);
+		throw new DiaryError(
+			"Couldn't save in that folder. Check that it is still there and has free space, or choose another.",
+			{ cause },
+		);
+	}
 }
 
 /** Call it at launch, not after sharing: the receiving app may read its file later. */

@@ -1,3 +1,7 @@
+export const KEEPS_FOLDER_ACCESS = false;
+
+export const HAS_SHARE_SHEET = false;
+
 // Each address holds its file in memory until it is revoked, and a download may still be reading.
 const downloads = [];
 
@@ -6,6 +10,17 @@ export async function shareTextFile({ name, mimeType, text }) {
 	downloads.push(href);
 	Object.assign(document.createElement('a'), { href, download: name }).click();
 }
+
+/** The browser decides where a download goes. */
+export const pickFolder = async () => ({ uri: null, name: 'Downloads' });
+
+/** A page is never told whether a download was kept. */
+export async function saveTextFile(_folder, file) {
+	await shareTextFile(file);
+	return { uri: null, isReadBack: false };
+}
+
+export const deleteSavedFile = async () => false;
 
 const readable = (file) => ({
 	name: file.name,

@@ -2,6 +2,7 @@ import { truncate, writeFile } from 'node:fs/promises';
 import { readRows, readStore } from '../testing/browserStore.js';
 import {
 	analysis,
+	DAMAGED_TEXT,
 	damagedDay,
 	fullDiary,
 	importedSteps,
@@ -163,4 +164,65 @@ test('a backup names a day that could not be read, and still restores', async ({
 	await expect(app.text(/could not be read.*2 Jan/)).toBeVisible();
 	await restore({ app, page }, text);
 	await expect(app.text('0 added, 0 updated, 1 already here')).toBeVisible();
+});
+
+test('damaged text can be saved and then discarded, which ends the warnings', async ({
+	app,
+	page,
+}) => {
+	await openSettings(app, { raw: damagedDay(TODAY) });
+	await restore({ app, page }, backupText({ entries: [food('Toast')] }));
+	await expect(app.text('1 added')).toBeVisible();
+	await app.goToTab('Today');
+	await app.tap('Save or discard it');
+	await expect(app.button('Discard damaged data')).toBeDisabled();
+	expect((await download({ app, page }, 'Save the text to a file')).text).toContain(DAMAGED_TEXT);
+	await app.tap('Discard damaged data');
+	await app.answer('Discard');
+	await expect(app.text('The whole diary can be read')).toBeVisible();
+
+	await app.tap('Back');
+	await download({ app, page }, 'Save backup');
+	await expect(app.text('Backed up 1 entry')).toBeVisible();
+	await expect(app.text(/could not be read|Damaged data/)).toBeHidden();
+	await app.goToTab('Today');
+	await expect(app.row('Toast')).toBeVisible();
+	await expect(app.text('could not be read')).toBeHidden();
+});
+
+test('Settings and Delete all data say how many entries no backup has', async ({ app, page }) => {
+	await openSettings(app, { entries: [food('Toast'), food('Jam')] });
+	await expect(app.text('Last backup: never.')).toBeVisible();
+	await expect(app.text('2 entries are waiting for one.')).toBeVisible();
+	await download({ app, page }, 'Save backup');
+	await expect(app.text('No entries are newer.')).toBeVisible();
+
+	await app.goToTab('Today');
+	await app.tap('Add Food');
+	await app.fill({ Name: 'Pie', Date: '2026-06-01' });
+	await app.save();
+	await app.goToTab('Settings');
+	await expect(app.text('1 entry is newer.')).toBeVisible();
+	await app.tap('Delete all data');
+	await expect(app.editor()).toContainText(/Last backup: Today, Wed 6 Jan.*1 entry is newer/);
+});
+
+test('Today offers a backup after 30 days, and again 30 days after it is put off', async ({
+	app,
+	page,
+}) => {
+	const settings = { lastBackupAt: '2026-12-06T10:00:00.000Z' };
+	await app.open({ diary: { entries: [food('Toast')], settings } });
+	await app.tap('Not now');
+	await expect(app.button('Save a backup')).toBeHidden();
+	await app.tap('Add Food');
+	await app.fill({ Name: 'Pie' });
+	await app.save();
+
+	await page.clock.setSystemTime(new Date('2027-02-06T12:00'));
+	await page.reload();
+	const { text } = await download({ app, page }, 'Save a backup');
+	expect(JSON.parse(text).entries).toHaveLength(2);
+	await app.tap('OK');
+	await expect(app.text(/Backed up|Only a backup/)).toBeHidden();
 });

@@ -1,5 +1,6 @@
 import { expect, test } from './fixtures.js';
 import { daysAgo, entry, TODAY, usualWeek } from './samples.js';
+import { deleteAllData, restore } from './surroundings.js';
 
 /** Runs in the page: makes one IndexedDB method throw for entries until `mendStore()`. */
 function breakStore(method) {
@@ -118,4 +119,43 @@ test('Undo never overwrites a later change from another tab', async ({ app, page
 	await app.tap('Undo');
 	await expect(app.text("Can't undo")).toBeVisible();
 	expect(await app.stored()).toMatchObject([{ name: 'Muffin' }]);
+});
+
+async function restoreIn(tab, entries) {
+	const backup = { app: 'symptom-trigger-log', version: 1, entries, dailySteps: [], analyses: [] };
+	const tap = (name) => tab.getByRole('button', { name }).tap();
+	await restore({ app: { tap }, page: tab }, JSON.stringify(backup));
+}
+
+test('Save never overwrites what a restore in another tab has changed', async ({ app, page }) => {
+	const toast = toastToday();
+	await app.open({ diary: { entries: [toast] } });
+	await app.tap(app.row('Toast'));
+	await app.fill({ Name: 'Bagel' });
+
+	const other = await openSecondTab(page, '/settings');
+	await restoreIn(other, [{ ...toast, name: 'Muffin', updatedAt: `${TODAY}T10:30:00.000Z` }]);
+	await expect(other.getByText('1 updated')).toBeVisible();
+	await app.tap('Save');
+	await expect(app.error()).toContainText('changed somewhere else');
+	expect(await app.stored()).toMatchObject([{ name: 'Muffin' }]);
+});
+
+test('deleting all data stops a restore in another tab', async ({ app, page }) => {
+	await app.open();
+	const other = await openSecondTab(page, '/settings');
+	// The restore waits for its file until the test lets it go on.
+	await other.evaluate(() => {
+		const read = Blob.prototype.arrayBuffer;
+		Blob.prototype.arrayBuffer = function () {
+			return new Promise((resolve) => (window.goOn = () => resolve(read.call(this))));
+		};
+	});
+	await restoreIn(other, [toastToday()]);
+	await other.waitForFunction(() => 'goOn' in window);
+
+	await deleteAllData(app);
+	await other.evaluate(() => window.goOn());
+	await expect(other.getByRole('alert')).toContainText('The restore stopped');
+	expect(await app.stored()).toEqual([]);
 });

@@ -4,6 +4,7 @@ import { isDay } from './days.js';
 
 const isText = (value) => typeof value === 'string';
 const isBoolean = (value) => typeof value === 'boolean';
+const isDate = (value) => isText(value) && isDay(value);
 const isClock = (value) => isText(value) && /^([01]\d|2[0-3]):[0-5]\d$/.test(value);
 const isInstant = (value) =>
 	isText(value) && isDay(value.slice(0, 10)) && !isNaN(Date.parse(value));
@@ -23,7 +24,16 @@ const CHECKS = {
 		isRecord(kinds) && Object.values(kinds).every(isOneOf(['daily', 'asNeeded'])),
 	dismissedEpisodes: (ids) => Array.isArray(ids) && ids.every(isText),
 	doseZone: (value) => isText(value?.zone) && (value.since === null || isInstant(value.since)),
-	comparedDay: (value) => isText(value) && isDay(value),
+	comparedDay: isDate,
+	lastBackupAt: isInstant,
+	backupPutOffAt: isInstant,
+	dailyBackup: (value) =>
+		isText(value?.folder?.uri) &&
+		isText(value.folder.name) &&
+		Array.isArray(value.files) &&
+		value.files.every((file) => isText(file?.uri) && isDate(file.day)) &&
+		(value.failedOn === null || isDate(value.failedOn)),
+	recoveryNote: isText,
 };
 
 /** Every setting, with the default in place of each one that is missing or makes no sense. */

@@ -1,37 +1,36 @@
-import { unique } from '@/lib/collections';
-import { dayRange } from '@/lib/days';
 import { BACKUP_SCHEMAS, backupFile } from '@/lib/files/backupFile';
-import { ANALYSES } from './analyses';
-import { bucketKey } from './buckets';
-import { daysUnder } from './days';
-import { ENTRIES } from './entries';
-import { scanBuckets } from './scan';
-import { DAILY_STEPS } from './steps';
+import { choicesIn } from '@/lib/files/choices';
+import { locateDamage } from './damage';
+import { readSettings } from './settings';
+import { checkAllBuckets, identityOf } from './tables';
 
-const KINDS = { entries: ENTRIES, dailySteps: DAILY_STEPS, analyses: ANALYSES };
+// An id that is stored twice, as in upper and lower case, would get the file refused.
+function latestOfEach(table, rows) {
+	const latest = new Map();
+	for (const row of rows) {
+		const id = identityOf(table, row);
+		if (!latest.has(id) || row.updatedAt > latest.get(id).updatedAt) latest.set(id, row);
+	}
+	return [...latest.values()];
+}
 
 /**
  * The whole diary as a backup `file`. A row that a restore would refuse is left out and its days are
- * reported, so that every file written here can be restored.
+ * reported, so that every file written here can be restored. It has every entry up to `madeAt`.
  */
 export async function buildBackup(onProgress) {
-	const tables = {};
-	const damagedKeys = [];
-	for (const [table, kind] of Object.entries(KINDS)) {
-		tables[table] = [];
-		const take = ({ rows, unreadable }, suffix) => {
-			const valid = rows.flatMap((row) => BACKUP_SCHEMAS[table].safeParse(row).data ?? []);
-			tables[table].push(...valid);
-			if (unreadable.length || valid.length < rows.length)
-				damagedKeys.push(bucketKey(kind, suffix));
-		};
-		await scanBuckets(kind, take, kind === ENTRIES ? onProgress : undefined);
-	}
-	const ranges = damagedKeys.map(daysUnder);
+	const choices = choicesIn(await readSettings());
+	const buckets = await checkAllBuckets(onProgress);
+	const madeAt = Date.now();
+	const rowsOf = (table) =>
+		buckets.flatMap((bucket) => (bucket.table === table ? bucket.sound : []));
+	const tables = Object.fromEntries(
+		Object.keys(BACKUP_SCHEMAS).map((table) => [table, latestOfEach(table, rowsOf(table))]),
+	);
 	return {
-		file: backupFile(tables, Date.now()),
+		file: backupFile({ ...tables, choices }, madeAt),
+		madeAt,
 		entryCount: tables.entries.length,
-		damagedDays: unique(ranges.filter(Boolean).flatMap((range) => dayRange(...range))).sort(),
-		hasDamagedAnalyses: ranges.includes(null),
+		...locateDamage(buckets),
 	};
 }

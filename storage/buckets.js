@@ -34,7 +34,7 @@ function openMeta(text) {
 			'This diary was saved by a newer version of the app. Update the app to open it. Nothing has been changed.',
 		);
 	}
-	return meta;
+	return Number.isInteger(meta.generation) ? meta : { ...meta, generation: 0 };
 }
 
 // Whatever cannot be read is kept as a row of its own, and is carried through every rewrite.
@@ -137,16 +137,14 @@ export async function editsUntilErased(stoppedMessage) {
 export async function eraseBuckets([kind, suffix], rows) {
 	const meta = await readMeta();
 	const generation = meta.generation + 1;
-	await store
-		.replaceAll({
-			[META]: JSON.stringify({ ...meta, generation, erasedIn: generation }),
-			[bucketKey(kind, suffix)]: JSON.stringify(rows),
-		})
-		.catch((error) => {
-			throw new WriteError(error);
-		});
+	await store.replaceAll({
+		[META]: JSON.stringify({ ...meta, generation, erasedIn: generation }),
+		[bucketKey(kind, suffix)]: JSON.stringify(rows),
+	});
 	announceChange(null);
 }
+
+export const listSuffixes = async (kind) => suffixesIn(await store.listKeys(), kind);
 
 export const lastSuffixes = async (kind, count) =>
 	suffixesIn(await store.lastKeys(bucketKey(kind, ''), count), kind);

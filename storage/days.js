@@ -4,20 +4,18 @@ import { unique } from '@/lib/collections';
 import { dayOf, dayRange, dayStart, isDay, monthEnd, shiftDay, utcDayOf } from '@/lib/days';
 import { daysFrom } from '@/lib/diary/day';
 import { LONGEST_EPISODE_DAYS } from '@/lib/diary/episodes';
-import { yieldToScreen } from '@/lib/slices';
 import { suffixesIn, listBucketKeys, readBuckets, bucketKey, isBucketOf } from './buckets';
 import { ENTRIES } from './entries';
+import { walk } from './scan';
 import { DAILY_STEPS } from './steps';
 
-const FIRST_SLICE = 6;
-const LARGEST_SLICE = 48;
 // How many days either side of a range are read, in turn, until its episodes are whole.
 const MARGINS = [1, 4, LONGEST_EPISODE_DAYS + 1];
 
 const widened = ([from, to], margin) => [shiftDay(from, -margin), shiftDay(to, margin)];
 
 /** The first and last local day on which a stored key's rows can be dated, or null for other keys. */
-function datesUnder(key) {
+export function datesUnder(key) {
 	const [utcDay] = suffixesIn([key], ENTRIES);
 	if (isDay(utcDay)) return [dayOf(Date.parse(utcDay)), dayOf(Date.parse(utcDay) + DAY - 1)];
 
@@ -83,10 +81,7 @@ async function readFrom(stored, from, to) {
 }
 
 /** The days in an inclusive range that hold anything or that a symptom reaches, oldest first. */
-export async function readDays(from, to) {
-	// Past a few months, asking which keys exist is quicker than trying each one.
-	return readFrom(to > shiftDay(from, 100) ? await listStored() : null, from, to);
-}
+export const readDays = (from, to) => readFrom(null, from, to);
 
 /** `{ from, to, days }` for all that a write to a key changed: its days, and its episodes' other days. */
 export async function readChangedDays(key) {
@@ -124,17 +119,12 @@ export async function* walkDays({
 	if (!oldestFirst) stops.reverse();
 
 	let edge = oldestFirst ? from : to;
-	for (let passed = 0, size = FIRST_SLICE; ; size = Math.min(size * 2, LARGEST_SLICE)) {
-		passed += size;
-		const isLast = passed >= stops.length;
-		const stop = isLast ? (oldestFirst ? to : from) : stops[passed - 1];
+	for await (const { slice, progress } of walk(stops, signal)) {
+		const stop = progress < 1 ? slice.at(-1) : oldestFirst ? to : from;
 		const range = oldestFirst ? { from: edge, to: stop } : { from: stop, to: edge };
 		const days = await readFrom(stored, range.from, range.to);
 		if (!oldestFirst) days.reverse();
-		yield { ...range, days, progress: isLast ? 1 : passed / stops.length };
-		if (isLast) return;
+		yield { ...range, days, progress };
 		edge = shiftDay(stop, oldestFirst ? 1 : -1);
-		await yieldToScreen();
-		if (signal?.aborted) throw new Error('The walk was cancelled');
 	}
 }

@@ -8,7 +8,14 @@ export const settingsOn = (bucket) => checkedSettings(bucket.rows[0]);
 
 export const readSettings = async () => settingsOn((await readBuckets([SETTINGS_BUCKET]))[0]);
 
-export const updateSettings = (changes) =>
-	editBuckets([SETTINGS_BUCKET], ([bucket]) => {
-		bucket.rows = [{ ...settingsOn(bucket), ...changes }];
-	});
+/** `changesTo(settings)` gives the settings to change. */
+export function changeSettingsIn(bucket, changesTo) {
+	const settings = settingsOn(bucket);
+	bucket.rows = [{ ...settings, ...changesTo(settings) }];
+}
+
+/** For changes that depend on the settings as they are at the moment of the write. */
+export const reviseSettings = (changesTo) =>
+	editBuckets([SETTINGS_BUCKET], ([bucket]) => changeSettingsIn(bucket, changesTo));
+
+export const updateSettings = (changes) => reviseSettings(() => changes);

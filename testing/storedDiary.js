@@ -1,9 +1,7 @@
 // Whole-diary views of whichever store the test runs against.
-import { EARLIEST_DAY, LATEST_DAY } from '@/constants/time';
-import { readBackupFile } from '@/lib/files/backupFile';
 import { readAnalyses } from '@/storage/analyses';
-import { readDays } from '@/storage/days';
-import { restoreBackup } from '@/storage/restore';
+import { datesUnder, readDays } from '@/storage/days';
+import { restoreBackup, restoreFile } from '@/storage/restore';
 import * as store from '@/storage/store';
 import { heal } from './storeFaults';
 import { setZone } from './zone';
@@ -26,7 +24,8 @@ export async function dumpStore() {
 
 /** Every row that the screens can reach, under the names that a backup uses. */
 export async function readDiary() {
-	const days = await readDays(EARLIEST_DAY, LATEST_DAY);
+	const dates = (await store.listKeys()).flatMap((key) => datesUnder(key) ?? []).sort();
+	const days = dates.length ? await readDays(dates[0], dates.at(-1)) : [];
 	return {
 		entries: days.flatMap((day) => day.entries),
 		dailySteps: days.flatMap((day) => day.steps ?? []),
@@ -35,7 +34,7 @@ export async function readDiary() {
 }
 
 export const restoreRows = (tables) =>
-	restoreBackup({ entries: [], dailySteps: [], analyses: [], ...tables });
+	restoreBackup(async () => ({ entries: [], dailySteps: [], analyses: [], ...tables }));
 
-export const restoreText = async (text) =>
-	restoreBackup(await readBackupFile({ size: text.length, bytes: async () => Buffer.from(text) }));
+export const restoreText = (text) =>
+	restoreFile({ size: text.length, bytes: async () => Buffer.from(text) }, () => {});

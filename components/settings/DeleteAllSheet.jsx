@@ -3,16 +3,20 @@ import { eraseEverything } from '@/actions/erase';
 import { closeSheet } from '@/actions/navigation';
 import { ErrorText } from '@/components/ui/Announcement';
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { TextField } from '@/components/ui/Field';
 import { FormScroll } from '@/components/ui/FormScroll';
 import { Sheet, SheetFooter } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { useBackupStatus } from '@/hooks/data/useBackupStatus';
 import { useSheetWrite } from '@/hooks/editor/useSheetWrite';
+import { BackupStatus } from './BackupStatus';
 
 const WORD = 'DELETE';
 
 export function DeleteAllSheet() {
 	const { failure, writeAndLeave } = useSheetWrite(closeSheet);
+	const status = useBackupStatus();
 	const [typed, setTyped] = useState('');
 	const [attempt, setAttempt] = useState(0);
 	const isConfirmed = typed.trim() === WORD;
@@ -29,6 +33,9 @@ export function DeleteAllSheet() {
 					This erases every entry, step count and analysis on this device, and resets the settings.
 					It cannot be undone. Files that you have already saved or shared are not touched.
 				</Text>
+				<Card className="px-4 py-3">
+					<BackupStatus status={status} />
+				</Card>
 				<TextField
 					label={`Type ${WORD} to confirm`}
 					autoCapitalize="characters"

@@ -1,5 +1,6 @@
 import { useLaunchChores } from '@/hooks/useLaunchChores';
 import { useReminderUpkeep } from '@/hooks/useReminder';
+import { useSafekeeping } from '@/hooks/useSafekeeping';
 import { useStepSyncUpkeep } from '@/hooks/useStepImport';
 import { useZoneChange } from '@/hooks/useZoneChange';
 
@@ -9,5 +10,6 @@ export function BackgroundWork() {
 	useZoneChange();
 	useStepSyncUpkeep();
 	useReminderUpkeep();
+	useSafekeeping();
 	return null;
 }

@@ -1,5 +1,5 @@
-import { phoneFiles, resetPhoneFiles } from '@/testing/fakes/files';
-import { clearCachedFiles, pickFile, shareTextFile } from '../files';
+import { namesIn, phoneFiles, resetPhoneFiles, willPickFolder } from '@/testing/fakes/files';
+import { clearCachedFiles, pickFile, pickFolder, saveTextFile, shareTextFile } from '../files';
 
 const CSV = { name: 'log.csv', mimeType: 'text/csv', text: '\uFEFFname\r\n頭痛 ☕\r\n' };
 const BACKUP = 'content://downloads/backup.json';
@@ -33,8 +33,41 @@ test('a picked file gives its size and its bytes, each time', async () => {
 	expect(Buffer.from(await file.bytes()).toString()).toBe('{"é":1}');
 });
 
-test('a cancelled pick gives null', async () => {
-	expect(await pickFile()).toBeNull();
+test.each([pickFile, pickFolder])(
+	'for %p a cancel gives null, and an error does not',
+	async (pick) => {
+		expect(await pick()).toBeNull();
+		phoneFiles.willPick = new Error('No activity found');
+		await expect(pick()).rejects.toThrow('The file picker failed');
+	},
+);
+
+describe('saving in a folder', () => {
+	const FOLDER = 'content://tree/primary:Backups';
+	const save = async (text) =>
+		saveTextFile(await pickFolder(), { name: 'diary.json', mimeType: 'application/json', text });
+
+	beforeEach(() => willPickFolder(FOLDER));
+
+	test('names the folder as the user knows it', async () => {
+		expect(await pickFolder()).toEqual({ uri: FOLDER, name: 'Backups' });
+	});
+
+	test('never replaces a file', async () => {
+		const saved = [await save('first'), await save('second'), await save('thïrd')];
+		expect(saved.map(({ uri }) => `${phoneFiles.files.get(uri)}`)).toEqual([
+			'first',
+			'second',
+			'thïrd',
+		]);
+		expect(namesIn(FOLDER)).toEqual(['diary (1).json', 'diary (2).json', 'diary.json']);
+	});
+
+	test.each(['isFull', 'cutsWritesShort'])('that %s fails and leaves no file', async (fault) => {
+		phoneFiles[fault] = true;
+		await expect(save('text')).rejects.toThrow("Couldn't save in that folder");
+		expect(namesIn(FOLDER)).toEqual([]);
+	});
 });
 
 test('clearing removes exports and picked copies, and never the user’s own file', async () => {

@@ -24,7 +24,7 @@ export default {
 		await see('delete all', 'in capitals');
 		await app.tap('Close');
 		// A file that is never read to its end holds the progress bar on screen.
-		await page.evaluate(() => void (Blob.prototype.text = () => new Promise(() => {})));
+		await page.evaluate(() => void (Blob.prototype.arrayBuffer = () => new Promise(() => {})));
 		await restore({ app, page }, '{}');
 		await see('progress', 'Restoring');
 	},

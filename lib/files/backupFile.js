@@ -4,8 +4,11 @@ import { dailyStepsSchema } from '../../schemas/dailySteps.js';
 import { entrySchema } from '../../schemas/entry.js';
 import { dayOf, toIso } from '../days.js';
 import { DiaryError } from '../errors.js';
+import { checkedSettings } from '../settings.js';
 import { inSlices } from '../slices.js';
+import { choicesIn } from './choices.js';
 import { decodeText } from './decodeText.js';
+import { describeRowFault } from './rowFaults.js';
 
 const APP = 'symptom-trigger-log';
 const VERSION = 1;
@@ -18,10 +21,15 @@ export const BACKUP_SCHEMAS = {
 	analyses: analysisSchema,
 };
 
-/** The file for `{ entries, dailySteps, analyses }`. */
-export function backupFile(tables, now) {
-	const text = JSON.stringify({ app: APP, version: VERSION, exportedAt: toIso(now), ...tables });
-	if (new TextEncoder().encode(text).length > LARGEST_BYTES) {
+const MOST_BYTES_IN_A_UNIT = 3;
+const isTooLarge = (text) =>
+	text.length * MOST_BYTES_IN_A_UNIT > LARGEST_BYTES &&
+	new TextEncoder().encode(text).length > LARGEST_BYTES;
+
+/** The file for `{ entries, dailySteps, analyses, choices }`. */
+export function backupFile(content, now) {
+	const text = JSON.stringify({ app: APP, version: VERSION, exportedAt: toIso(now), ...content });
+	if (isTooLarge(text)) {
 		throw new DiaryError(
 			`A backup holds at most ${LIMITS.backupMegabytes} MB, and this diary is larger. Export it as CSV instead.`,
 		);
@@ -52,7 +60,7 @@ function parseJson(text) {
 
 function checkHeader(backup) {
 	if (backup.app !== APP) throw refusal(NOT_A_BACKUP);
-	if (backup.version > VERSION)
+	if (typeof backup.version === 'number' && backup.version > VERSION)
 		throw refusal(
 			'This backup comes from a newer version of the app. Update the app to restore it.',
 		);
@@ -61,16 +69,39 @@ function checkHeader(backup) {
 	if (missing) throw refusal(`This backup has no "${missing}" list.`);
 }
 
-function checkedRow(table, row, index) {
-	const { data, error } = BACKUP_SCHEMAS[table].safeParse(row);
-	if (data) return data;
-	const [{ path, message }] = error.issues;
-	throw refusal(
-		`Row ${index + 1} of "${table}" is invalid (${[path.join('.'), message].filter(Boolean).join(': ')}).`,
+/** Every key of a row that may be null, as null. Some tools leave such keys out. */
+const nullsOf = ({ shape }) =>
+	Object.fromEntries(
+		Object.keys(shape).flatMap((key) => (shape[key].safeParse(null).success ? [[key, null]] : [])),
 	);
+
+/** A table's rows as they will be stored, each of them once. */
+async function readTable(table, rows, onProgress) {
+	const schema = BACKUP_SCHEMAS[table];
+	const nulls = nullsOf(schema);
+	const byId = new Map();
+
+	function take(row, number) {
+		const fault = (cause) => refusal(`Row ${number} of "${table}" in this file ${cause}.`);
+		if (typeof row !== 'object' || row === null) throw fault('is not a set of fields');
+		const { data, error } = schema.safeParse({ ...nulls, ...row });
+		if (error) throw fault(describeRowFault(row, error.issues[0]));
+
+		const key = table === 'dailySteps' ? 'date' : 'id';
+		const id = data[key].toLowerCase();
+		const earlier = byId.get(id);
+		if (!earlier) byId.set(id, { data, number });
+		else if (JSON.stringify(earlier.data) !== JSON.stringify(data)) {
+			throw fault(`differs from row ${earlier.number} but has the same ${key}, ${id}`);
+		}
+	}
+
+	const takeSlice = (slice, offset) => slice.forEach((row, index) => take(row, offset + index + 1));
+	await inSlices(rows, ROWS_PER_SLICE, takeSlice, onProgress);
+	return [...byId.values()].map(({ data }) => data);
 }
 
-/** Checks the whole of a picked `{ size, bytes() }` and gives its tables, or throws the cause. */
+/** Checks the whole of a picked `{ size, bytes() }` and gives its content, or throws the cause. */
 export async function readBackupFile(file, onProgress) {
 	if (file.size > LARGEST_BYTES)
 		throw refusal(
@@ -80,16 +111,10 @@ export async function readBackupFile(file, onProgress) {
 	const backup = parseJson(text.trim());
 	checkHeader(backup);
 
-	const tables = {};
-	for (const table of Object.keys(BACKUP_SCHEMAS)) {
-		tables[table] = [];
-		await inSlices(
-			backup[table],
-			ROWS_PER_SLICE,
-			(rows, offset) =>
-				tables[table].push(...rows.map((row, index) => checkedRow(table, row, offset + index))),
-			table === 'entries' ? onProgress : undefined,
-		);
-	}
-	return tables;
+	return {
+		entries: await readTable('entries', backup.entries, onProgress),
+		dailySteps: await readTable('dailySteps', backup.dailySteps),
+		analyses: await readTable('analyses', backup.analyses),
+		choices: choicesIn(checkedSettings(backup.choices ?? {})),
+	};
 }

@@ -1,9 +1,8 @@
 // What a restore does with a row that the device has too: 'updated', 'kept', or 'keptManual' when
 // two typed step counts disagree and the device's stays.
-export const mergeEntry = (own, restored) =>
-	restored.updatedAt > own.updatedAt ? 'updated' : 'kept';
+const mergeEntry = (own, restored) => (restored.updatedAt > own.updatedAt ? 'updated' : 'kept');
 
-export function mergeSteps(own, restored) {
+function mergeSteps(own, restored) {
 	if (own.source === 'manual') {
 		return restored.source === 'manual' && restored.count !== own.count ? 'keptManual' : 'kept';
 	}
@@ -12,4 +11,4 @@ export function mergeSteps(own, restored) {
 	return restored.source === 'manual' || isLaterCount ? 'updated' : 'kept';
 }
 
-export const mergeAnalysis = () => 'kept';
+export const MERGE_RULES = { entries: mergeEntry, dailySteps: mergeSteps, analyses: () => 'kept' };

@@ -11,8 +11,12 @@ import {
 } from '@/testing/storedDiary';
 import { finishAnalysis, startAnalysis } from '../analyses';
 import { buildBackup } from '../backup';
+import { countEntriesSince } from '../backupStatus';
+import { discardDamage, findDamage } from '../damage';
 import { readDays } from '../days';
+import { deleteEntry, saveEntries } from '../entries';
 import { eraseDiary } from '../erase';
+import { restoreBackup } from '../restore';
 import { readSettings, updateSettings } from '../settings';
 
 const DAY = '2027-01-05';
@@ -45,7 +49,19 @@ test('save, delete all, restore gives back every field, and twice changes nothin
 	expect(await dumpStore()).toEqual(dump);
 });
 
-test('settings are not in a backup, and deleting resets all but onboarding', async () => {
+test('choices about the diary travel in a backup, and fill gaps only', async () => {
+	await updateSettings({ medicineKinds: { a: 'daily', b: 'daily' }, comparedDay: DAY });
+	const text = await backupText();
+	await eraseDiary();
+	await updateSettings({ medicineKinds: { b: 'asNeeded' } });
+	await restoreText(text);
+	expect(await readSettings()).toMatchObject({
+		medicineKinds: { a: 'daily', b: 'asNeeded' },
+		comparedDay: DAY,
+	});
+});
+
+test('other settings are not in a backup, and deleting resets all but onboarding', async () => {
 	await updateSettings({ aiConsentGiven: true, reminderTime: '20:00', wentToBedAt: TEA.createdAt });
 	const text = await backupText();
 	await eraseDiary();
@@ -57,11 +73,36 @@ describe('merging', () => {
 	test.each([
 		['the backup', [TEA], [MOVED_TEA], { updated: 1 }],
 		['the device', [MOVED_TEA], [TEA], { kept: 1 }],
-		['a file that has both', [], [TEA, MOVED_TEA], { added: 1, kept: 1 }],
 	])('the later edit wins, on another day too, from %s', async (_side, own, restored, counts) => {
 		await restoreRows({ entries: own });
 		expect(await restoreRows({ entries: restored })).toEqual({ ...NOTHING, ...counts });
 		expect((await readDiary()).entries).toEqual([MOVED_TEA]);
+	});
+
+	test.each([
+		{ updatedAt: 'x' },
+		{ category: 'symptom', intensity: 99 },
+		{ amount: 2 },
+		{ occurredAt: null },
+	])('a good copy replaces a stored entry with %j', async (fault) => {
+		await putRaw({ [`entries:${DAY}`]: JSON.stringify([{ ...TEA, ...fault }]) });
+		expect(await restoreRows({ entries: [TEA] })).toEqual({ ...NOTHING, updated: 1 });
+		expect(JSON.parse((await dumpStore())[`entries:${DAY}`])).toEqual([TEA]);
+	});
+
+	test('an id stored in upper case is the same id, in a restore and in a backup', async () => {
+		const shouted = { ...TEA, id: TEA.id.toUpperCase() };
+		await putRaw({ [`entries:${DAY}`]: JSON.stringify([shouted]) });
+		expect(await restoreRows({ entries: [TEA] })).toEqual({ ...NOTHING, kept: 1 });
+
+		await putRaw({ 'entries:2026-11-01': JSON.stringify([MOVED_TEA]) });
+		expect(JSON.parse(await backupText()).entries).toEqual([MOVED_TEA]);
+	});
+
+	test('outdates an Undo from before', async () => {
+		const { undo } = await saveEntries([fieldsAt('2026-06-01T09:00Z', 'note')]);
+		await restoreRows({ entries: [TEA] });
+		await expect(undo()).rejects.toThrow("Can't undo");
 	});
 
 	test('never deletes', async () => {
@@ -98,6 +139,66 @@ describe('merging', () => {
 	});
 });
 
+describe('while a long job runs', () => {
+	const earlier = simulateDiary({ count: 2100, seed: 3, now: Date.UTC(2026, 9, 1) }).entries;
+	const BACKUP = { entries: [...earlier, TEA], dailySteps: [], analyses: [] };
+	const teasIn = (entries) => entries.filter(({ id }) => id === TEA.id);
+	const moveTea = (occurredAt) => saveEntries([{ occurredAt }], TEA);
+
+	/** An `onProgress` that does something after the first slice. */
+	function once(act) {
+		let done;
+		return () => (done ??= act());
+	}
+
+	beforeEach(() => restoreRows({ entries: [TEA] }));
+
+	test.each([
+		['moved', () => moveTea(MOVED_TEA.occurredAt), [{ occurredAt: MOVED_TEA.occurredAt }]],
+		['deleted', () => deleteEntry(TEA), []],
+	])('a restore does not bring back an entry that is %s', async (_what, act, expected) => {
+		await restoreBackup(async () => BACKUP, once(act));
+		expect(teasIn((await readDiary()).entries)).toMatchObject(expected);
+	});
+
+	test.each([
+		['between its writes', () => restoreBackup(async () => BACKUP, once(eraseDiary))],
+		['while it reads its file', () => restoreBackup(() => eraseDiary().then(() => BACKUP))],
+	])('an erase stops a restore %s', async (_when, restore) => {
+		await expect(restore()).rejects.toThrow('The restore stopped');
+		expect((await readDiary()).entries).toEqual([]);
+	});
+
+	test('a backup has an entry that is moved to a day already passed', async () => {
+		await restoreRows(BACKUP);
+		const [occurredAt] = earlier.map((entry) => entry.occurredAt).sort();
+		const { file } = await buildBackup(once(() => moveTea(occurredAt)));
+		expect(teasIn(JSON.parse(file.text).entries)).toMatchObject([{ occurredAt }]);
+	});
+});
+
+test('entries are newer than a backup by when they were saved, whatever their own date', async () => {
+	const savedAt = (time, day) => ({
+		...stored(fieldsAt(`${day}T08:00Z`, 'note')),
+		createdAt: `${time}T00:00:00.000Z`,
+		updatedAt: `${time}T00:00:00.000Z`,
+	});
+	await restoreRows({
+		entries: [
+			savedAt('2020-03-01', '2020-03-01'),
+			savedAt('2020-03-03', '2010-01-01'),
+			savedAt('2020-03-04', '2020-03-04'),
+			savedAt('2099-01-01', '2020-03-05'),
+		],
+	});
+	expect(await countEntriesSince('2020-03-02T00:00:00.000Z', {})).toMatchObject({ count: 2 });
+	expect(await countEntriesSince(null, {})).toEqual({
+		count: 4,
+		firstSavedAt: '2020-03-01T00:00:00.000Z',
+		hasDamage: false,
+	});
+});
+
 test('a file with one invalid row changes nothing', async () => {
 	const backup = { ...JSON.parse(await backupText()), entries: [TEA], analyses: [{}] };
 	await expect(restoreText(JSON.stringify(backup))).rejects.toThrow('Nothing was changed');
@@ -121,5 +222,30 @@ describe('a damaged day', () => {
 		await putRaw({ [`entries:${DAY}`]: '[{"id":' });
 		await restoreRows({ entries: [TEA] });
 		expect(await readDays(DAY, DAY)).toMatchObject([{ entries: [TEA] }]);
+	});
+
+	test('can be saved as text and discarded, which ends its warnings', async () => {
+		const tooStrong = { ...stored(fieldsAt('2026-11-01T08:00Z', 'note')), intensity: 99 };
+		await putRaw({
+			[`entries:${DAY}`]: '[{"name":"Toa',
+			'entries:2026-11-01': JSON.stringify([tooStrong]),
+		});
+		await restoreRows({ entries: [TEA] });
+		const damage = await findDamage();
+		expect(damage.file.text).toBe(
+			`entries:2026-11-01\n${JSON.stringify(tooStrong)}\n\nentries:${DAY}\n[{"name":"Toa\n`,
+		);
+
+		await discardDamage(damage);
+		expect(await findDamage()).toBeNull();
+		expect(await buildBackup()).toMatchObject({ entryCount: 1, damagedDays: [] });
+	});
+
+	test('keeps damage that is not in the saved file', async () => {
+		await putRaw({ [`entries:${DAY}`]: 'first' });
+		const damage = await findDamage();
+		await putRaw({ [`entries:${DAY}`]: 'second' });
+		await discardDamage(damage);
+		expect((await findDamage()).file.text).toContain('second');
 	});
 });

@@ -6,7 +6,9 @@ const fresh = () => ({
 	files: new Map(),
 	folders: new Set(),
 	isFull: false,
-	// The address of the file that the user picks, or null to cancel.
+	// As a provider that reports success and keeps only part of a file.
+	cutsWritesShort: false,
+	// The address of the file or folder that the user picks, an Error to fail, or null to cancel.
 	willPick: null,
 	// Each is {uri, mimeType, bytes}.
 	shared: [],
@@ -23,13 +25,46 @@ const join = (parts) => parts.map((part) => part.uri ?? part).join('/');
 
 function put(uri, bytes) {
 	if (!phoneFiles.folders.has(uri.replace(/\/[^/]+$/, ''))) throw new Error('No such folder');
-	if (phoneFiles.isFull) throw new Error('No space left on device');
-	phoneFiles.files.set(uri, bytes);
+	if (phoneFiles.isFull && bytes.length) throw new Error('No space left on device');
+	phoneFiles.files.set(uri, phoneFiles.cutsWritesShort ? bytes.subarray(0, -1) : bytes);
 }
 
-export class Directory {
+function picked() {
+	const { willPick } = phoneFiles;
+	if (typeof willPick === 'string') return willPick;
+	const code = Platform.OS === 'ios' ? 'ERR_FILE_PICKING_CANCELLED' : 'ERR_PICKER_CANCELLED';
+	throw willPick ?? Object.assign(new Error('Cancelled by the user'), { code });
+}
+
+/** The user will pick this folder, which exists. */
+export function willPickFolder(uri) {
+	phoneFiles.folders.add(uri);
+	phoneFiles.willPick = uri;
+}
+
+export const namesIn = (folder) =>
+	[...phoneFiles.files.keys()].flatMap((uri) => uri.split(`${folder}/`)[1] ?? []).sort();
+
+class Path {
 	constructor(...parts) {
 		this.uri = join(parts);
+	}
+	get name() {
+		return this.uri.split('/').at(-1);
+	}
+}
+
+export class Directory extends Path {
+	static pickDirectoryAsync = async () => new Directory(picked());
+	// When the name is taken, iOS refuses and Android numbers the new file.
+	createFile(name) {
+		let file = new File(this, name);
+		for (let copy = 1; file.exists; copy++) {
+			if (Platform.OS === 'ios') throw new Error('The file already exists');
+			file = new File(this, name.replace('.', ` (${copy}).`));
+		}
+		put(file.uri, Buffer.alloc(0));
+		return file;
 	}
 	get exists() {
 		return phoneFiles.folders.has(this.uri);
@@ -46,20 +81,23 @@ export class Directory {
 	}
 }
 
-export class File {
+export class File extends Path {
 	// iOS hands over a copy in a temporary folder, and Android the file itself.
-	static async pickFileAsync() {
-		const { willPick, files } = phoneFiles;
-		if (!willPick) return { canceled: true, result: null };
-		const uri = Platform.OS === 'ios' ? 'file:///tmp/Inbox/copy' : willPick;
-		files.set(uri, files.get(willPick));
-		return { canceled: false, result: new File(uri) };
+	static async pickFileAsync(_initialUri, mimeType) {
+		if (!mimeType) throw new Error('Only the form that reports errors is faked');
+		const original = new File(picked());
+		const uri = Platform.OS === 'ios' ? `file:///tmp/Inbox/${original.name}` : original.uri;
+		phoneFiles.files.set(uri, phoneFiles.files.get(original.uri));
+		return new File(uri);
 	}
-	constructor(...parts) {
-		this.uri = join(parts);
+	get exists() {
+		return phoneFiles.files.has(this.uri);
 	}
-	get name() {
-		return this.uri.split('/').at(-1);
+	delete() {
+		if (!phoneFiles.files.delete(this.uri)) throw new Error('The path does not exist');
+	}
+	async text() {
+		return phoneFiles.files.get(this.uri).toString();
 	}
 	get size() {
 		return phoneFiles.files.get(this.uri).length;

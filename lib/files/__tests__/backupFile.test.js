@@ -30,6 +30,13 @@ test.each([
 		`\r\n${JSON.stringify(JSON.parse(TEXT), null, 2).replaceAll('\n', '\r\n')}`,
 	],
 	['with its keys reordered', JSON.stringify(JSON.parse(TEXT), reversedKeys)],
+	[
+		'with its null keys left out',
+		JSON.stringify(JSON.parse(TEXT), (_key, value) => value ?? undefined),
+	],
+	['with ids in upper case', TEXT.replace(TEA.id, TEA.id.toUpperCase())],
+	['with a row twice', changed({ entries: [TEA, SLEEP, { ...TEA, id: TEA.id.toUpperCase() }] })],
+	['with choices that make no sense', changed({ choices: { comparedDay: 'soon' } })],
 ])('it is read %s', async (_how, text) => expect(await read(text)).toEqual(TABLES));
 
 test.each([
@@ -69,6 +76,25 @@ test.each([
 	const rows = [...TABLES[table], row];
 	await expect(read(changed({ [table]: rows }))).rejects.toThrow(
 		`Row ${rows.length} of "${table}"`,
+	);
+});
+
+test.each([
+	[{ ...SLEEP, id: TEA.id }, `differs from row 1 but has the same id, ${TEA.id}.`],
+	[{ ...TEA, name: undefined }, 'has no "name".'],
+	[{ ...SLEEP, sleepStart: null }, 'has no "sleepStart".'],
+	[{ ...SLEEP, sleepQuality: 9 }, '"sleepQuality": it must be a whole number from 1 to 5, not 9.'],
+	[{ ...TEA, intensity: 3 }, '"intensity": it must be null in a drink entry, not 3.'],
+	[{ ...TEA, category: 'tea' }, '"category": it must be one of symptom, food,'],
+	[{ ...TEA, updatedAt: '5/1/27' }, 'such as 2027-01-05T08:00:00Z, not "5/1/27".'],
+	[{ ...TEA, note: 'x'.repeat(1001) }, '"note": it must be text of at most 1000 characters.'],
+])('refusal %# speaks of the file', async (row, words) => {
+	await expect(read(changed({ entries: [TEA, row] }))).rejects.toThrow(words);
+});
+
+test('two step counts for one date are refused', async () => {
+	await expect(read(changed({ dailySteps: [STEPS, { ...STEPS, count: 1 }] }))).rejects.toThrow(
+		'the same date, 2027-01-05',
 	);
 });
 

@@ -1,0 +1,1 @@
+export { DamageScreen as default } from '@/components/settings/DamageScreen';

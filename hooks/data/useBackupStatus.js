@@ -1,0 +1,48 @@
+import { useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { useToday } from '@/hooks/useClock';
+import { isOfferDue, lastAnsweredAt } from '@/lib/files/backupSchedule';
+import { countEntriesSince } from '@/storage/backupStatus';
+import { isBucketOf } from '@/storage/buckets';
+import { ENTRIES } from '@/storage/entries';
+import { useSettings } from './useSettings';
+
+const OFFER_DELAY_MS = 1000;
+
+/** `lastBackupAt`, and once they are counted the `{ count, hasDamage }` of the entries since. */
+export function useBackupStatus() {
+	const { lastBackupAt } = useSettings().data;
+	const { data } = useQuery({
+		queryKey: ['entries since backup', lastBackupAt],
+		queryFn: ({ signal }) => countEntriesSince(lastBackupAt, { signal }),
+		meta: { dependsOn: isBucketOf(ENTRIES) },
+		// Counting walks the whole diary, so a save on another screen must not start it.
+		subscribed: useIsFocused(),
+	});
+	return { lastBackupAt, ...data };
+}
+
+async function checkOffer(answeredAt, signal) {
+	const isEnough = (found) => isOfferDue(found, answeredAt, Date.now());
+	return isEnough(await countEntriesSince(answeredAt, { isEnough, signal }));
+}
+
+/** Whether to offer a backup. It is worked out after launch and on a new day, never after a save. */
+export function useIsBackupOfferDue() {
+	const settings = useSettings().data;
+	const answeredAt = lastAnsweredAt(settings);
+	const [hasSettled, setHasSettled] = useState(false);
+	useEffect(() => {
+		const timer = setTimeout(() => setHasSettled(true), OFFER_DELAY_MS);
+		return () => clearTimeout(timer);
+	}, []);
+
+	const { data } = useQuery({
+		queryKey: ['backup offer', answeredAt, useToday()],
+		queryFn: ({ signal }) => checkOffer(answeredAt, signal),
+		enabled: hasSettled && settings.dailyBackup === null,
+		subscribed: useIsFocused(),
+	});
+	return data === true;
+}

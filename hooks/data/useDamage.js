@@ -1,0 +1,11 @@
+import { useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+
+export const useDamage = () =>
+	useQuery({
+		queryKey: ['damage'],
+		queryFn: async () => (await import('@/storage/wholeDiaryJobs')).findDamage(),
+		meta: { dependsOn: () => true },
+		// Looking walks the whole diary, so a save on another screen must not start it.
+		subscribed: useIsFocused(),
+	});
