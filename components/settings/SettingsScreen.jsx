@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { ScrollView, View } from 'react-native';
 import { restoreBackupJob, saveBackupJob } from '@/actions/backups';
+import { chooseCsv } from '@/actions/csvImport';
 import { Screen } from '@/components/frame/Screen';
 import { Card } from '@/components/ui/Card';
 import { JobStatus } from '@/components/ui/JobStatus';
@@ -78,6 +79,12 @@ export function SettingsScreen() {
 				<Group title="Your diary">
 					<Card>
 						<SettingsRow label="Export" icon="share-outline" {...page('/settings/export')} />
+						<SettingsRow
+							label="Import CSV"
+							icon="download-outline"
+							disabled={job.isRunning}
+							onPress={chooseCsv}
+						/>
 						<SettingsRow label="Names" icon="pricetags-outline" {...page('/settings/names')} />
 					</Card>
 				</Group>
