@@ -14,11 +14,15 @@ export const PRIVACY_NOTE = [
 	},
 	{
 		title: 'What leaves, and when',
-		text: 'Each time you ask for an AI analysis, after you have agreed once, up to 90 days of entries and step counts go to the analysis server. Notes go only if you tick “include notes”. The server stores none of it, but it may pass it to a language model, whose provider has its own terms. A CSV export or a backup is an unencrypted file that goes wherever you send it. Nothing else leaves.',
+		text: 'Patterns on Insights are worked out on this device. Each time you ask for an AI analysis, up to 90 days of entries and step counts go to the analysis server. That needs your consent, which you can withdraw in Settings. Notes go only if you tick “include notes”. The server stores none of it, but it may pass part of it to a language model, whose provider has its own terms. An export, a report or a backup is an unencrypted file that goes wherever you send or save it. Nothing else from your diary leaves.',
 	},
 	{
 		title: 'If you lose your phone',
-		text: 'The diary is left out of your phone’s cloud backups and transfers to a new phone. Only a backup that you save from Settings and keep somewhere else survives a lost phone or deleting the app.',
+		text: 'The phone app keeps two copies of the diary, so that one can mend the other after a power cut. Both are left out of your phone’s cloud backups and transfers to a new phone. Only a backup file that you keep somewhere else survives a lost phone, deleting the app or clearing a browser’s data.',
+	},
+	{
+		title: 'Deleting',
+		text: 'The text of a deleted entry can linger for a while in the app’s own storage. “Delete all data” erases that storage, both copies included. Files that you have saved or shared, and daily backups, stay where they are.',
 	},
 ];
 
