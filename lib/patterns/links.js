@@ -117,7 +117,7 @@ function* standing(candidates, weight) {
 		const named = kept.flatMap(({ factor, twins }) => [factor, ...twins]);
 		if (named.some(({ family }) => family === link.factor.family)) continue;
 		if (isEcho(link, candidates)) continue;
-		if (link.factor.kind === 'group' && !addsToMembers(link, candidates)) continue;
+		if (!addsToItsParts(link, candidates)) continue;
 		const twin = kept.find((other) => isTwinOf(link, other));
 		if (twin) {
 			twin.twins.push(link.factor);
