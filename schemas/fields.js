@@ -42,5 +42,11 @@ export const zonedTime = inDiarySpan(
 	z.iso.datetime({ offset: true, error: 'Enter a date and time' }),
 );
 
+// Databases and scripts write a space before the time, or an offset without its colon.
+const withIsoPunctuation = (time) =>
+	typeof time === 'string' ? time.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2') : time;
+
 /** Accepts any offset and gives UTC, the form in which times are stored. */
-export const utcTime = zonedTime.transform((time) => new Date(time).toISOString());
+export const utcTime = z
+	.preprocess(withIsoPunctuation, zonedTime)
+	.transform((time) => new Date(time).toISOString());

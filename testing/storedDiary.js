@@ -1,6 +1,7 @@
 // Whole-diary views of whichever store the test runs against.
 import { readAnalyses } from '@/storage/analyses';
 import { datesUnder, readDays } from '@/storage/days';
+import { replaceEntries } from '@/storage/entries';
 import { restoreBackup, restoreFile } from '@/storage/restore';
 import * as store from '@/storage/store';
 import { heal } from './storeFaults';
@@ -11,6 +12,13 @@ export async function emptyStore() {
 	heal();
 	await store.replaceAll({});
 }
+
+/** Saves new entries. With `existing`, the first set of fields replaces its own. */
+export const saveEntries = (fieldSets, existing) =>
+	replaceEntries(existing ? [existing] : [], fieldSets);
+
+/** Resolves to the function that undoes it. */
+export const deleteEntry = async (entry) => (await replaceEntries([entry], [])).undo;
 
 export const putRaw = (values) => store.update([], () => values);
 

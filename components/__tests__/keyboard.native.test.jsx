@@ -1,8 +1,8 @@
 // The keyboard is drawn above everything, so it must go before something opens in its place.
 import { Keyboard } from 'react-native';
-import { saveEntries } from '@/storage/entries';
 import { fieldsAt } from '@/testing/entries';
 import { launch, resetPhone, tap, type } from '@/testing/phoneApp';
+import { saveEntries } from '@/testing/storedDiary';
 
 const dismiss = jest.spyOn(Keyboard, 'dismiss');
 

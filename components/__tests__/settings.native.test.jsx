@@ -1,14 +1,13 @@
 import { screen } from 'expo-router/testing-library';
 import { DEFAULT_SETTINGS } from '@/constants/settings';
 import { clockOf } from '@/lib/days';
-import { saveEntries } from '@/storage/entries';
 import { readSettings } from '@/storage/settings';
 import { fieldsAt } from '@/testing/entries';
 import { phoneFiles } from '@/testing/fakes/files';
 import { disk } from '@/testing/fakes/mmkv';
 import { notifications } from '@/testing/fakes/notifee';
 import { launch, pick, resetPhone, tap, type } from '@/testing/phoneApp';
-import { readDiary } from '@/testing/storedDiary';
+import { readDiary, saveEntries } from '@/testing/storedDiary';
 
 const reminderClocks = () =>
 	new Set([...notifications.scheduled.values()].map(({ trigger }) => clockOf(trigger.timestamp)));

@@ -50,11 +50,13 @@ function parseJson(text) {
 	if (text === '') throw refusal('This file is empty.');
 	if (text.includes('\0')) throw refusal(`This file is not UTF-8 text. ${AS_SAVED}`);
 	if (!text.startsWith('{'))
-		throw refusal(`${NOT_A_BACKUP} A backup is a .json file; a CSV cannot be restored.`);
+		throw refusal(
+			`${NOT_A_BACKUP} A backup is JSON, and starts with "{". For a CSV, use Import CSV.`,
+		);
 	try {
 		return JSON.parse(text);
 	} catch {
-		throw refusal('This file is cut off or damaged.');
+		throw refusal('This file is cut off or damaged: it is not valid JSON.');
 	}
 }
 

@@ -35,9 +35,11 @@ const EXPECTED = {
 	errorMessage: 'text',
 };
 
-function expectedOf({ category }, { path: [field, ...inner], values }) {
+function expectedOf({ category }, { path: [field, ...inner], values, code }) {
 	if (values && inner.length === 0) return `one of ${values.join(', ')}`;
-	if (category === 'sleep' && field === 'occurredAt') return 'the same time as "sleepEnd"';
+	if (category === 'sleep' && field === 'occurredAt' && code === 'custom') {
+		return `the same time as "sleepEnd", ${YEARS}`;
+	}
 	const isForeign =
 		CATEGORY_KEYS.includes(category) &&
 		CATEGORY_FIELDS.includes(field) &&

@@ -2,19 +2,20 @@ import { DEFAULT_SETTINGS } from '@/constants/settings';
 import { simulateDiary } from '@/testing/diary';
 import { fieldsAt, importedSteps, manualSteps, stored } from '@/testing/entries';
 import {
+	deleteEntry,
 	dumpStore,
 	emptyStore,
 	putRaw,
 	readDiary,
 	restoreRows,
 	restoreText,
+	saveEntries,
 } from '@/testing/storedDiary';
 import { finishAnalysis, startAnalysis } from '../analyses';
 import { buildBackup } from '../backup';
 import { countEntriesSince } from '../backupStatus';
 import { discardDamage, findDamage } from '../damage';
 import { readDays } from '../days';
-import { deleteEntry, saveEntries } from '../entries';
 import { eraseDiary } from '../erase';
 import { restoreBackup } from '../restore';
 import { readSettings, updateSettings } from '../settings';

@@ -4,11 +4,11 @@ import * as fc from 'fast-check';
 import { HOUR } from '@/constants/time';
 import { shiftDay, utcDayOf } from '@/lib/days';
 import { fieldsAt, importedSteps, manualSteps } from '@/testing/entries';
-import { restoreText } from '@/testing/storedDiary';
+import { deleteEntry, restoreText, saveEntries } from '@/testing/storedDiary';
 import { heal } from '@/testing/storeFaults';
 import { setZone, UNUSUAL_ZONES } from '@/testing/zone';
 import { buildBackup } from '../backup';
-import { deleteEntry, findEntry, saveEntries } from '../entries';
+import { findEntry } from '../entries';
 import { importSteps, saveManualSteps } from '../steps';
 
 export const newModel = () => ({ entries: new Map(), steps: new Map(), undos: [], backup: null });

@@ -1,9 +1,9 @@
 import { sleepHours } from '@/lib/diary/sleep';
 import { fieldsAt, sleepFields } from '@/testing/entries';
-import { emptyStore, putRaw } from '@/testing/storedDiary';
+import { deleteEntry, emptyStore, putRaw, saveEntries } from '@/testing/storedDiary';
 import { setZone } from '@/testing/zone';
 import { readDays } from '../days';
-import { deleteEntry, findEntry, readLatestEntries, saveEntries } from '../entries';
+import { findEntry, readLatestEntries } from '../entries';
 import { eraseDiary } from '../erase';
 import * as store from '../store';
 

@@ -1,9 +1,8 @@
 // The fixtures are what format version 1 wrote. They never change: every later version opens them.
 import backup from '@/testing/fixtures/format-1/backup.json';
 import dump from '@/testing/fixtures/format-1/store.json';
-import { emptyStore, putRaw, readDiary, restoreText } from '@/testing/storedDiary';
+import { emptyStore, putRaw, readDiary, restoreText, saveEntries } from '@/testing/storedDiary';
 import { buildBackup } from '../backup';
-import { saveEntries } from '../entries';
 import { readSettings } from '../settings';
 
 const { entries, dailySteps, analyses } = backup;

@@ -34,6 +34,7 @@ test.each([
 		'with its null keys left out',
 		JSON.stringify(JSON.parse(TEXT), (_key, value) => value ?? undefined),
 	],
+	['with times as a database writes them', TEXT.replaceAll('T08:00:00.000Z', ' 09:00:00+0100')],
 	['with ids in upper case', TEXT.replace(TEA.id, TEA.id.toUpperCase())],
 	['with a row twice', changed({ entries: [TEA, SLEEP, { ...TEA, id: TEA.id.toUpperCase() }] })],
 	['with choices that make no sense', changed({ choices: { comparedDay: 'soon' } })],
