@@ -6,13 +6,14 @@ const CHIP = /^Log again: /;
 
 const chip = (app, name) => app.button(new RegExp(`${CHIP.source}.*${name}`));
 
-/** Each chip's first word and where it is. */
+/** Each chip's first word and where it is, however far the chips have been swiped. */
 const chipPlaces = (app) =>
-	app
-		.button(CHIP)
-		.evaluateAll((chips) =>
-			chips.map((one) => [one.ariaLabel.split(' ')[2], one.getBoundingClientRect().toJSON()]),
-		);
+	app.button(CHIP).evaluateAll((chips) =>
+		chips.map((one) => {
+			const { x, y, width } = one.getBoundingClientRect();
+			return [one.ariaLabel.split(' ')[2], x - chips[0].getBoundingClientRect().x, y, width];
+		}),
+	);
 
 test('chips stay where they are through logging, rating and a new quarter-hour', async ({
 	app,
@@ -98,7 +99,8 @@ test('"Log again now" repeats an entry, but never its note or intensity', async 
 });
 
 test.describe('name chips in the editor', () => {
-	const names = (app) => app.field('Recent names').getByRole('button');
+	const names = (app) =>
+		app.field('Recent names').getByRole('button').filter({ hasNotText: 'One more' });
 
 	test('several show each dose before Save', async ({ app }) => {
 		await app.open({ path: '/entry?category=medication', diary: usualWeek() });

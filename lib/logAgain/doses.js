@@ -97,12 +97,16 @@ export function standingOf(medicine, now) {
 	const isExpected = isDaily && now - last.time < STOPPED_AFTER;
 	// Only a dose that was the same twice running can be known to be incomplete.
 	const usual = doses.at(-2)?.key === doses.at(-3)?.key ? doses.at(-2) : null;
+	const next = taken ? tabletsLeft(usual ?? taken, taken) : doses.at(-1).entries;
+	// What was taken may have been an extra, with the usual dose still to come.
+	const wasUnusual = Boolean(usual) && next.length === 0 && taken.key !== usual.key;
+	const isGuess = slot ? isSlotInDoubt(slot, { slots, extras }, moment) : isInDoubtAtAnyHour(doses);
 	return {
 		last,
 		doses,
 		taken,
-		next: taken ? tabletsLeft(usual ?? taken, taken) : doses.at(-1).entries,
-		isInDoubt: slot ? isSlotInDoubt(slot, { slots, extras }, moment) : isInDoubtAtAnyHour(doses),
+		next,
+		isInDoubt: isGuess || wasUnusual,
 		choices: recentChoices(doses, medicine.doses),
 		isExpected,
 		isDue: isExpected && !taken && now - last.time >= DUE_AFTER,

@@ -42,7 +42,7 @@ export function medicineLines(entries, status) {
 function statusOf(standings, offer, when) {
 	const latest = (doses) => when(Math.max(...doses.map(({ time }) => time)));
 	const taken = standings.map((standing) => standing.taken).filter(Boolean);
-	if (offer.isTaken) return `Taken ${latest(standings.map(({ last }) => last))}`;
+	if (offer.isTaken) return `Taken ${latest(taken)}`;
 	if (taken.length > 0) {
 		const entries = taken.flatMap((dose) => dose.entries);
 		const part = standings.length > 1 ? listOf(namesOf(entries)) : doseText(entries);

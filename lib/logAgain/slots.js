@@ -51,30 +51,36 @@ function usualTimes(doses, count) {
 	return [busiest, ...usualTimes(rest, count - 1)];
 }
 
-/** Puts a dose in its slot, and says whether it has one. */
+const isFree = (slot, dose) =>
+	slot.doses.length === 0 || roundOf(slot, slot.doses.at(-1)) !== roundOf(slot, dose);
+
+/** For a slot that already has a dose that day: keeps the usual one, and returns the extra, if any. */
+function placeSecond(dose, { doses }) {
+	const [usual, first] = [doses.at(-2), doses.at(-1)];
+	if (dose.key === usual?.key) return doses.splice(-1, 1, dose);
+	// Tablets taken apart are still one dose, if together they make up the usual one.
+	const whole = asDose({ ...dose, entries: [...first.entries, ...dose.entries] });
+	if (whole.key !== usual?.key) return [dose];
+	doses.splice(-1, 1, whole);
+	return [];
+}
+
+/** Puts a dose in its slot. Returns the doses that this leaves without one. */
 function place(dose, slots) {
+	if (slots.length === 0) return [dose];
 	const byDistance = nearestFirst(slots, dose.minute);
-	const [nearest] = byDistance;
 	const distance = (slot) => minutesApart(slot.minute, dose.minute);
 	const isOwn = (slot) => slot.doses.at(-1)?.key === dose.key;
-	const isFree = (slot) =>
-		slot.doses.length === 0 || roundOf(slot, slot.doses.at(-1)) !== roundOf(slot, dose);
+	const claims = (slot) =>
+		isOwn(slot) &&
+		isFree(slot, dose) &&
+		distance(slot) <= PULL_OF_OWN_DOSE * distance(byDistance[0]);
+	const slot = byDistance.find(claims) ?? byDistance[0];
 
-	const slot =
-		byDistance.find(
-			(one) => isOwn(one) && isFree(one) && distance(one) <= PULL_OF_OWN_DOSE * distance(nearest),
-		) ?? nearest;
-	if (isOwn(slot) || (isFree(slot) && distance(slot) <= REACH_MINUTES)) {
-		slot.doses.push(dose);
-		return true;
-	}
-	if (isFree(slot)) return false;
-
-	// Tablets taken apart are still one dose, if together they make up the usual one.
-	const whole = asDose({ ...dose, entries: [...slot.doses.at(-1).entries, ...dose.entries] });
-	if (whole.key !== slot.doses.at(-2)?.key) return false;
-	slot.doses.splice(-1, 1, whole);
-	return true;
+	if (!isOwn(slot) && !isFree(slot, dose)) return placeSecond(dose, slot);
+	if (!isOwn(slot) && distance(slot) > REACH_MINUTES) return [dose];
+	slot.doses.push(dose);
+	return [];
 }
 
 /**
@@ -87,7 +93,7 @@ export function routineOf(doses) {
 		time,
 		doses: [],
 	}));
-	const extras = doses.filter((dose) => all.length === 0 || !place(dose, all));
+	const extras = doses.flatMap((dose) => place(dose, all));
 	const isKept = (slot) => doses.at(-1).time - slot.doses.at(-1)?.time < STOPPED_AFTER;
 	const givenUp = all.filter((slot) => !isKept(slot)).flatMap((slot) => slot.doses);
 	return { slots: all.filter(isKept), extras: [...givenUp, ...extras] };
