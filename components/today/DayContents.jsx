@@ -1,7 +1,9 @@
 import { RefreshControl, ScrollView, View } from 'react-native';
+import { BackupOffer } from '@/components/diary/BackupOffer';
 import { DamageNotice } from '@/components/diary/DamageNotice';
 import { EntryRow } from '@/components/diary/EntryRow';
 import { ReadError } from '@/components/diary/ReadError';
+import { RecoveryNotice } from '@/components/diary/RecoveryNotice';
 import { Card } from '@/components/ui/Card';
 import { useColors } from '@/components/ui/ColorScheme';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -61,11 +63,12 @@ function LoadedDay({ days, ongoing, isToday }) {
 			scrollEventThrottle={16}
 			onScroll={onScroll}
 		>
+			{isToday && <RecoveryNotice />}
 			<SymptomStatus ongoing={ongoing} day={day} weekBefore={days.slice(0, -1)} isToday={isToday} />
 			<SleepAndSteps week={days.slice(1)} isToday={isToday} />
 			{day.damaged && <DamageNotice />}
 			{rows.length > 0 && (
-				<Card style={{ marginBottom: TOAST_ROOM }}>
+				<Card>
 					{rows.map((row, index) => (
 						<View key={row.id} ref={rowRef(row.id)} collapsable={false}>
 							<EntryRow {...row} className={index ? 'border-t border-line px-3' : 'px-3'} />
@@ -76,6 +79,8 @@ function LoadedDay({ days, ongoing, isToday }) {
 			{rows.length === 0 && !day.damaged && (
 				<EmptyState title={emptyTitle(isToday, ongoing)} detail="Add an entry from below." />
 			)}
+			{isToday && <BackupOffer />}
+			<View style={{ height: rows.length > 0 ? TOAST_ROOM : 0 }} />
 		</ScrollView>
 	);
 }
