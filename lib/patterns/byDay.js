@@ -51,7 +51,7 @@ const entriesOf = (rows = []) => rows.map(({ entry }) => entry);
 export function tallyDays({ days }, outcome, factor, { rows, exposed, lag }) {
 	const isExposed = new Set(exposed);
 	const own = new Set(factor.takings);
-	const causesOn = (day) =>
+	const entriesOn = (day) =>
 		factor.kind.startsWith('sleep')
 			? day.night
 			: entriesOf(day.takings.filter((taking) => own.has(taking)));
@@ -63,7 +63,8 @@ export function tallyDays({ days }, outcome, factor, { rows, exposed, lag }) {
 		occasions: exposed.map((day) => ({
 			date: days[day - lag].date,
 			value: outcome.values[day],
-			entries: [...causesOn(days[day - lag]), ...entriesOf(outcome.byDay.get(day))],
+			before: entriesOn(days[day - lag]),
+			after: entriesOf(outcome.byDay.get(day)),
 		})),
 	};
 }

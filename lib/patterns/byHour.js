@@ -3,7 +3,7 @@
 // therefore never look linked.
 import { sum, unique } from '../collections.js';
 import { sideOf } from './byDay.js';
-import { headStartOf, isAttended } from './outcomes.js';
+import { isAttended } from './outcomes.js';
 import { countBelow, middleOf } from './statistics.js';
 import { DAY_MINUTES, MIN_DAYS, SOON_HOURS, TOGETHER_MINUTES } from './thresholds.js';
 
@@ -39,7 +39,7 @@ function heedsWeekends(onsets, knownDays, days) {
  * Looks between `soonest` and `latest` minutes before each onset.
  * @returns {Generator<void, ?import('./questions.js').Comparison>}
  */
-export function* byHour({ days, takings, outcomes }, outcome, { soonest, latest }) {
+export function* byHour({ days, takings }, outcome, { soonest, latest }) {
 	const { onsets } = outcome;
 	const isKnown = days.map(
 		(day, index) => day.isKept && isAttended(day) && outcome.intensities[index] !== null,
@@ -63,7 +63,7 @@ export function* byHour({ days, takings, outcomes }, outcome, { soonest, latest 
 	const cases = [];
 	for (const onset of timed) {
 		const previous = onsetBefore(onset.at);
-		const closes = onset.at - headStartOf(onset, outcome, outcomes) - soonest;
+		const closes = onset.at - soonest;
 		const opens = Math.max(onset.at - latest, overAt(previous));
 		if (opens >= closes || !isKnown[Math.floor(opens / DAY_MINUTES)]) continue;
 
@@ -83,7 +83,7 @@ export function* byHour({ days, takings, outcomes }, outcome, { soonest, latest 
 				takingTimes[at] < closes + shift;
 				at++
 			) {
-				if (!takings[at].isUntimed) windowsOf[at].push(windows.length);
+				if (!takings[at].isUntimed && !takings[at].isRemedy) windowsOf[at].push(windows.length);
 			}
 			windows.push({ of: found, isOwn: shift === 0 });
 			found.size++;
@@ -95,26 +95,26 @@ export function* byHour({ days, takings, outcomes }, outcome, { soonest, latest 
 	const lastSeenBy = new Int32Array(windows.length);
 	let readings = 0;
 
-	/** For each onset, whether a factor came before it and how likely that was; and the same in all. */
-	function read(factor) {
-		const [hits, chances] = [new Uint8Array(cases.length), new Float64Array(cases.length)];
-		let [seen, expected] = [0, 0];
+	/**
+	 * For each onset, whether a factor came before it (`hits`) and how likely that was (`chances`).
+	 * With `countsRepeats`, how many of its takings did and how many were to be expected.
+	 */
+	function read(factor, countsRepeats = false) {
+		const [hits, chances] = [new Float64Array(cases.length), new Float64Array(cases.length)];
 		readings++;
 		for (const { index } of factor.takings) {
 			const own = windowsOf[index];
 			for (let at = 0; at < own.length; at++) {
-				const { of, isOwn } = windows[own[at]];
-				expected += 1 / of.size;
-				if (isOwn) seen++;
-				if (lastSeenBy[own[at]] === readings) continue;
+				if (!countsRepeats && lastSeenBy[own[at]] === readings) continue;
 				lastSeenBy[own[at]] = readings;
+				const { of, isOwn } = windows[own[at]];
 				chances[of.index] += 1 / of.size;
-				if (isOwn) hits[of.index] = 1;
+				if (isOwn) hits[of.index]++;
 			}
 		}
-		return { hits, chances, seen, expected };
+		return { hits, chances };
 	}
-	const inAll = read({ takings });
+	const inAll = read({ takings }, true);
 
 	function glance(factor) {
 		const present = factor.days.filter((day) => isKnown[day]).length;
@@ -138,9 +138,12 @@ export function* byHour({ days, takings, outcomes }, outcome, { soonest, latest 
 			return cases.map(({ day }) => touched.has(day));
 		});
 		const open = cases.filter(({ index }) => !explained.some((by) => by[index]));
-		const { hits, chances, seen, expected } = read(factor);
+		const { hits, chances } = read(factor);
 		// Where everything is logged more before a symptom, a factor must be logged more than that.
-		const fullness = Math.max(1, (inAll.seen - seen + 5) / (inAll.expected - expected + 5));
+		const own = read(factor, true);
+		const others = (field) =>
+			1 + sum(open.map(({ index }) => chances[index] * (inAll[field][index] - own[field][index])));
+		const fullness = Math.max(1, others('hits') / others('chances'));
 		const raised = (chance) => Math.max(chance, Math.min(0.95, chance * fullness));
 		return {
 			z: scoreOf(
@@ -176,7 +179,8 @@ export function* byHour({ days, takings, outcomes }, outcome, { soonest, latest 
 			occasions: occasions.map(({ day, onset, entries }) => ({
 				date: days[day].date,
 				value: Number(onset !== null),
-				entries: onset ? [...entries, onset.entry] : entries,
+				before: entries,
+				after: onset ? [onset.entry] : [],
 			})),
 		};
 	}

@@ -3,7 +3,7 @@ import { groupBy, unique } from '../collections.js';
 import { nameKey } from '../diary/names.js';
 import { listOf } from '../words.js';
 import { ascending, middleOf, quantileOf } from './statistics.js';
-import { termsOf } from './terms.js';
+import { termsOf, withoutAmounts } from './terms.js';
 import { MIN_DAYS } from './thresholds.js';
 
 /**
@@ -18,7 +18,7 @@ import { MIN_DAYS } from './thresholds.js';
  */
 
 const DAILY_SHARE = 0.7;
-const CYCLE = { shortest: 21, longest: 40, slack: 7, longestRun: 10, fewest: 3 };
+const CYCLE = { shortest: 21, longest: 40, slack: 7, longestPause: 3, fewest: 3 };
 const AROUND = [-2, -1, 0, 1, 2];
 
 // Nobody knows where their own short night begins, so a few places are tried.
@@ -60,9 +60,8 @@ function* termsIn(days) {
 
 /** What to call terms that only ever come together: "ice cream", or "ham and egg". */
 function nameOfAll(terms) {
-	const [{ entry }, ...others] = terms[0].takings;
-	const isOneName = others.every((other) => other.entry.name === entry.name);
-	if (isOneName && entry.category !== 'food') return entry.name.trim().toLowerCase();
+	const alone = terms[0].takings.find((taking) => taking.terms.length === terms.length);
+	if (alone) return withoutAmounts(alone.entry.name);
 
 	const named = [];
 	for (const term of [...terms].sort((a, b) => b.words.length - a.words.length)) {
@@ -103,8 +102,7 @@ function oftenOf(item, days) {
 /** For an activity that recurs about monthly, such as a period: the five days around each start. */
 function cycleOf(item, days) {
 	if (item.takings.some(({ entry }) => entry.category !== 'activity')) return [];
-	const starts = [];
-	for (const day of item.days) if (!(day - starts.at(-1) < CYCLE.longestRun)) starts.push(day);
+	const starts = item.days.filter((day, at) => !(day - item.days[at - 1] <= CYCLE.longestPause));
 	const gaps = starts.slice(1).map((day, index) => day - starts[index]);
 	const usual = middleOf(gaps);
 	if (starts.length < CYCLE.fewest || usual < CYCLE.shortest || usual > CYCLE.longest) return [];

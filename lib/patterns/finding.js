@@ -14,12 +14,13 @@ import { listOf } from '../words.js';
  * @property {'more'|'less'} direction
  * @property {'low'|'medium'|'high'} confidence
  * @property {'hours'|'sameDay'|'nextDay'|'twoDays'|'around'} delay
- * @property {('weekend'|'order'|'twins')[]} caveats
+ * @property {('weekend'|'order'|'response'|'twins')[]} caveats
  * @property {'onset'|'intensity'} measure
  * @property {import('./summaries.js').Side} exposed
  * @property {import('./summaries.js').Side} unexposed
  * @property {?number} usualMinutes From the factor to the symptom, where both have a time
- * @property {{ date: string, value: number, entries: object[] }[]} occasions Those in `exposed`
+ * @property {{ date: string, value: number, before: object[], after: object[] }[]} occasions
+ *   Those in `exposed`, each with the factor's date and entries, then the symptom's entries
  */
 
 /** @returns {Finding} A link as plain data. */
@@ -27,6 +28,11 @@ export function findingOf({ outcome, question, factor, twins, direction, confide
 	const all = unique([factor, ...twins].map(({ name }) => name));
 	const isPartOf = (name, other) => other !== name && ` ${other} `.includes(` ${name} `);
 	const names = all.filter((name) => !all.some((other) => isPartOf(name, other)));
+	const isWholeDayRating =
+		question.delay === 'sameDay' &&
+		outcome.isDaily &&
+		tally.measure === 'intensity' &&
+		factor.takings.length > 0;
 	const isGroup = factor.kind === 'group';
 	return {
 		id: `${outcome.key} ${factor.family}`,
@@ -43,6 +49,7 @@ export function findingOf({ outcome, question, factor, twins, direction, confide
 		caveats: [
 			fit.isWeekendBound && 'weekend',
 			fit.isUnordered && 'order',
+			isWholeDayRating && !fit.isUnordered && 'response',
 			names.length > 1 && 'twins',
 		].filter(Boolean),
 		...tally,

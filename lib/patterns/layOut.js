@@ -14,7 +14,7 @@ import { DAY_MINUTES } from './thresholds.js';
 
 /**
  * One food, drink or activity entry.
- * @typedef {{ entry: object, index: number, day: number, clock: number, at: number, isUntimed: boolean }} Taking
+ * @typedef {{ entry: object, index: number, day: number, clock: number, at: number, isUntimed: boolean, isRemedy: boolean, terms: object[] }} Taking
  *
  * @typedef {object} LaidOutDay
  * @property {string} date
@@ -109,7 +109,7 @@ function symptomFrom(key, rows, days) {
 		const onset = { ...first, end: first.at + (end - start) / MINUTE };
 		const lastDay = Math.max(onset.day, Math.floor((onset.end - 60) / DAY_MINUTES));
 		for (const piece of entries.map((entry) => rowOf.get(entry))) {
-			const reached = (piece.at + Math.max(0, piece.entry.durationMin - 1)) / DAY_MINUTES;
+			const reached = (piece.at + Math.max(0, (piece.entry.durationMin ?? 0) - 1)) / DAY_MINUTES;
 			for (let day = piece.day; day <= Math.min(reached, lastDay, days.length - 1); day++) {
 				const part = day === piece.day ? piece : { ...piece, clock: 0, isUntimed: false };
 				if (!byDay.has(day)) byDay.set(day, []);
@@ -123,15 +123,16 @@ function symptomFrom(key, rows, days) {
 }
 
 /**
- * For someone who logs their meals, a day with none was simply not written down. For someone who
+ * For someone who logs their meals, a day with almost none was simply not written down. For someone who
  * logs only a suspect or two, it is a day without them. The last day may still be running.
  */
 function markKeptDays(days) {
 	const variety = days.map(({ takings }) => unique(takings.map(({ entry }) => entry.name)).length);
-	const logsEverything = middleOf(variety.filter(Boolean)) >= NAMES_IN_A_FULL_DAY;
-	for (const day of days.slice(0, -1)) {
-		day.isKept = logsEverything ? day.takings.length > 0 : day.isLogged;
-	}
+	const usual = middleOf(variety.filter(Boolean));
+	days.slice(0, -1).forEach((day, index) => {
+		const isWritten = variety[index] > (day.isReported ? 0 : usual / 3);
+		day.isKept = usual >= NAMES_IN_A_FULL_DAY ? isWritten : day.isLogged;
+	});
 }
 
 /** @returns {Generator<void, LaidOutDiary>} */

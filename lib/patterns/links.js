@@ -63,7 +63,7 @@ function* testAll(questions, factors) {
 function ceilingOf({ factor, fit, tally }) {
 	const sides = [tally.exposed.count, tally.unexposed.count];
 	// What is logged in one go with a symptom is as likely to be an answer to it.
-	if (fit.isWeekendBound || fit.isTogether || factor.kind === 'tag') return 'low';
+	if (fit.isWeekendBound || fit.mayBeRemedy || factor.kind === 'tag') return 'low';
 	if (sides[0] + sides[1] < SETTLED_DAYS - 1) return 'low';
 	return fit.isUnordered || Math.min(...sides) < DAYS_FOR_HIGH ? 'medium' : 'high';
 }

@@ -1,7 +1,8 @@
 // Each symptom as something to be explained: a value for every day, and the moment that it began.
 import { dayVerdict } from '../diary/symptoms.js';
+import { markRemedies } from './remedies.js';
 import { middleOf } from './statistics.js';
-import { DAY_MINUTES, MIN_DAYS, SETTLED_DAYS, SOON_HOURS } from './thresholds.js';
+import { DAY_MINUTES, MIN_DAYS, SETTLED_DAYS } from './thresholds.js';
 
 /**
  * @typedef {object} OutcomeValues
@@ -9,6 +10,7 @@ import { DAY_MINUTES, MIN_DAYS, SETTLED_DAYS, SOON_HOURS } from './thresholds.js
  *   that is there most days by how bad it was
  * @property {boolean} isDaily Whether a day without it is unknown, not free of it
  * @property {boolean} isRated
+ * @property {object[]} flares Its entries, less the routine ratings of a daily symptom
  * @property {(?number)[]} intensities The worst of each day, 0 without it, null when unknown
  * @property {(?number)[]} values Each day's `measure`, null when unknown
  * @property {(day: number) => object | undefined} startOn The entry with which a day's value began
@@ -22,7 +24,7 @@ const UNRATED = 5;
 const FLARE_POINTS = 2;
 
 /** Whether the person was writing more that day than a pill or a night's sleep. */
-export const isAttended = (day) => day.isReported || day.takings.length > 0;
+export const isAttended = (day) => day.isReported || (day.isKept && day.takings.length > 0);
 
 /** Whether widely spread ratings stop short at 2 or 3, as when fainter ones go unwritten. */
 function leavesOutFaint(ratings) {
@@ -72,7 +74,19 @@ function outcomeOf(symptom, days) {
 		const isNew = (part) => isGraded || part.day === day;
 		return byDay.get(day)?.find((part) => isNew(part) && ratingOf(part) >= Math.max(floor, 1));
 	}
-	return { ...symptom, onsets: felt, measure, isDaily, isRated, intensities, values, startOn };
+	const isFlare = (part) => ratingOf(part) > (isDaily ? Math.min(usual, UNRATED - 1) : 0);
+	const flares = parts.filter((part) => !part.isUntimed && isFlare(part));
+	return {
+		...symptom,
+		onsets: felt,
+		flares,
+		measure,
+		isDaily,
+		isRated,
+		intensities,
+		values,
+		startOn,
+	};
 }
 
 /** Days on which no attack could begin, since an earlier one ran on past noon. */
@@ -80,22 +94,6 @@ const daysTakenUp = (onsets) =>
 	onsets.flatMap(({ day, end }) =>
 		Array.from({ length: Math.round(end / DAY_MINUTES) - 1 - day }, (_, index) => day + 1 + index),
 	);
-
-/**
- * How many minutes before an onset the attack had already begun with another symptom. What is done
- * about a headache is no trigger of the nausea that follows it.
- */
-export function headStartOf({ day, clock }, outcome, outcomes) {
-	let longest = 0;
-	for (const other of outcomes) {
-		if (other === outcome || other.isDaily) continue;
-		for (const part of other.byDay.get(day) ?? []) {
-			const lead = clock - part.clock;
-			if (!part.isUntimed && lead <= (SOON_HOURS * 60) / 2) longest = Math.max(longest, lead);
-		}
-	}
-	return longest;
-}
 
 /** Whether the diary is opened only when something hurts, which leaves nothing to compare with. */
 function hasOnlyBadDays(days, outcomes) {
@@ -117,5 +115,6 @@ export function* withOutcomes({ symptoms, ...diary }) {
 		for (const day of symptom.byDay.keys()) burdens[day] += outcomes.at(-1).intensities[day];
 		yield;
 	}
+	markRemedies(diary.takings, outcomes);
 	return { ...diary, outcomes, burdens, hasOnlyBadDays: hasOnlyBadDays(days, outcomes) };
 }

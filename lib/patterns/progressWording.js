@@ -7,6 +7,10 @@ import { MIN_DAYS, SETTLED_DAYS } from './thresholds.js';
 export const summaryFor = ({ overall, symptoms }, symptomKey) =>
 	[overall, ...symptoms].find(({ key }) => key === symptomKey) ?? { days: 0 };
 
+/** Whether `wordProgress` has something to say even beside findings. */
+export const isTooThin = ({ loggedDays, hasOnlyBadDays }) =>
+	hasOnlyBadDays || loggedDays < SETTLED_DAYS;
+
 /**
  * What to say where there is no finding: the plain counts, and whether anything could be tested.
  * @param {import('./findPatterns.js').Patterns} patterns

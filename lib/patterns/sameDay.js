@@ -2,7 +2,7 @@
 // that time from a day with it, so that both kinds of day are read up to the same hours.
 import { groupBy } from '../collections.js';
 import { comparableDays, tallyDays } from './byDay.js';
-import { headStartOf, isAttended } from './outcomes.js';
+import { isAttended } from './outcomes.js';
 import { ascending, countBelow, middleOf } from './statistics.js';
 import { DAY_MINUTES, TOGETHER_MINUTES } from './thresholds.js';
 
@@ -11,7 +11,8 @@ const FULLER_SCORE = 1;
 
 /** Only what is known to have come first. */
 export const IN_ORDER = {
-	countsFrom: ({ clock, isUntimed }) => (isUntimed ? Infinity : clock + TOGETHER_MINUTES),
+	countsFrom: ({ clock, isUntimed, isRemedy }) =>
+		isUntimed || isRemedy ? Infinity : clock + TOGETHER_MINUTES,
 	admitsUntimed: false,
 };
 
@@ -21,9 +22,14 @@ export const IN_ANY_ORDER = {
 	admitsUntimed: true,
 };
 
+const isTogether = (taking, start) => Math.abs(taking.clock - start.clock) <= TOGETHER_MINUTES;
+const isUnordered = (taking, start) =>
+	taking.isUntimed || start.isUntimed || isTogether(taking, start);
+const isNoEarlier = (taking, start) => taking.clock >= start.clock - TOGETHER_MINUTES;
+
 /** @returns {?import('./questions.js').Comparison} */
 export function sameDay(diary, outcome, { countsFrom, admitsUntimed }) {
-	const { days, outcomes } = diary;
+	const { days } = diary;
 	const starts = days.map((_, day) => outcome.startOn(day));
 	const tableOf = (isKnown) => comparableDays(diary, outcome, 0, isKnown);
 	const attended = tableOf(
@@ -34,10 +40,7 @@ export function sameDay(diary, outcome, { countsFrom, admitsUntimed }) {
 	if (!table) return null;
 	const { rows, rowsOf, columnOf, columnsOfLinks, isEnough } = table;
 
-	function momentOn(day) {
-		const { clock, isUntimed } = starts[day];
-		return isUntimed ? DAY_MINUTES : clock - headStartOf({ day, clock }, outcome, outcomes);
-	}
+	const momentOn = (day) => (starts[day].isUntimed ? DAY_MINUTES : starts[day].clock);
 	const moments = [];
 	const own = rows.filter((day) => starts[day]).map((day) => (moments[day] = momentOn(day)));
 	rows.filter((day) => !starts[day]).forEach((day, at) => (moments[day] = own[at % own.length]));
@@ -88,16 +91,14 @@ export function sameDay(diary, outcome, { countsFrom, admitsUntimed }) {
 		return discounted && { ...plain, z: Math.min(plain.z, discounted.z) };
 	}
 
-	/** Whether `isSo(taking, start)` holds on a third of the days with both factor and symptom. */
-	function isOften({ takings }, isSo) {
+	/** On what share of the days with both factor and symptom `isSo(taking, start)` throughout. */
+	function shareWhere({ takings }, isSo) {
 		const met = counted(takings).filter(({ day }) => starts[day]);
+		if (!met.some((taking) => isSo(taking, starts[taking.day]))) return 0;
 		const eachDay = [...groupBy(met, ({ day }) => day)];
 		const so = eachDay.filter(([day, all]) => all.every((taking) => isSo(taking, starts[day])));
-		return so.length > 0 && so.length >= eachDay.length / 3;
+		return so.length / eachDay.length;
 	}
-	const isTogether = (taking, start) => Math.abs(taking.clock - start.clock) <= TOGETHER_MINUTES;
-	const isUnordered = (taking, start) =>
-		taking.isUntimed || start.isUntimed || isTogether(taking, start);
 
 	function tally(factor) {
 		// A person counts every day with it that stayed free, not only those up to a borrowed hour.
@@ -120,13 +121,14 @@ export function sameDay(diary, outcome, { countsFrom, admitsUntimed }) {
 		glance(factor) {
 			const present = rowsOf(daysTouched(factor));
 			if (!isEnough(present)) return null;
-			const belongs = !admitsUntimed || isOften(factor, attended ? isUnordered : isTogether);
+			const belongs =
+				!admitsUntimed || shareWhere(factor, attended ? isUnordered : isTogether) >= 1 / 3;
 			return belongs ? table.glance(present) : null;
 		},
 		fit(factor, links) {
 			const result = fit(factor, links);
 			if (!result || !admitsUntimed) return result;
-			return { ...result, isUnordered: true, isTogether: isOften(factor, isTogether) };
+			return { ...result, isUnordered: true, mayBeRemedy: shareWhere(factor, isNoEarlier) > 0.05 };
 		},
 	};
 }

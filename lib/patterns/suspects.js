@@ -54,7 +54,7 @@ const daysToGrow = (days, ratio) => Math.max(7, Math.ceil(days * (ratio ** 2 - 1
 
 function doubtAbout({ fit }, knownDays) {
 	if (fit.isWeekendBound) return unsure('weekdays');
-	if (fit.isTogether) return unsure('times');
+	if (fit.mayBeRemedy) return unsure('times');
 	return unsure('length', Math.max(SETTLED_DAYS - knownDays, daysToGrow(knownDays, 1.2)));
 }
 
@@ -177,14 +177,18 @@ export function* checkSuspect(study, text, symptomKey) {
 	return answers.sort((a, b) => rankOf(a) - rankOf(b));
 }
 
-/** What can be offered to check, each as `{ key, name }`, with the commonest first. */
+/** What can be offered to check, each as `{ key, name }`, whole names before parts of dishes. */
 export function usualSuspects(factors) {
+	const isInDish = ({ takings }) =>
+		takings[0].entry.category === 'food' && takings[0].terms.length > 1;
 	const items = factors.filter(({ kind }) => kind === 'item' || kind === 'cycle');
 	const names = unique([
 		...factors.flatMap(({ kind }) =>
 			kind in MEASURED ? (kind === 'steps' ? 'steps' : 'sleep') : [],
 		),
-		...items.sort((a, b) => b.days.length - a.days.length).map(({ name }) => name),
+		...items
+			.sort((a, b) => isInDish(a) - isInDish(b) || b.days.length - a.days.length)
+			.map(({ name }) => name),
 	]);
 	return names.map((name) => ({ key: nameKey(name), name }));
 }

@@ -73,6 +73,13 @@ const runsOf = (name) =>
 /** A name's meaningful words, each as `{ key, text }`. Equal keys are the same thing. */
 export const wordsOf = (name) => runsOf(name).flat();
 
+/** A name in lower case from its first meaningful word to its last: "acme - oats". */
+export function withoutAmounts(name) {
+	const [lower, words] = [name.trim().toLowerCase(), wordsOf(name)];
+	const [from, to] = [lower.indexOf(words[0]?.text), lower.lastIndexOf(words.at(-1)?.text)];
+	return Math.min(from, to) < 0 ? lower : lower.slice(from, to + words.at(-1).text.length);
+}
+
 /** A name's words and its short phrases, such as "green tea", whose words may come in any order. */
 export function termsOf(name) {
 	const terms = new Map();

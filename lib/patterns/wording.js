@@ -20,6 +20,7 @@ const CAVEATS = {
 	weekend: (factor) =>
 		`It cannot be told from the weekend, since ${factor} keeps to the same days of the week.`,
 	order: () => 'The order is unknown: they were logged together or without a time.',
+	response: () => 'It could also be something that you turn to when a day is already bad.',
 	twins: () => 'These nearly always came together, so it could be any of them.',
 };
 
@@ -82,7 +83,8 @@ export function wordFinding(finding) {
 	const [symptom, name] = [capitalised(finding.symptom), finding.factor].map(isolated);
 	const sentence = sentenceOf(finding, symptom, EXACTLY[kind]?.(name, limit) ?? name);
 	const doubts = caveats.map((caveat) => CAVEATS[caveat](name));
-	if (confidence === 'low' && doubts.length === 0) doubts.push('This could still be chance.');
+	const isLowByNature = caveats.includes('weekend') || caveats.includes('order');
+	if (confidence === 'low' && !isLowByNature) doubts.push('This could still be chance.');
 	const change = {
 		more: { onset: '', intensity: 'worse ' },
 		less: { onset: 'rarer ', intensity: 'milder ' },
@@ -98,12 +100,11 @@ export function wordFinding(finding) {
 	};
 }
 
-/** What came of one of a finding's occasions: "No bloating the day after". */
-export function wordOccasion({ value }, { symptom, measure, delay }) {
-	const name = isolated(value ? capitalised(symptom) : symptom.toLowerCase());
-	const when = { ...WHEN, hours: `within ${SOON_HOURS} hours`, around: null }[delay];
-	const result = value ? [name, measure === 'intensity' && value] : ['No', name];
-	return [...result, when].filter(Boolean).join(' ');
+/** What leads from an occasion's factor to its symptom: "The day after", or "No bloating that day". */
+export function wordOccasion({ value, after }, { symptom, delay }) {
+	const when = { ...WHEN, hours: `within ${SOON_HOURS} hours`, around: null }[delay] ?? 'that day';
+	if (value > 0) return capitalised(when);
+	return `No ${after.length > 0 ? 'new ' : ''}${isolated(symptom.toLowerCase())} ${when}`;
 }
 
 /** All that an analysis has to say, as `{ title, detail, confidence, finding? }`. */

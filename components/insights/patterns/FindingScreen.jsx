@@ -17,27 +17,25 @@ import { PatternsPage } from './PatternsPage';
 
 const OCCASIONS_AT_ONCE = 8;
 
+const rowsOf = (entries) => entries.map((entry) => <EntryRow key={entry.id} entry={entry} />);
+
 function Occasion({ occasion, finding }) {
 	const date = formatDate(occasion.date, useToday());
-	const result = wordOccasion(occasion, finding);
 	return (
-		<Card className="px-3">
+		<Card className="px-3 pb-1">
 			<Tappable
-				aria-label={`${date}, ${result}`}
-				className="flex-row items-center gap-1 py-1"
+				aria-label={`Open ${date}`}
+				className="flex-row items-center gap-1 border-b border-line py-1"
 				onPress={() => openDay(occasion.date)}
 			>
-				<View className="flex-1 flex-row flex-wrap items-baseline justify-between gap-x-3">
-					<Text className="font-strong text-sm">{date}</Text>
-					<Text variant="secondary" className="max-w-full">
-						{result}
-					</Text>
-				</View>
+				<Text className="flex-1 font-strong text-sm">{date}</Text>
 				<Icon name="chevron-forward" tint="muted" size={16} />
 			</Tappable>
-			{occasion.entries.map((entry) => (
-				<EntryRow key={entry.id} entry={entry} className="border-t border-line" />
-			))}
+			{rowsOf(occasion.before)}
+			<Text variant="secondary" className={occasion.after.length > 0 ? 'pt-1' : 'pb-2 pt-1'}>
+				{wordOccasion(occasion, finding)}
+			</Text>
+			{rowsOf(occasion.after)}
 		</Card>
 	);
 }

@@ -8,16 +8,15 @@ import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Heading, Text } from '@/components/ui/Text';
 import { usePatterns } from '@/hooks/data/usePatterns';
-import { useToday } from '@/hooks/useClock';
-import { formatDate } from '@/lib/format';
-import { summaryFor, wordProgress } from '@/lib/patterns/progressWording';
+import { formatDayAs } from '@/lib/format';
+import { isTooThin, summaryFor, wordProgress } from '@/lib/patterns/progressWording';
 import { NOT_A_CAUSE } from '@/lib/patterns/wording';
 import { Bar } from '../Bar';
 import { FindingButton } from './Finding';
 
 const FINDINGS_AT_ONCE = 2;
 
-function NoFindings({ patterns, symptomKey }) {
+function Outlook({ patterns, symptomKey }) {
 	const { title, detail, progress } = wordProgress(patterns, summaryFor(patterns, symptomKey));
 	return (
 		<View className="gap-1.5 border-t border-line py-3">
@@ -60,12 +59,13 @@ function Findings({ patterns, symptomKey }) {
 					<FindingButton key={finding.id} finding={finding} className="border-t border-line py-3" />
 				)}
 			</FirstFew>
-			{findings.length > 0 ? (
+			{findings.length > 0 && (
 				<Text variant="caption" className="pb-3">
 					{NOT_A_CAUSE}
 				</Text>
-			) : (
-				<NoFindings patterns={patterns} symptomKey={symptomKey} />
+			)}
+			{(findings.length === 0 || isTooThin(patterns)) && (
+				<Outlook patterns={patterns} symptomKey={symptomKey} />
 			)}
 			{summaryFor(patterns, symptomKey).days > 0 && (
 				<>
@@ -80,18 +80,19 @@ function Findings({ patterns, symptomKey }) {
 /** What goes with one symptom, or with any when `symptomKey` is null. */
 export function PatternsSection({ symptomKey }) {
 	const { data, isError, refetch } = usePatterns();
-	const today = useToday();
 	const patterns = isError ? null : data?.patterns;
 	return (
 		<Card className="px-3">
 			<View className="flex-row flex-wrap items-center justify-between gap-x-3 py-3">
 				<Heading variant="strong">Patterns</Heading>
-				{patterns?.from && <Text variant="caption">Since {formatDate(patterns.from, today)}</Text>}
+				{patterns?.from && (
+					<Text variant="caption">Since {formatDayAs(patterns.from, 'd MMM yyyy')}</Text>
+				)}
 			</View>
 			{patterns ? (
 				<Findings key={symptomKey} patterns={patterns} symptomKey={symptomKey} />
 			) : (
-				<View className="min-h-48 items-center justify-center gap-2 pb-3">
+				<View className="min-h-64 items-center justify-center gap-2 pb-3">
 					{isError ? (
 						<>
 							<ErrorText>Patterns could not be worked out.</ErrorText>

@@ -2,7 +2,6 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Heading, TABULAR, Text } from '@/components/ui/Text';
-import { classNames } from '@/lib/classNames';
 import { wordRhythms } from '@/lib/patterns/rhythmWording';
 import { PairedBars } from './PairedBars';
 import { PatternsPage } from './PatternsPage';
@@ -30,10 +29,7 @@ function Columns({ columns }) {
 				<View key={label} className="flex-1 gap-0.5">
 					<Text {...COLUMN_TEXT}>{figure.replace(' of ', '/')}</Text>
 					<View
-						className={classNames(
-							'mx-1.5 min-h-0.5 rounded-t',
-							share > 0 && share === tallest ? 'bg-symptom' : 'bg-muted',
-						)}
+						className="mx-2 min-h-0.5 rounded-t bg-symptom"
 						style={{ height: TALLEST_COLUMN * (share / tallest || 0) }}
 					/>
 					<Text {...COLUMN_TEXT}>{label}</Text>

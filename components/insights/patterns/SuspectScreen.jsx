@@ -17,7 +17,7 @@ import { FindingButton } from './Finding';
 import { PatternsPage } from './PatternsPage';
 
 const ANSWERS_AT_ONCE = 4;
-const [CHIPS_AT_FIRST, CHIPS_WHILE_TYPING] = [14, 5];
+const [CHIPS_AT_FIRST, CHIPS_WHILE_TYPING] = [16, 5];
 
 const MARKS = {
 	linked: { name: 'link-outline', tint: 'accent' },
@@ -38,7 +38,9 @@ function Answer({ answer, isFirst }) {
 				</View>
 			</View>
 			{answer.finding && <FindingButton finding={answer.finding} />}
-			<Text variant={answer.finding ? 'secondary' : 'body'}>{detail ?? NOT_A_CAUSE}</Text>
+			<Text variant={answer.finding ? 'secondary' : 'body'} className="text-sm">
+				{detail ?? NOT_A_CAUSE}
+			</Text>
 		</Card>
 	);
 }
