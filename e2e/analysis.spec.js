@@ -1,4 +1,4 @@
-import { readRows } from '../testing/browserStore.js';
+import { readRows, seedStore } from '../testing/browserStore.js';
 import { CANNED_OBSERVATIONS } from '../testing/fakes/analysisStandIn.js';
 import {
 	analysis,
@@ -57,6 +57,36 @@ test('consent is asked once, and declining sends nothing', async ({ app, page, s
 	await expect(app.button('Delete analysis')).toHaveCount(2);
 });
 
+test('a double tap agrees to nothing', async ({ app, page, standIn }) => {
+	await openInsights(app, { settings: {} });
+	await app.doubleTap(app.button('Analyse with AI'));
+	await expect(app.question()).toContainText('leave this device');
+	expect(await readRows(page, 'settings')).toMatchObject([{ aiConsentGiven: false }]);
+	expect(standIn.requests).toEqual([]);
+});
+
+test('consent withdrawn in Settings is asked for again', async ({ app, page, standIn }) => {
+	await openInsights(app);
+	await app.goToTab('Settings');
+	const consent = page.getByRole('switch', { name: 'Consent to AI analysis' });
+	await app.tap(consent);
+	await expect(consent).not.toBeChecked();
+	await app.goToTab('Insights');
+	await app.tap('Analyse with AI');
+	await expect(app.question()).toContainText('leave this device');
+	expect(standIn.requests).toEqual([]);
+});
+
+test('a screen that still believes in consent sends nothing', async ({ app, page, standIn }) => {
+	await openInsights(app);
+	await expect(app.button('Analyse with AI')).toBeEnabled();
+	await seedStore(await page.context().newPage(), { settings: { aiConsentGiven: false } });
+	await app.tap('Analyse with AI');
+	await expect(app.text('Nothing was sent')).toBeVisible();
+	expect(await readRows(page, 'settings')).toMatchObject([{ aiConsentGiven: false }]);
+	expect(standIn.requests).toEqual([]);
+});
+
 test('a result shows its observations, range and disclaimer until deleted', async ({
 	app,
 	page,
@@ -68,13 +98,35 @@ test('a result shows its observations, range and disclaimer until deleted', asyn
 		for (const text of [title, detail, `${confidence} confidence`])
 			await expect(app.text(text)).toBeVisible();
 	await expect(app.text('28 Dec 2026 – 6 Jan 2027')).toBeVisible();
-	await expect(app.text('not a diagnosis')).toBeVisible();
+	await expect(app.text(/^Today, Wed 6 Jan, 12:0\d · 40 entries/)).toBeVisible();
+	await expect(app.text(FIRST_TITLE)).toBeInViewport();
+	await expect(app.text('not a diagnosis or medical advice')).toBeVisible();
 	expect(await readRows(page, 'analyses')).toMatchObject([
 		{ status: 'done', entryCount: 40, observations: CANNED_OBSERVATIONS },
 	]);
 
 	await deleteAnalysis(app);
 	expect(await readRows(page, 'analyses')).toEqual([]);
+	await app.tap('Undo');
+	await expect(app.text(FIRST_TITLE)).toBeVisible();
+});
+
+test('one with a null observation shows the rest, and can be deleted', async ({ app, page }) => {
+	const observations = [null, ...CANNED_OBSERVATIONS];
+	await openInsights(app, { raw: storedAnalyses(analysis({ observations })) });
+	await expect(app.text(FIRST_TITLE)).toBeVisible();
+	await expect(app.text('Part of this analysis could not be read')).toBeVisible();
+	await deleteAnalysis(app);
+	expect(await readRows(page, 'analyses')).toEqual([]);
+});
+
+test('of 1,000 past analyses a few are drawn at a time', async ({ app }) => {
+	await openInsights(app, { raw: storedAnalyses(...Array.from({ length: 1000 }, analysis)) });
+	await expect(app.button('Delete analysis')).toHaveCount(3);
+	await app.tap('Show older analyses (997)');
+	await expect(app.button('Delete analysis')).toHaveCount(23);
+	await app.tap(app.button('Show observations').last());
+	await expect(app.text(FIRST_TITLE)).toHaveCount(2);
 });
 
 test('the request has local times, no ids, and notes only with the tick', async ({
@@ -127,6 +179,7 @@ for (const mode of ['500', 'badJson']) {
 		await openInsights(app);
 		await analyse({ app, standIn });
 		await expectFailed({ app, page });
+		await expect(app.button('Retry')).toBeInViewport();
 
 		standIn.mode = 'canned';
 		await app.tap('Retry');
@@ -165,6 +218,22 @@ test.describe('while the server hangs', () => {
 		expect(standIn.requests).toHaveLength(1);
 	});
 
+	for (const [event, happen, shown] of [
+		['the answer comes', ({ standIn }) => standIn.release(), FIRST_TITLE],
+		['the first tab closes', ({ page }) => page.close(), 'closed before the answer came'],
+	]) {
+		test(`a second tab shows it as pending until ${event}`, async ({ page, standIn }) => {
+			const other = await page.context().newPage();
+			await other.goto('/insights');
+			await expect
+				.poll(() => other.evaluate(async () => (await navigator.locks.query()).pending))
+				.not.toEqual([]);
+			await expect(other.getByText('Analysing')).toBeVisible();
+			await happen({ page, standIn });
+			await expect(other.getByText(shown)).toBeVisible();
+		});
+	}
+
 	test('a late reply to a deleted analysis is dropped', async ({ app, page, standIn }) => {
 		await deleteAnalysis(app);
 		standIn.release();
@@ -181,7 +250,7 @@ test('Retry on a restored analysis still asks for consent', async ({ app, standI
 	expect(standIn.requests).toEqual([]);
 });
 
-test('the real server finds a trigger and says that no model was used', async ({ app }) => {
+test('the real server finds a trigger and says that no model was used', async ({ app, page }) => {
 	const entries = lastDays(60).flatMap((day, index) => {
 		const hadWine = index % 3 === 0;
 		return [
@@ -191,6 +260,7 @@ test('the real server finds a trigger and says that no model was used', async ({
 	});
 	await openInsights(app, { entries });
 	await app.tap('Analyse with AI');
-	await expect(app.text('Red wine').first()).toBeVisible();
 	await expect(app.text('No language model was used')).toBeVisible();
+	const [{ observations }] = await readRows(page, 'analyses');
+	expect(observations[0].title).toMatch(/red wine/i);
 });

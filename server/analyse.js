@@ -3,9 +3,6 @@ import { sortingQuestions } from './model/sorting.js';
 import { assistedObservations, plainObservations } from './observations.js';
 import { modelCallBudget } from './rateLimits.js';
 
-// With the task and the reply, about what a context of 4,000 tokens holds.
-const TABLE_CHARS = 4000;
-
 async function withoutModel({ body }, response) {
 	response.json({ observations: await plainObservations(body.entries), plainWording: true });
 }
@@ -13,7 +10,7 @@ async function withoutModel({ body }, response) {
 function withModel(model, callsPerDay) {
 	const spend = modelCallBudget(callsPerDay);
 	return async ({ body }, response) => {
-		const questions = sortingQuestions(body, model.tableChars ?? TABLE_CHARS);
+		const questions = sortingQuestions(body, model.tableChars);
 		// One more ranks the findings.
 		spend(questions.length + 1, response);
 		const leaving = new AbortController();

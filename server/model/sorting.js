@@ -11,6 +11,8 @@ const NAMED = ['food', 'drink', 'activity'];
 // A note on a symptom or a remedy would give the symptom away.
 const NOTED = [...NAMED, 'sleep', 'note'];
 
+// With the task and the reply, about what a context of 4,000 tokens holds.
+const CHARS_PER_CALL = 4000;
 const MOST_CALLS = 3;
 // The id, quotes and commas around a text.
 const CHARS_AROUND = 10;
@@ -82,7 +84,7 @@ function questionOf(kind, rows) {
 }
 
 /** The questions that sort a request's names and notes, each with at most `chars` of them. */
-export function sortingQuestions({ entries, includeNotes }, chars) {
+export function sortingQuestions({ entries, includeNotes }, chars = CHARS_PER_CALL) {
 	const about = (kind, rows) => inCalls(rows, chars).map((some) => questionOf(kind, some));
 	return [
 		...about(GROUPING, namesIn(entries)),
