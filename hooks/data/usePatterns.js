@@ -1,6 +1,7 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
+import { studyInSlices } from '@/lib/patterns/findPatterns';
 import { lastLoggedYear } from '@/lib/patterns/span';
 import { daysUnder, walkDays } from '@/storage/days';
 
@@ -17,19 +18,11 @@ async function readLastLoggedYear(signal) {
 	};
 }
 
-async function studyDiary({ signal }) {
-	const [{ studyInSlices }, rows] = await Promise.all([
-		import('@/lib/patterns/findPatterns'),
-		readLastLoggedYear(signal),
-	]);
-	return studyInSlices(rows, signal);
-}
-
 /** What `studyInSlices` gives for the diary. A covered screen works nothing out. */
 export const usePatterns = () =>
 	useQuery({
 		queryKey: ['patterns'],
-		queryFn: studyDiary,
+		queryFn: async ({ signal }) => studyInSlices(await readLastLoggedYear(signal), signal),
 		enabled: useIsFocused(),
 		placeholderData: keepPreviousData,
 		structuralSharing: false,

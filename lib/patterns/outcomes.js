@@ -115,6 +115,6 @@ export function* withOutcomes({ symptoms, ...diary }) {
 		for (const day of symptom.byDay.keys()) burdens[day] += outcomes.at(-1).intensities[day];
 		yield;
 	}
-	markRemedies(diary.takings, outcomes);
+	markRemedies(diary, outcomes);
 	return { ...diary, outcomes, burdens, hasOnlyBadDays: hasOnlyBadDays(days, outcomes) };
 }
