@@ -8,8 +8,10 @@ import { useUses24Hours } from '@/hooks/useClock';
 import { classNames } from '@/lib/classNames';
 import { figureOf, joinDetails, rowDetails, titleOf } from '@/lib/diary/describe';
 import { isFineDayMark, isRealSymptom } from '@/lib/diary/symptoms';
+import { isolated } from '@/lib/direction';
 import { formatTime } from '@/lib/format';
 import { CategoryIcon } from './CategoryIcon';
+import { Marked } from './Marked';
 import { SeverityBadge } from './SeverityBadge';
 
 const ICON_SIZE = 18;
@@ -28,7 +30,7 @@ export function EntryRow({ entry, episode, isContinuing, dayIntensity, isPreview
 	const uses24Hours = useUses24Hours();
 	const time = formatTime(entry.occurredAt, uses24Hours);
 	const details = rowDetails({ entry, episode, isContinuing, dayIntensity }, uses24Hours);
-	const note = entry.note?.replace(/\s+/g, ' ');
+	const note = isolated(entry.note?.replace(/\s+/g, ' '));
 	const figure = figureOf(entry);
 	const kind = entry.name && CATEGORIES[entry.category].label;
 	const standsOut = isRealSymptom(entry);
@@ -55,21 +57,21 @@ export function EntryRow({ entry, episode, isContinuing, dayIntensity, isPreview
 				<RowIcon entry={entry} isContinuing={isContinuing} />
 				<View className="flex-1 flex-row flex-wrap items-baseline gap-x-2">
 					<Text variant={standsOut ? 'strong' : 'body'} className="max-w-full">
-						{titleOf(entry)}
+					<Marked>{titleOf(entry)}</Marked>
 					</Text>
 					{details.length > 0 && (
 						<Text variant="secondary" className="max-w-full">
-							{joinDetails(details)}
+							<Marked>{joinDetails(details)}</Marked>
 						</Text>
 					)}
 					{Boolean(note) && (
 						<Text variant="secondary" numberOfLines={2} className="w-full">
-							{note}
+						<Marked isLong>{note}</Marked>
 						</Text>
 					)}
 				</View>
 				{figure && standsOut && <SeverityBadge intensity={entry.intensity} />}
-				{figure && !standsOut && <Text style={TABULAR}>{figure}</Text>}
+				{figure && !standsOut && <Text style={TABULAR}><Marked>{figure}</Marked></Text>}
 			</View>
 		</Frame>
 	);

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { AfterFirstFrame } from '@/components/ui/AfterFirstFrame';
 import { ErrorText } from '@/components/ui/Announcement';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
@@ -31,12 +32,10 @@ export function EditorFrame({
 			<FormScroll attempt={attempt} round={round}>
 				{children}
 				{deletion && (
-					<Button
-						label="Delete"
+<AfterFirstFrame><Button label="Delete"
 						icon="trash-outline"
 						variant="warning"
-						onPress={() => setIsDeleting(true)}
-					/>
+						onPress={() => setIsDeleting(true)} /></AfterFirstFrame>
 				)}
 			</FormScroll>
 			<SheetFooter>

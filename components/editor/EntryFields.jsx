@@ -1,3 +1,4 @@
+import { AfterFirstFrame } from '@/components/ui/AfterFirstFrame';
 import { TextField } from '@/components/ui/Field';
 import { fieldLabel } from '@/constants/categories';
 import { typeDetail } from '@/lib/drafts/itemDraft';
@@ -35,31 +36,26 @@ function NoteField({ draft, errors, onChange }) {
 	);
 }
 
-// Each form leads with what the person came to log.
-const WITH_AMOUNT = [NameField, AmountField, OtherItems, WhenField, NoteField];
+// Each form leads with what the person came to log. The rest lies below, and is drawn a frame later.
+const WITH_AMOUNT = { lead: [NameField], rest: [AmountField, OtherItems, WhenField, NoteField] };
 const FORMS = {
-	symptom: [
-		NameField,
-		Intensities,
-		WhenField,
-		DurationField,
-		LaterRatings,
-		BodyAreaField,
-		OtherItems,
-		NoteField,
-	],
+	symptom: {
+		lead: [NameField, Intensities],
+		rest: [WhenField, DurationField, LaterRatings, BodyAreaField, OtherItems, NoteField],
+	},
 	food: WITH_AMOUNT,
 	drink: WITH_AMOUNT,
 	medication: WITH_AMOUNT,
-	activity: [NameField, WhenField, DurationField, OtherItems, NoteField],
-	sleep: [SleepFields, NoteField],
-	note: [NoteField, WhenField],
+	activity: { lead: [NameField], rest: [WhenField, DurationField, OtherItems, NoteField] },
+	sleep: { lead: [SleepFields], rest: [NoteField] },
+	note: { lead: [NoteField], rest: [WhenField] },
 };
 
-/** The fields of a draft's category. `formErrors` are as `draftSchema` places them. */
-export function EntryFields({ formErrors, ...props }) {
+/** The fields of a draft's category, then `children`. `formErrors` are as `draftSchema` places them. */
+export function EntryFields({ formErrors, children, ...props }) {
 	const [errors = {}, ...otherErrors] = formErrors.entries ?? [];
-	return FORMS[props.draft.category].map((Part, index) => (
+	const { lead, rest } = FORMS[props.draft.category];
+	const draw = (Part, index) => (
 		<Part
 			key={index}
 			errors={errors}
@@ -67,5 +63,14 @@ export function EntryFields({ formErrors, ...props }) {
 			stageErrors={formErrors.stages}
 			{...props}
 		/>
-	));
+	);
+	return (
+		<>
+			{lead.map(draw)}
+			<AfterFirstFrame>
+				{rest.map(draw)}
+				{children}
+			</AfterFirstFrame>
+		</>
+	);
 }

@@ -27,7 +27,7 @@ export function EntryForm({ stored, initial, day }) {
 	const [existing] = stored;
 	const today = useToday();
 	const uses24Hours = useUses24Hours();
-	const form = useDraftForm(initial, draftSchema(existing, Date.now));
+	const form = useDraftForm(initial, () => draftSchema(existing, Date.now));
 	const { draft, change } = form;
 	const hasChanges = !savesTheSame(draft, form.initial);
 	const guard = useDiscardGuard(hasChanges);
@@ -95,7 +95,7 @@ export function EntryForm({ stored, initial, day }) {
 				formErrors={form.errors}
 				existing={existing}
 				onChange={change}
-			/>
+			>
 			{stored.length === 1 && !draft.sleep && <CategoryField draft={draft} onChange={change} />}
 			{!existing && !draft.sleep && (
 				<Button
@@ -112,6 +112,6 @@ export function EntryForm({ stored, initial, day }) {
 					onPress={logAgainNow}
 				/>
 			)}
-		</EditorFrame>
+</EntryFields></EditorFrame>
 	);
 }

@@ -1,6 +1,6 @@
-import { useDeferredValue } from 'react';
 import { Platform, ScrollView, View } from 'react-native';
 import { classNames } from '@/lib/classNames';
+import { AfterFirstFrame } from './AfterFirstFrame';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -38,7 +38,6 @@ export function ChipWrap({ label, children }) {
 /** One line of chips that runs to the edges of a sheet, or of whatever `className` undoes. */
 export function ChipStrip({ label, className = '-mx-5', contentClassName = 'px-5', children }) {
 	// The chips follow a frame after their screen, into a space that is kept for them.
-	const isFilled = useDeferredValue(true, false);
 	return (
 		<ScrollView
 			horizontal
@@ -49,7 +48,7 @@ export function ChipStrip({ label, className = '-mx-5', contentClassName = 'px-5
 			className={classNames('shrink-0 grow-0', className)}
 			contentContainerClassName={classNames('min-h-11 gap-2', contentClassName)}
 		>
-			{isFilled && children}
+			<AfterFirstFrame>{children}</AfterFirstFrame>
 		</ScrollView>
 	);
 }

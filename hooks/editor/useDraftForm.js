@@ -2,13 +2,13 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useFormState, useWatch } from 'react-hook-form';
 
 /**
- * A form over one `draft` object that `schema` reads. `change` takes the fields to replace, and once
- * a Save has been tried it keeps the errors current.
+ * A form over one `draft` object that the result of `makeSchema` reads; nothing needs that before a
+ * Save. `change` takes the fields to replace, and once a Save has been tried it keeps the errors current.
  */
-export function useDraftForm(initial, schema) {
+export function useDraftForm(initial, makeSchema) {
 	const { control, setValue, trigger, handleSubmit, reset } = useForm({
 		defaultValues: initial,
-		resolver: zodResolver(schema),
+		resolver: (...submission) => zodResolver(makeSchema())(...submission),
 	});
 	const draft = useWatch({ control });
 	const { errors, submitCount, defaultValues } = useFormState({ control });
