@@ -2,7 +2,7 @@ import { hapticSuccess } from '@/device/haptics';
 import { unique } from '@/lib/collections';
 import { dayOf } from '@/lib/days';
 import { figureOf, titleOf, withAmount } from '@/lib/diary/describe';
-import { repeatOf } from '@/lib/diary/names';
+import { isMedicine } from '@/lib/diary/medicines';
 import { joinPieces } from '@/lib/diary/rows';
 import { isSleep } from '@/lib/diary/sleep';
 import { formatDay } from '@/lib/format';
@@ -10,13 +10,12 @@ import { countOf, listOf } from '@/lib/words';
 import { replaceEntries } from '@/storage/entries';
 import { settleBedtime } from './bedtime';
 import { offerToRenameAll } from './names';
-import { notify, reportingFailure } from './notices';
 
 // More would make the toast cover the rows that it is about. Every dose is named even so.
 const MOST_NAMED = 2;
 
 function namesText(entries) {
-	const doses = entries.filter((entry) => entry.category === 'medication');
+	const doses = entries.filter(isMedicine);
 	const rest = entries.filter((entry) => !doses.includes(entry));
 	const label = (entry) => [titleOf(entry), figureOf(entry)].filter(Boolean).join(' ');
 	const labels = unique(rest.map(label));
@@ -53,17 +52,6 @@ export async function recordEntries(fieldSets, { stored = [], expectedDay, isUp 
 		},
 	};
 }
-
-export function recordRepeats(entries, intensity = null) {
-	const now = Date.now();
-	const fieldSets = entries.map((entry) => ({ ...repeatOf(entry, now), intensity }));
-	return recordEntries(fieldSets, { expectedDay: dayOf(now) });
-}
-
-export const logAgainNow = reportingFailure(async (entries, intensity) => {
-	const { text, undo } = await recordRepeats(entries, intensity);
-	await notify(text, { undo });
-});
 
 /** Deletes an entry, or all the pieces of an episode. */
 export const removeEntries = async (stored) => ({

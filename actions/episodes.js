@@ -21,18 +21,13 @@ export function endProblem(episode, end, now) {
 	return isTooFarAhead(end, now) ? "Time can't be in the future" : null;
 }
 
-/** Ends an episode, or corrects its end. Resolves to the `{ text, undo }` to show. */
-export async function recordEpisodeEnd(episode, end) {
+/** Ends an episode, or corrects its end. */
+export const endEpisode = reportingFailure(async (episode, end = Date.now()) => {
 	const problem = endProblem(episode, end, Date.now());
 	if (problem) throw new DiaryError(problem);
 	const { undo } = await reshape(episode, (stages) => endingAt(stages, end));
 	const length = formatMinutes(minutesSince(episode.start, end));
-	return { text: `${titleOf(episode)} ended after ${length}`, undo };
-}
-
-export const endEpisode = reportingFailure(async (episode, end = Date.now()) => {
-	const { text, undo } = await recordEpisodeEnd(episode, end);
-	await notify(text, { undo });
+	await notify(`${titleOf(episode)} ended after ${length}`, { undo });
 });
 
 /** Continues an open episode from now at a new intensity. At 0 it is over. */

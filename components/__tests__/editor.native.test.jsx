@@ -1,9 +1,8 @@
 import { notificationAsync } from 'expo-haptics';
 import { fireEvent, screen } from 'expo-router/testing-library';
-import { saveEntries } from '@/storage/entries';
 import { fieldsAt, manualSteps, sleepFields } from '@/testing/entries';
 import { launch, openPicker, pick, resetPhone, settle, tap, type } from '@/testing/phoneApp';
-import { readDiary } from '@/testing/storedDiary';
+import { readDiary, saveEntries } from '@/testing/storedDiary';
 import { failAfter, heal } from '@/testing/storeFaults';
 import { setZone } from '@/testing/zone';
 

@@ -6,10 +6,11 @@ import { TABULAR, Text } from '@/components/ui/Text';
 import { CATEGORIES } from '@/constants/categories';
 import { useUses24Hours } from '@/hooks/useClock';
 import { classNames } from '@/lib/classNames';
+import { dayOf } from '@/lib/days';
 import { figureOf, joinDetails, rowDetails, titleOf } from '@/lib/diary/describe';
 import { isFineDayMark, isRealSymptom } from '@/lib/diary/symptoms';
 import { isolated } from '@/lib/direction';
-import { formatTime } from '@/lib/format';
+import { formatDayAs, formatTime } from '@/lib/format';
 import { CategoryIcon } from './CategoryIcon';
 import { Marked } from './Marked';
 import { SeverityBadge } from './SeverityBadge';
@@ -29,12 +30,20 @@ function RowIcon({ entry, isContinuing }) {
 export function EntryRow({ entry, episode, isContinuing, dayIntensity, isPreview, className }) {
 	const uses24Hours = useUses24Hours();
 	const time = formatTime(entry.occurredAt, uses24Hours);
+	const startDay = isContinuing && formatDayAs(dayOf(entry.occurredAt), 'd MMM');
 	const details = rowDetails({ entry, episode, isContinuing, dayIntensity }, uses24Hours);
 	const note = isolated(entry.note?.replace(/\s+/g, ' '));
 	const figure = figureOf(entry);
 	const kind = entry.name && CATEGORIES[entry.category].label;
 	const standsOut = isRealSymptom(entry);
-	const spoken = [time, titleOf(entry), figure, joinDetails([...details, note]), kind];
+	const spoken = [
+		time,
+		titleOf(entry),
+		figure,
+		joinDetails([...details, note]),
+		startDay && `began on ${startDay}`,
+		kind,
+	];
 	const Frame = isPreview ? View : Tappable;
 
 	return (
@@ -51,27 +60,31 @@ export function EntryRow({ entry, episode, isContinuing, dayIntensity, isPreview
 				style={TABULAR}
 				className={uses24Hours ? 'min-w-[2.6rem]' : 'min-w-[4.1rem]'}
 			>
-				{time}
+				{startDay ? `${startDay}\n${time}` : time}
 			</Text>
 			<View className="shrink grow basis-[10.6rem] flex-row items-center gap-2">
 				<RowIcon entry={entry} isContinuing={isContinuing} />
-				<View className="flex-1 flex-row flex-wrap items-baseline gap-x-2">
-					<Text variant={standsOut ? 'strong' : 'body'} className="max-w-full">
-					<Marked>{titleOf(entry)}</Marked>
+				<View className="flex-1 flex-row flex-wrap items-baseline">
+					<Text variant={standsOut ? 'strong' : 'body'} className="max-w-full pr-2">
+						<Marked>{titleOf(entry)}</Marked>
 					</Text>
-					{details.length > 0 && (
-						<Text variant="secondary" className="max-w-full">
-							<Marked>{joinDetails(details)}</Marked>
+					{details.map((detail, index) => (
+						<Text key={index} variant="secondary" className="max-w-full">
+							<Marked>{index < details.length - 1 ? `${detail} · ` : detail}</Marked>
 						</Text>
-					)}
+					))}
 					{Boolean(note) && (
 						<Text variant="secondary" numberOfLines={2} className="w-full">
-						<Marked isLong>{note}</Marked>
+							<Marked isLong>{note}</Marked>
 						</Text>
 					)}
 				</View>
 				{figure && standsOut && <SeverityBadge intensity={entry.intensity} />}
-				{figure && !standsOut && <Text style={TABULAR}><Marked>{figure}</Marked></Text>}
+				{figure && !standsOut && (
+					<Text style={TABULAR}>
+						<Marked>{figure}</Marked>
+					</Text>
+				)}
 			</View>
 		</Frame>
 	);

@@ -32,10 +32,14 @@ export function EditorFrame({
 			<FormScroll attempt={attempt} round={round}>
 				{children}
 				{deletion && (
-<AfterFirstFrame><Button label="Delete"
-						icon="trash-outline"
-						variant="warning"
-						onPress={() => setIsDeleting(true)} /></AfterFirstFrame>
+					<AfterFirstFrame>
+						<Button
+							label="Delete"
+							icon="trash-outline"
+							variant="warning"
+							onPress={() => setIsDeleting(true)}
+						/>
+					</AfterFirstFrame>
 				)}
 			</FormScroll>
 			<SheetFooter>

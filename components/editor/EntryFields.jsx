@@ -4,7 +4,7 @@ import { fieldLabel } from '@/constants/categories';
 import { typeDetail } from '@/lib/drafts/itemDraft';
 import { BodyAreaField } from './BodyAreaField';
 import { DurationField } from './DurationField';
-import { NameField } from './NameField';
+import { MedicineNameField, NameField } from './NameField';
 import { detailTitle, OtherItems } from './OtherItems';
 import { Intensities, LaterRatings } from './Ratings';
 import { SleepFields } from './SleepFields';
@@ -45,7 +45,7 @@ const FORMS = {
 	},
 	food: WITH_AMOUNT,
 	drink: WITH_AMOUNT,
-	medication: WITH_AMOUNT,
+	medication: { ...WITH_AMOUNT, lead: [MedicineNameField] },
 	activity: { lead: [NameField], rest: [WhenField, DurationField, OtherItems, NoteField] },
 	sleep: { lead: [SleepFields], rest: [NoteField] },
 	note: { lead: [NoteField], rest: [WhenField] },

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { recordEntries, recordRepeats, removeEntries } from '@/actions/entries';
-import { replaceWithRepeat } from '@/actions/navigation';
+import { recordEntries, removeEntries } from '@/actions/entries';
+import { LogAgainNow } from '@/components/diary/LogAgainNow';
 import { Button } from '@/components/ui/Button';
 import { NoticeBar } from '@/components/ui/NoticeBar';
 import { useDiscardGuard } from '@/hooks/editor/useDiscardGuard';
@@ -8,11 +8,11 @@ import { useDraftForm } from '@/hooks/editor/useDraftForm';
 import { useSheetWrite } from '@/hooks/editor/useSheetWrite';
 import { useToday, useUses24Hours } from '@/hooks/useClock';
 import { titleOf } from '@/lib/diary/describe';
-import { isFineDayMark, isSymptom } from '@/lib/diary/symptoms';
+import { isFineDayMark } from '@/lib/diary/symptoms';
 import { draftSchema } from '@/lib/drafts/draftSchema';
 import { newDraft, savesTheSame } from '@/lib/drafts/entryDraft';
-import { momentAt } from '@/lib/drafts/momentDraft';
 import { withoutBlank } from '@/lib/drafts/itemDraft';
+import { momentAt } from '@/lib/drafts/momentDraft';
 import { formatMoment } from '@/lib/format';
 import { CategoryField, DroppedValues } from './CategoryField';
 import { EditorFrame } from './EditorFrame';
@@ -55,12 +55,6 @@ export function EntryForm({ stored, initial, day }) {
 
 	const undoSave = (undo) => writeAndStay(undo, () => setLastSaved({ text: 'Undone' }));
 
-	// A symptom needs a fresh intensity, so it gets an editor of its own.
-	const logAgainNow = () =>
-		isSymptom(existing)
-			? replaceWithRepeat(existing)
-			: writeAndLeave(() => recordRepeats([existing]));
-
 	const storedAt = existing && formatMoment(existing.occurredAt, today, uses24Hours);
 	const deletion = existing && {
 		subject: titleOf(existing),
@@ -96,22 +90,18 @@ export function EntryForm({ stored, initial, day }) {
 				existing={existing}
 				onChange={change}
 			>
-			{stored.length === 1 && !draft.sleep && <CategoryField draft={draft} onChange={change} />}
-			{!existing && !draft.sleep && (
-				<Button
-					label="Save and add another"
-					variant="secondary"
-					onPress={hasNothingToSave ? undefined : saveAndAddAnother}
-				/>
-			)}
-			{existing?.name && !isFineDayMark(existing) && !hasChanges && (
-				<Button
-					label="Log again now"
-					icon="repeat-outline"
-					variant="secondary"
-					onPress={logAgainNow}
-				/>
-			)}
-</EntryFields></EditorFrame>
+				{stored.length === 1 && !draft.sleep && <CategoryField draft={draft} onChange={change} />}
+				{!existing && !draft.sleep && (
+					<Button
+						label="Save and add another"
+						variant="secondary"
+						onPress={hasNothingToSave ? undefined : saveAndAddAnother}
+					/>
+				)}
+				{existing?.name && !isFineDayMark(existing) && !hasChanges && (
+					<LogAgainNow entry={existing} write={writeAndLeave} />
+				)}
+			</EntryFields>
+		</EditorFrame>
 	);
 }

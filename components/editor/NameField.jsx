@@ -3,12 +3,19 @@ import { Chip, ChipStrip, ChipWrap } from '@/components/ui/Chip';
 import { TextField } from '@/components/ui/Field';
 import { CATEGORIES } from '@/constants/categories';
 import { useEveryName, useRecentEntries } from '@/hooks/data/useHistory';
+import { useMedicines } from '@/hooks/useMedicines';
 import { isolated } from '@/lib/direction';
-import { nameChoices } from '@/lib/drafts/nameChoices';
 import { isPicked, makeRoom, takeName, toggleName, typeName } from '@/lib/drafts/itemDraft';
+import { nameChoices } from '@/lib/drafts/nameChoices';
+import { usualDoseAt } from '@/lib/logAgain/doses';
 
-/** The name, with earlier ones as chips. On a new entry, several chips can be chosen at once. */
-export function NameField({ draft, errors, existing, onChange }) {
+const asLogged = (entry) => entry;
+
+/**
+ * The name, with earlier ones as chips. On a new entry, several chips can be chosen at once. `asUsual`
+ * gives a chosen entry the detail that it should lend.
+ */
+export function NameField({ draft, errors, existing, asUsual = asLogged, onChange }) {
 	const input = useRef(null);
 	const [search, setSearch] = useState('');
 	const recent = useRecentEntries();
@@ -26,7 +33,9 @@ export function NameField({ draft, errors, existing, onChange }) {
 	// Either ends the search, so the next item of a meal is one tap away again.
 	function choose(entry) {
 		setSearch('');
-		onChange((existing ? takeName : toggleName)(draft, entry));
+		onChange(
+			(existing ? takeName : toggleName)(draft, entry === existing ? entry : asUsual(entry)),
+		);
 	}
 	function addOneMore() {
 		setSearch('');
@@ -63,4 +72,12 @@ export function NameField({ draft, errors, existing, onChange }) {
 			onChangeText={type}
 		/>
 	);
+}
+
+/** A medicine's chip lends the dose for the entry's time of day, which may not be the latest. */
+export function MedicineNameField(props) {
+	const medicines = useMedicines();
+	const { instant } = props.draft.when;
+	const asUsual = (entry) => ({ ...entry, amount: usualDoseAt(medicines, entry, instant) });
+	return <NameField {...props} asUsual={asUsual} />;
 }

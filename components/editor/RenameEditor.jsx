@@ -32,7 +32,7 @@ const planText = ({ count, joins }) =>
 function RenameForm({ names, from }) {
 	const { draft, errors, submitCount, change, handleSubmit } = useDraftForm(
 		{ name: from.name },
-		nameDraftSchema(from.category),
+		() => nameDraftSchema(from.category),
 	);
 	const [isRenaming, setIsRenaming] = useState(false);
 	const typed = draft.name.trim();

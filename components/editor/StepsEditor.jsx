@@ -25,7 +25,7 @@ export function StepsEditor() {
 	const today = useToday();
 	const { draft, errors, submitCount, change, handleSubmit } = useDraftForm(
 		{ date: isDay(day) ? day : today, count: null },
-		stepsDraftSchema(Date.now),
+		() => stepsDraftSchema(Date.now),
 	);
 	const query = useDays(draft.date, draft.date);
 	const stored = query.data?.[0]?.steps ?? null;

@@ -1,4 +1,5 @@
 import { fullDiary } from '../diaries.js';
+import { entry, YESTERDAY } from '../samples.js';
 import { stepsCard } from '../surroundings.js';
 
 export default {
@@ -18,6 +19,24 @@ export default {
 		await app.field('Name').fill('Toast');
 		await app.tap('Close');
 		await see('discard question', 'Discard your changes?');
+	},
+
+	async 'several symptoms and an episode'({ app, see }) {
+		const migraine = (clock, values) =>
+			entry(`${YESTERDAY}T${clock}`, 'symptom', 'Migraine', values);
+		const entries = [
+			migraine('08:00', { intensity: 8, durationMin: 600 }),
+			migraine('18:00', { intensity: 4, durationMin: 900, note: 'Easing' }),
+		];
+		await app.open({ diary: { entries } });
+		await app.tap(app.row('Migraine'));
+		await see('episode', 'Rating from');
+		await app.tap('Close');
+		await app.tap('Add Symptom/Pain');
+		await app.tap('Migraine');
+		await app.tap('Headache');
+		await app.rate(2);
+		await see('two symptoms', 'Intensity of Headache');
 	},
 
 	async 'edits and steps'({ app, page, see }) {

@@ -1,8 +1,7 @@
 import { CATEGORIES, SLEEP_QUALITY_WORDS } from '../../constants/categories.js';
 import { LIMITS } from '../../constants/limits.js';
-import { dayOf } from '../days.js';
 import { isolated } from '../direction.js';
-import { formatDayAs, formatTime } from '../format.js';
+import { formatTime } from '../format.js';
 import { formatHours, formatMinutes } from '../words.js';
 import { isSleep, sleepHours } from './sleep.js';
 import { isRealSymptom } from './symptoms.js';
@@ -45,10 +44,10 @@ export function rowDetails({ entry, episode, isContinuing, dayIntensity = null }
 	const length = durationText(entry);
 	const isMilderHere = dayIntensity !== null && dayIntensity < entry.intensity;
 	return [
-		isContinuing && `Continuing from ${formatDayAs(dayOf(entry.occurredAt), 'EEE d MMM')}`,
+		isContinuing && 'Continuing',
 		isolated(entry.amount),
 		isolated(entry.bodyArea),
 		length && (episode?.isOpen ? `at least ${length}` : length),
-		isMilderHere && `${intensityText({ intensity: dayIntensity })} on this day`,
+		isMilderHere && `${intensityText({ intensity: dayIntensity })} this day`,
 	].filter(Boolean);
 }

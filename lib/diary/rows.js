@@ -18,7 +18,7 @@ import { highestPain, isRealSymptom } from './symptoms.js';
  * An episode's first piece with the whole length, the worst intensity and every area and note. It is
  * for showing and opening, never for storing.
  */
-export function asOneEntry({ entries, start, end, isOpen, intensity }) {
+function asOneEntry({ entries, start, end, isOpen, intensity }) {
 	if (entries.length === 1) return entries[0];
 	const every = (field) => joinDetails(unique(entries.map((entry) => entry[field]))) || null;
 	return {

@@ -5,6 +5,7 @@ import { textUpTo, utcTime } from '../../schemas/fields.js';
 import { isTooFarAhead } from '../diary/entries.js';
 import { LONGEST_EPISODE_DAYS } from '../diary/episodes.js';
 import { piecesOf } from '../diary/pieces.js';
+import { isFineDayMark } from '../diary/symptoms.js';
 import { formatCount } from '../words.js';
 import { fieldSetsOf } from './entryDraft.js';
 import { editedStages, LONGEST_MINUTES, startsAfterARating } from './lengthDraft.js';
@@ -22,6 +23,8 @@ const stageSchema = z.looseObject({ note: textUpTo(LIMITS.noteLength).nullable()
 
 const withTrimmedNote = (stage) => ({ ...stage, note: stage.note?.trim() || null });
 
+const ratesNoSymptoms = (fields) => fields.intensity > 0 && fields.name && isFineDayMark(fields);
+
 const isEmptyNote = ({ category, note }) => category === 'note' && !note?.trim();
 
 /**
@@ -36,7 +39,8 @@ export function draftSchema(existing, readNow) {
 	const saysSomething = (fields) => !isEmptyNote(fields) || (existing && isEmptyNote(existing));
 	const item = itemSchema
 		.refine(isTimeAllowed, rule('occurredAt', "Time can't be in the future"))
-		.refine(saysSomething, rule('note', 'Enter a note'));
+		.refine(saysSomething, rule('note', 'Enter a note'))
+		.refine((fields) => !ratesNoSymptoms(fields), rule('name', 'Name the symptom that you rated'));
 
 	return z.preprocess(
 		(draft) => ({ entries: fieldSetsOf(draft), stages: draft.stages.map(withTrimmedNote) }),

@@ -1,9 +1,11 @@
 import { EARLIEST_DAY, HOUR, LATEST_DAY } from '@/constants/time';
-import { dayOf, shiftDay } from '@/lib/days';
+import { dayOf, dayRange, shiftDay, utcDayOf } from '@/lib/days';
+import { summariseDay } from '@/lib/diary/day';
+import { piecesOf } from '@/lib/diary/pieces';
 import { fieldsAt, manualSteps, stored } from '@/testing/entries';
 import { emptyStore, putRaw, restoreRows } from '@/testing/storedDiary';
 import { setZone, UNUSUAL_ZONES } from '@/testing/zone';
-import { readDays, walkDays } from '../days';
+import { canChangeDays, readDays, readEpisodeOf, walkDays } from '../days';
 
 const note = (time) => stored(fieldsAt(time, 'note'));
 // Seven hours apart, so that every hour of the day and both March and April clock changes are met.
@@ -77,5 +79,35 @@ describe('two months of entries', () => {
 		await walking.next();
 		controller.abort();
 		await expect(walking.next()).rejects.toThrow('cancelled');
+	});
+});
+
+describe.each(['Pacific/Kiritimati', 'Pacific/Pago_Pago'])('in %s', (zone) => {
+	async function storeAttack(start, hours) {
+		setZone(zone);
+		const values = { name: 'Migraine', intensity: 8, durationMin: hours * 60 };
+		const entries = piecesOf(fieldsAt(start, 'symptom', values)).map(stored);
+		await restoreRows({ entries });
+		return entries;
+	}
+
+	test('a day that an attack only reaches exists, and is a bad day', async () => {
+		const continuing = await storeAttack('2027-01-04T09:00', 22);
+		const days = await readDays('2027-01-05', '2027-01-05');
+		expect(days).toMatchObject([{ entries: [], continuing }]);
+		expect(summariseDay(days[0])).toMatchObject({ highestPain: 8, verdict: 'bad' });
+		expect(daysOf(await walk({ from: '2027-01-05' }))).toEqual(days);
+	});
+
+	test('each day of the longest attack has all of it, and depends on both its ends', async () => {
+		const pieces = await storeAttack('2026-12-01T20:00', 31 * 24);
+		const endKeys = [pieces[0], pieces.at(-1)].map(
+			({ occurredAt }) => `entries:${utcDayOf(occurredAt)}`,
+		);
+		for (const day of dayRange('2026-12-01', '2027-01-01')) {
+			expect(await readDays(day, day)).toMatchObject([{ episodes: [{ entries: pieces }] }]);
+			expect(endKeys.map((key) => canChangeDays(key, day, day))).toEqual([true, true]);
+		}
+		expect((await readEpisodeOf(pieces[9])).entries).toEqual(pieces);
 	});
 });

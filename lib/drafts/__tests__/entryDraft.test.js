@@ -153,3 +153,9 @@ test('a repeat never copies an intensity or a note', () => {
 		fieldsAt(NOW, 'symptom', { name: 'Ache', bodyArea: 'Neck' }),
 	]);
 });
+
+test('"No symptoms" takes no intensity, which nothing would count', () => {
+	const rated = (intensity) => save(draft('symptom', { name: 'no symptoms', intensity }));
+	expect(rated(0).entries).toHaveLength(1);
+	expect(rated(6).errors).toEqual({ name: 'Name the symptom that you rated' });
+});
