@@ -30,8 +30,9 @@ const daysInFullWeeks = (days) =>
 function looksDaily(days, loggedDays) {
 	const regular = daysInFullWeeks(days).length;
 	if (regular === 0) return false;
-	const chances = loggedDays.filter((day) => day >= days[0] && day <= days.at(-1)).length;
-	return regular >= days.length / 2 || days.length >= chances * SHARE_OF_LOGGED_DAYS_IF_DAILY;
+	if (regular >= days.length / 2) return true;
+	const chances = loggedDays().filter((day) => day >= days[0] && day <= days.at(-1)).length;
+	return days.length >= chances * SHARE_OF_LOGGED_DAYS_IF_DAILY;
 }
 
 const daysOf = (entries) => unique(entries.map((entry) => dayOf(entry.occurredAt))).sort();
@@ -42,7 +43,9 @@ const daysOf = (entries) => unique(entries.map((entry) => dayOf(entry.occurredAt
  * @returns {Map<string, 'daily'|'asNeeded'>} By `nameKey`
  */
 export function medicineKinds(entries, corrections = {}) {
-	const loggedDays = daysOf(entries);
+	// Seldom needed, and the slowest step.
+	let logged;
+	const loggedDays = () => (logged ??= daysOf(entries));
 	const corrected = new Map(Object.entries(corrections));
 	const byName = groupBy(entries.filter(isMedicine), (entry) => nameKey(entry.name));
 	return new Map(

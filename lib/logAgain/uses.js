@@ -13,9 +13,11 @@ import { itemKey } from '../diary/names.js';
 
 const ONE_USE = 15 * MINUTE;
 
-/** Without what is dated ahead by mistake, which would otherwise be the latest for good. */
-export const happenedBy = (entries, now) =>
-	entries.filter((entry) => !isTooFarAhead(Date.parse(entry.occurredAt), now));
+/** Entries in time order, less any dated ahead by mistake, which would be the latest for good. */
+export function happenedBy(entries, now) {
+	const last = entries.findLastIndex((entry) => !isTooFarAhead(Date.parse(entry.occurredAt), now));
+	return entries.slice(0, last + 1);
+}
 
 /** @returns {Map<string, Use[]>} By `itemKey`. Named entries go in, and uses come out, oldest first. */
 export function usesByItem(entries) {
