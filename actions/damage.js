@@ -1,5 +1,6 @@
 import { pickFolder, saveTextFile } from '@/device/files';
 import { describeSaved, FILE_FAILED } from '@/lib/files/safetyWords';
+import { discardDamage } from '@/storage/damage';
 
 /** Its result has `savedText`, so that a screen offers to discard only what is in a file. */
 export const saveDamageJob = ({ file }) => ({
@@ -17,7 +18,6 @@ export const saveDamageJob = ({ file }) => ({
 
 export const discardDamageJob = (damage) => ({
 	async job() {
-		const { discardDamage } = await import('@/storage/wholeDiaryJobs');
 		await discardDamage(damage);
 		return { text: 'The damaged data was discarded.' };
 	},

@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import { ScrollView, View } from 'react-native';
-import { restoreBackupJob, saveBackupJob } from '@/actions/backups';
+import { saveBackupJob } from '@/actions/backups';
 import { chooseCsv } from '@/actions/csvImport';
+import { restoreBackupJob } from '@/actions/restore';
 import { Screen } from '@/components/frame/Screen';
 import { Card } from '@/components/ui/Card';
 import { JobStatus } from '@/components/ui/JobStatus';
