@@ -3,7 +3,7 @@ import { unique } from '@/lib/collections';
 import { dayRange } from '@/lib/days';
 import { damageFile } from '@/lib/files/damageFile';
 import { bucketKey, editBuckets } from './buckets';
-import { datesUnder } from './days';
+import { daysUnder } from './days';
 import { checkAllBuckets, KIND_OF_TABLE } from './tables';
 
 const addressOf = ({ table, suffix }) => [KIND_OF_TABLE[table], suffix];
@@ -13,7 +13,7 @@ const isDamaged = ({ damaged }) => damaged.length > 0;
 /** `{ damagedDays, hasDamagedAnalyses }` for the result of `checkAllBuckets`. */
 export function locateDamage(allBuckets) {
 	const buckets = allBuckets.filter(isDamaged);
-	const ranges = buckets.map(keyOf).map(datesUnder).filter(Boolean);
+	const ranges = buckets.map(keyOf).map(daysUnder).filter(Boolean);
 	return {
 		damagedDays: unique(ranges.flatMap((range) => dayRange(...range))).sort(),
 		hasDamagedAnalyses: buckets.some(({ table }) => table === 'analyses'),

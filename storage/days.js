@@ -15,7 +15,7 @@ const MARGINS = [1, 4, LONGEST_EPISODE_DAYS + 1];
 const widened = ([from, to], margin) => [shiftDay(from, -margin), shiftDay(to, margin)];
 
 /** The first and last local day on which a stored key's rows can be dated, or null for other keys. */
-export function datesUnder(key) {
+export function daysUnder(key) {
 	const [utcDay] = suffixesIn([key], ENTRIES);
 	if (isDay(utcDay)) return [dayOf(Date.parse(utcDay)), dayOf(Date.parse(utcDay) + DAY - 1)];
 
@@ -23,18 +23,9 @@ export function datesUnder(key) {
 	return isDay(`${month}-01`) ? [`${month}-01`, monthEnd(month)] : null;
 }
 
-/** The first and last local day that a stored key's rows can reach or touch, or null for other keys. */
-export function daysUnder(key) {
-	const dates = datesUnder(key);
-	// The second day after is for a whole 24 hours that span a 23-hour day.
-	return dates && isBucketOf(ENTRIES)(key)
-		? [shiftDay(dates[0], -1), shiftDay(dates[1], 2)]
-		: dates;
-}
-
 /** Whether a write to a key can change a range of days, if only by the far end of an episode. */
 export function canChangeDays(key, from, to) {
-	const dates = datesUnder(key);
+	const dates = daysUnder(key);
 	if (!dates) return false;
 	const [first, last] = widened(dates, isBucketOf(ENTRIES)(key) ? MARGINS.at(-1) : 0);
 	return first <= to && last >= from;
@@ -56,7 +47,7 @@ async function readRows(addresses) {
 		buckets.flatMap(({ rows }, index) => (addresses[index][0] === kind ? rows : []));
 	const damagedDays = addresses
 		.filter((_, index) => buckets[index].unreadable.length > 0)
-		.flatMap((address) => dayRange(...datesUnder(bucketKey(...address))));
+		.flatMap((address) => dayRange(...daysUnder(bucketKey(...address))));
 	return { entries: rowsOf(ENTRIES), dailySteps: rowsOf(DAILY_STEPS), damagedDays };
 }
 
@@ -82,16 +73,6 @@ async function readFrom(stored, from, to) {
 
 /** The days in an inclusive range that hold anything or that a symptom reaches, oldest first. */
 export const readDays = (from, to) => readFrom(null, from, to);
-
-/** `{ from, to, days }` for all that a write to a key changed: its days, and its episodes' other days. */
-export async function readChangedDays(key) {
-	const near = daysUnder(key);
-	const days = await readDays(...near);
-	const ends = days.flatMap((day) => day.episodes).flatMap(({ start, end }) => [start, end]);
-	const bounds = [...near, ...ends.map(dayOf)].sort();
-	const [from, to] = [bounds[0], bounds.at(-1)];
-	return { from, to, days: from === near[0] && to === near[1] ? days : await readDays(from, to) };
-}
 
 /** The whole episode of which a stored entry is a piece, or null if it is not a symptom's. */
 export async function readEpisodeOf({ id, occurredAt }) {

@@ -1,6 +1,6 @@
 // Whole-diary views of whichever store the test runs against.
 import { readAnalyses } from '@/storage/analyses';
-import { datesUnder, readDays } from '@/storage/days';
+import { daysUnder, readDays } from '@/storage/days';
 import { replaceEntries } from '@/storage/entries';
 import { restoreBackup, restoreFile } from '@/storage/restore';
 import * as store from '@/storage/store';
@@ -32,7 +32,7 @@ export async function dumpStore() {
 
 /** Every row that the screens can reach, under the names that a backup uses. */
 export async function readDiary() {
-	const dates = (await store.listKeys()).flatMap((key) => datesUnder(key) ?? []).sort();
+	const dates = (await store.listKeys()).flatMap((key) => daysUnder(key) ?? []).sort();
 	const days = dates.length ? await readDays(dates[0], dates.at(-1)) : [];
 	return {
 		entries: days.flatMap((day) => day.entries),
