@@ -1,1 +1,1 @@
-export { MissingScreen as default } from '@/components/shell/CrashScreen';
+export { MissingScreen as default } from '@/components/shell/MissingScreen';

@@ -1,10 +1,11 @@
 import '../global.css';
 import { Stack } from 'expo-router';
 import { AppFrame } from '@/components/shell/AppFrame';
+import { CrashScreen } from '@/components/shell/CrashScreen';
 import { Launch } from '@/components/shell/Launch';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 
-export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
+export { CrashNotice as ErrorBoundary } from '@/components/shell/CrashNotice';
 
 export const unstable_settings = { anchor: '(tabs)' };
 
@@ -17,7 +18,7 @@ export default function RootLayout() {
 	return (
 		<AppFrame>
 			<Launch>
-				<Stack screenOptions={{ headerShown: false }}>
+				<Stack screenOptions={{ headerShown: false }} unstable_screenErrorBoundary={CrashScreen}>
 					<Stack.Screen name="(tabs)" />
 					<Stack.Screen name="entry" options={sheet} />
 					<Stack.Screen name="steps" options={sheet} />

@@ -1,33 +1,24 @@
-import { router } from 'expo-router';
-import { View } from 'react-native';
+import { router, useNavigation } from 'expo-router';
+import { useEffect } from 'react';
+import { Screen } from '@/components/frame/Screen';
 import { Button } from '@/components/ui/Button';
-import { EmptyScreen } from '@/components/ui/EmptyState';
+import { CrashNotice } from './CrashNotice';
 
-function WayBack({ role, title, detail, onPress }) {
-	return (
-		<View role={role} className="flex-1 bg-page">
-			<EmptyScreen icon="alert-circle-outline" level={1} title={title} detail={detail}>
-				<Button label="Back to Today" className="mt-2" onPress={onPress} />
-			</EmptyScreen>
-		</View>
-	);
+function leaveFor(path) {
+	if (router.canDismiss()) router.dismissAll();
+	router.navigate(path);
 }
 
-export function CrashScreen({ retry }) {
-	function goHome() {
-		router.dismissTo('/');
-		retry();
-	}
+/** Takes the place of one screen that could not be drawn. The tabs and the other screens stay. */
+export function CrashScreen({ error, retry }) {
+	const navigation = useNavigation();
+	useEffect(() => navigation.addListener('focus', retry), [navigation, retry]);
 	return (
-		<WayBack
-			role="main"
-			title="Something went wrong"
-			detail="Everything you saved is still in your diary."
-			onPress={goHome}
-		/>
+		<Screen>
+			<CrashNotice error={error} retry={retry}>
+				<Button label="Back to Today" variant="secondary" onPress={() => leaveFor('/')} />
+				<Button label="Open Settings" variant="secondary" onPress={() => leaveFor('/settings')} />
+			</CrashNotice>
+		</Screen>
 	);
-}
-
-export function MissingScreen() {
-	return <WayBack title="There is no such page" onPress={() => router.dismissTo('/')} />;
 }
