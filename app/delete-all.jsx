@@ -1,1 +1,3 @@
-export { DeleteAllSheet as default } from '@/components/settings/DeleteAllSheet';
+import { laterScreen } from '@/components/shell/laterScreen';
+
+export default laterScreen('DeleteAllSheet');

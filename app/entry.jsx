@@ -1,1 +1,3 @@
-export { EntryEditor as default } from '@/components/editor/EntryEditor';
+import { laterScreen } from '@/components/shell/laterScreen';
+
+export default laterScreen('EntryEditor');

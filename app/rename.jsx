@@ -1,1 +1,3 @@
-export { RenameEditor as default } from '@/components/editor/RenameEditor';
+import { laterScreen } from '@/components/shell/laterScreen';
+
+export default laterScreen('RenameEditor');

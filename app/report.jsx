@@ -1,1 +1,3 @@
-export { ReportScreen as default } from '@/components/report/ReportScreen';
+import { laterScreen } from '@/components/shell/laterScreen';
+
+export default laterScreen('ReportScreen');

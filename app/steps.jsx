@@ -1,1 +1,3 @@
-export { StepsEditor as default } from '@/components/editor/StepsEditor';
+import { laterScreen } from '@/components/shell/laterScreen';
+
+export default laterScreen('StepsEditor');

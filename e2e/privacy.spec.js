@@ -10,7 +10,8 @@ import {
 	typeSteps,
 } from './surroundings.js';
 
-const OWN_FILE = /^\/(_expo\/static\/[^?]+|assets\/[^?]+|favicon\.ico|blank)?$/;
+const OWN_FILE =
+	/^\/(_expo\/static\/[^?]+|assets\/[^?]+|favicon\.ico|manifest\.webmanifest|icon-\d+\.png|blank)?$/;
 
 test('no request leaves the app except a consented analysis', async ({
 	app,

@@ -1,6 +1,3 @@
-import { lazyComponent } from '@/components/ui/lazyComponent';
+import { laterScreen } from '@/components/shell/laterScreen';
 
-export default lazyComponent(
-	() => import('@/components/timeline/TimelineScreen'),
-	'TimelineScreen',
-);
+export default laterScreen('TimelineScreen');

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { View } from 'react-native';
 import { SearchWords } from '@/components/diary/Marked';
 import { ReadError } from '@/components/diary/ReadError';
@@ -21,8 +22,15 @@ function NothingListed({ filter, onClearFilter }) {
 		<EmptyScreen
 			icon="list-outline"
 			title="Your history will appear here."
-			detail="Log your first entry on Today, or bring a spreadsheet or another diary with Import CSV in Settings."
-		/>
+			detail="Log your first entry on Today, or bring in a spreadsheet or another diary."
+		>
+			<Button
+				label="Import a CSV file"
+				variant="plain"
+				icon="download-outline"
+				onPress={() => router.navigate('/settings/import', { withAnchor: true })}
+			/>
+		</EmptyScreen>
 	);
 }
 

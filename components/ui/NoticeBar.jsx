@@ -15,7 +15,9 @@ function Offer({ text, label, run }) {
 	useShieldedLayer();
 	return (
 		<View className={classNames(LINE, 'border-b border-line')}>
-			<Text className={WORDS}>{text}</Text>
+			<Text allowFontScaling={false} className={classNames(WORDS, 'text-[14px] leading-[20px]')}>
+				{text}
+			</Text>
 			<Button label={label} variant="plain" onPress={run} />
 		</View>
 	);

@@ -1,1 +1,3 @@
-export { InsightsScreen as default } from '@/components/insights/InsightsScreen';
+import { laterScreen } from '@/components/shell/laterScreen';
+
+export default laterScreen('InsightsScreen');

@@ -1,1 +1,3 @@
-export { MedicinesScreen as default } from '@/components/insights/medicines/MedicinesScreen';
+import { laterScreen } from '@/components/shell/laterScreen';
+
+export default laterScreen('MedicinesScreen');

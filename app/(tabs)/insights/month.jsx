@@ -1,1 +1,3 @@
-export { MonthScreen as default } from '@/components/insights/MonthScreen';
+import { laterScreen } from '@/components/shell/laterScreen';
+
+export default laterScreen('MonthScreen');

@@ -1,1 +1,3 @@
-export { FindingScreen as default } from '@/components/insights/patterns/FindingScreen';
+import { laterScreen } from '@/components/shell/laterScreen';
+
+export default laterScreen('FindingScreen');

@@ -1,1 +1,3 @@
-export { RhythmsScreen as default } from '@/components/insights/patterns/RhythmsScreen';
+import { laterScreen } from '@/components/shell/laterScreen';
+
+export default laterScreen('RhythmsScreen');

@@ -1,1 +1,3 @@
-export { SuspectScreen as default } from '@/components/insights/patterns/SuspectScreen';
+import { laterScreen } from '@/components/shell/laterScreen';
+
+export default laterScreen('SuspectScreen');

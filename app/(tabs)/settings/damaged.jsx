@@ -1,1 +1,3 @@
-export { DamageScreen as default } from '@/components/settings/DamageScreen';
+import { laterScreen } from '@/components/shell/laterScreen';
+
+export default laterScreen('DamageScreen');

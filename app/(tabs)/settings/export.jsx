@@ -1,1 +1,3 @@
-export { ExportScreen as default } from '@/components/settings/ExportScreen';
+import { laterScreen } from '@/components/shell/laterScreen';
+
+export default laterScreen('ExportScreen');

@@ -1,1 +1,3 @@
-export { ImportScreen as default } from '@/components/settings/import/ImportScreen';
+import { laterScreen } from '@/components/shell/laterScreen';
+
+export default laterScreen('ImportScreen');

@@ -1,1 +1,3 @@
-export { NamesScreen as default } from '@/components/settings/NamesScreen';
+import { laterScreen } from '@/components/shell/laterScreen';
+
+export default laterScreen('NamesScreen');

@@ -1,0 +1,19 @@
+// Every screen but Today. They are one script because Expo loads at launch whatever two scripts share.
+export { EntryEditor } from '@/components/editor/EntryEditor';
+export { RenameEditor } from '@/components/editor/RenameEditor';
+export { StepsEditor } from '@/components/editor/StepsEditor';
+export { InsightsScreen } from '@/components/insights/InsightsScreen';
+export { MonthScreen } from '@/components/insights/MonthScreen';
+export { MedicinesScreen } from '@/components/insights/medicines/MedicinesScreen';
+export { FindingScreen } from '@/components/insights/patterns/FindingScreen';
+export { RhythmsScreen } from '@/components/insights/patterns/RhythmsScreen';
+export { SuspectScreen } from '@/components/insights/patterns/SuspectScreen';
+export { ReportScreen } from '@/components/report/ReportScreen';
+export { AboutScreen } from '@/components/settings/AboutScreen';
+export { DamageScreen } from '@/components/settings/DamageScreen';
+export { DeleteAllSheet } from '@/components/settings/DeleteAllSheet';
+export { ExportScreen } from '@/components/settings/ExportScreen';
+export { NamesScreen } from '@/components/settings/NamesScreen';
+export { SettingsScreen } from '@/components/settings/SettingsScreen';
+export { ImportScreen } from '@/components/settings/import/ImportScreen';
+export { TimelineScreen } from '@/components/timeline/TimelineScreen';
