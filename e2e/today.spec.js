@@ -58,7 +58,7 @@ test.describe('a symptom that is still going on', () => {
 		await app.fill({ 'End date': daysAgo(3), 'End time': '10:00' });
 		await expect(app.error()).toHaveText("The end can't be before the start");
 		await app.fill({ 'End date': YESTERDAY });
-		await app.tap('Save');
+		await app.tap('Save end');
 		await app.tap('Previous day');
 		await expectLength(app, '38 h');
 	});

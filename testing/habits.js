@@ -1,9 +1,9 @@
-import { at } from './drafts';
-import { fieldsAt, stored } from './entries';
 import { dayRange } from '@/lib/days';
 import { inTimeOrder } from '@/lib/diary/entries';
 import { learnMedicines } from '@/lib/logAgain/doses';
 import { suggest } from '@/lib/logAgain/suggestions';
+import { at } from './drafts';
+import { fieldsAt, stored } from './entries';
 
 export const TODAY = '2027-01-15';
 export const YESTERDAY = '2027-01-14';

@@ -77,9 +77,9 @@ function LoadedDay({ days, ongoing, isToday }) {
 				</Card>
 			)}
 			{rows.length === 0 && !day.damaged && (
-				<EmptyState title={emptyTitle(isToday, ongoing)} detail="Add an entry from below." />
+				<EmptyState title={emptyTitle(isToday, ongoing)} detail="Log with the buttons below." />
 			)}
-			{isToday && <BackupOffer />}
+			{isToday && ongoing.length === 0 && <BackupOffer />}
 			<View style={{ height: rows.length > 0 ? TOAST_ROOM : 0 }} />
 		</ScrollView>
 	);

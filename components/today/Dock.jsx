@@ -20,7 +20,7 @@ export function Dock({ otherDay }) {
 
 	return (
 		<View
-			className="border-t border-line bg-page"
+			className="max-h-full border-t border-line bg-page"
 			onLayout={({ nativeEvent }) => setDockHeight(nativeEvent.layout.height)}
 		>
 			<LogAgain otherDay={otherDay} />

@@ -43,8 +43,8 @@ export function EndedEarlier({ episode, onCancel }) {
 				<SmallButton label="Cancel" onPress={onCancel} />
 				<SmallButton
 					isMain
-					label="Save"
-					className="px-5"
+					label="Save end"
+
 					onPress={() => problem || endEpisode(episode, end)}
 				/>
 			</View>

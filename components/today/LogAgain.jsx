@@ -1,6 +1,6 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { logAgainNow } from '@/actions/logAgain';
 import { openRepeat } from '@/actions/navigation';
 import { RepeatDoseDialog } from '@/components/diary/RepeatDoseDialog';
@@ -41,7 +41,7 @@ export function LogAgain({ otherDay }) {
 	function renderQuestion(chip, face) {
 		if (!asks(chip, face)) return null;
 		return (
-			<View key={chip.key} className="border-b border-line">
+			<ScrollView key={chip.key} className="grow-0 border-b border-line">
 				{face.choices ? (
 					<DoseQuestion
 						choices={face.choices}
@@ -51,7 +51,7 @@ export function LogAgain({ otherDay }) {
 				) : (
 					<SymptomQuestion symptom={chip.entries[0]} onClose={close} />
 				)}
-			</View>
+			</ScrollView>
 		);
 	}
 

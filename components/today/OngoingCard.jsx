@@ -39,7 +39,7 @@ export function OngoingCard({ episode, isAlone }) {
 		<Card role="group" aria-label={`${name}, still going on`}>
 			<View className="flex-row items-center">
 				<Tappable
-					className="flex-1 flex-row flex-wrap items-center gap-x-2.5 py-1 pl-3"
+					className="flex-1 flex-row flex-wrap content-center items-center gap-x-2 py-1 pl-3"
 					{...opening('intensity')}
 				>
 					{intensity !== null && <SeverityBadge intensity={intensity} />}
@@ -60,7 +60,7 @@ export function OngoingCard({ episode, isAlone }) {
 						onPress={() => dismissEpisode(episode)}
 					/>
 				) : (
-					<SmallButton {...ended} className="m-1 px-4" />
+					<SmallButton {...ended} className="m-1 px-2 min-[360px]:px-4" />
 				)}
 			</View>
 			{showsAll && asking !== 'end' && (

@@ -4,6 +4,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { classNames } from '@/lib/classNames';
+import { LARGEST_CHIP_TEXT } from '@/lib/logAgain/pages';
 
 const EDIT_ACTION = [{ name: 'longpress', label: 'Edit before saving' }];
 
@@ -39,10 +40,22 @@ export function RepeatChip({ face, style, isOpen, onTouch, onTap, onEdit }) {
 				<CategoryIcon category={face.entries[0].category} size={18} />
 			)}
 			<View className="shrink">
-				<Text variant="strong" className="text-sm leading-[1.125rem]">
+				<Text
+					variant="strong"
+					maxFontSizeMultiplier={LARGEST_CHIP_TEXT}
+					className="text-sm leading-[1.125rem] web:text-[min(0.875rem,18px)] web:leading-[1.28]"
+				>
 					{face.title}
 				</Text>
-				{face.detail !== '' && <Text variant="caption">{face.detail}</Text>}
+				{face.detail !== '' && (
+					<Text
+						variant="caption"
+						maxFontSizeMultiplier={LARGEST_CHIP_TEXT}
+						className="web:text-[min(0.75rem,15px)] web:leading-[1.33]"
+					>
+						{face.detail}
+					</Text>
+				)}
 			</View>
 		</Tappable>
 	);

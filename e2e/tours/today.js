@@ -31,14 +31,16 @@ export default {
 		await see('past week', 'Sun 3 Jan');
 	},
 
-	async 'questions about a dose'({ app, see }) {
+	async 'questions about a dose'({ app, page, see }) {
 		const warfarin = everyDay(5, (day) =>
 			entry(`${day}T12:00`, 'medication', 'Warfarin', { amount: `${day.at(-1) % 2 ? 5 : 7} mg` }),
 		);
 		await app.open({ diary: { entries: [...usualWeek().entries, ...warfarin] } });
-		await app.tap(/^Log again: Levothyroxine/);
 		await app.tap(/^Log again: Warfarin/);
 		await see('which dose', 'Another dose');
+		await app.tap(/^Log again: Levothyroxine/);
+		await see('every dose named', 'Undo');
+		await page.clock.fastForward(1000);
 		await app.tap(/^Log again: Levothyroxine/);
 		await see('a second dose', 'Log another dose');
 	},

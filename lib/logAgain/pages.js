@@ -5,6 +5,8 @@ import { rankedBy } from './uses.js';
 
 export const DOCK_MARGIN = 12;
 export const CHIP_GAP = 6;
+// The dock never scrolls away, so its text grows only so far before it would crowd out the day.
+export const LARGEST_CHIP_TEXT = 1.3;
 // How much of the next page shows, so that the swipe is plain to see.
 const PEEK = 26;
 // A chip's padding, border and icon.
@@ -32,7 +34,7 @@ function widthOf(chip, face, textScale) {
 		emsOf(title) * TITLE_SIZE,
 		emsOf(detail) * DETAIL_SIZE,
 	]);
-	return Math.ceil(CHIP_FRAME + textScale * Math.max(...lines));
+	return Math.ceil(CHIP_FRAME + Math.min(textScale, LARGEST_CHIP_TEXT) * Math.max(...lines));
 }
 
 const usedBy = (row) => sum(row.map(({ width }) => width + CHIP_GAP));

@@ -1,12 +1,11 @@
 // What this person is most likely to log now, worked out from their latest entries alone.
 import { HOUR, MINUTE } from '../../constants/time.js';
 import { groupBy, sum, unique } from '../collections.js';
-import { minuteOfDay, minutesApart } from '../days.js';
+import { dayOf, dayStart, minuteOfDay, minutesApart } from '../days.js';
 import { isMedicine } from '../diary/medicines.js';
 import { nameKey } from '../diary/names.js';
 import { BAD_DAY_MIN_PAIN, highestPain, isRealSymptom, isSymptom } from '../diary/symptoms.js';
 import { standingOf } from './doses.js';
-import { STOPPED_AFTER } from './slots.js';
 import { closeness, freshness, happenedBy, rankedBy, usesByItem } from './uses.js';
 
 /**
@@ -33,12 +32,22 @@ const DEMOTION = 0.1;
 // A forgotten dose matters more than a forgotten coffee.
 const DOSE_WEIGHT = 1.5;
 const RELIEF_WEIGHT = 2;
+const DAYS_WITHOUT_IF_STOPPED = 4;
 const SITTING = 5 * MINUTE;
 const JUDGED_SITTINGS = 3;
 const FEWEST_SHARED_SITTINGS = 2;
 const SAME_ROUND = 12 * HOUR;
 
 const wasJustLogged = (uses, now) => now - uses.at(-1).time < JUST_LOGGED;
+
+/** Counts only days with entries, so that a break from the diary stops no medicine. */
+function startOfLatestDays(entries) {
+	const days = new Set();
+	const first = entries.findLast(
+		(entry) => days.add(dayOf(entry.occurredAt)).size === DAYS_WITHOUT_IF_STOPPED,
+	);
+	return first ? dayStart(dayOf(first.occurredAt)) : -Infinity;
+}
 
 function habitItem([key, uses], { weightOf, now }) {
 	const [likeliest] = rankedBy(uses, weightOf);
@@ -54,9 +63,9 @@ function habitItem([key, uses], { weightOf, now }) {
 	};
 }
 
-function medicineItem([key, medicine], { weightOf, now, newest, earlierAttacks }) {
+function medicineItem([key, medicine], { weightOf, now, leftOutSince, earlierAttacks }) {
 	const { last, doses, taken, next, isInDoubt, isDue } = standingOf(medicine, now);
-	const isStopped = medicine.isDaily && newest - last.time >= STOPPED_AFTER;
+	const isStopped = medicine.isDaily && last.time < leftOutSince;
 	const wasRelief = ({ time }) =>
 		!medicine.isDaily &&
 		earlierAttacks.some((attack) => Math.abs(time - attack.time) < JUST_LOGGED);
@@ -139,7 +148,8 @@ export function suggest(history, medicines, now) {
 	const habits = [...usesByItem(named.filter((entry) => !isSymptom(entry) && !isMedicine(entry)))];
 	// Of a symptom that was just logged, so that what is taken for it comes forward at any hour.
 	const earlierAttacks = symptoms.flatMap(([, uses]) => (wasJustLogged(uses, now) ? uses : []));
-	const moment = { weightOf, now, newest, earlierAttacks };
+	const leftOutSince = startOfLatestDays(named.filter((entry) => !isSymptom(entry)));
+	const moment = { weightOf, now, leftOutSince, earlierAttacks };
 	const repeats = [
 		...[...medicines].map((medicine) => medicineItem(medicine, moment)),
 		...habits.map((habit) => habitItem(habit, moment)),

@@ -1,9 +1,9 @@
 import { at } from '@/testing/drafts';
+import { chipsAt, daily, LAST_WEEK, once, TODAY, YESTERDAY } from '@/testing/habits';
 import { setZone } from '@/testing/zone';
 import { dayRange, shiftDay } from '../../days';
 import { arrivalIn, justLogged, standingOf, usualDoseAt } from '../doses';
 import { faceOf } from '../faces';
-import { chipsAt, daily, LAST_WEEK, once, TODAY, YESTERDAY } from '@/testing/habits';
 
 const take = (day, clock, amount, name = 'M') => once(day, clock, 'medication', name, { amount });
 const week = (clock, amount, name) => LAST_WEEK.map((day) => take(day, clock, amount, name));

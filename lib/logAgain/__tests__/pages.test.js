@@ -1,7 +1,7 @@
+import { chipsAt, daily } from '@/testing/habits';
 import { sum } from '../../collections';
 import { plainFaceOf } from '../faces';
 import { CHIP_GAP, dockPages } from '../pages';
-import { chipsAt, daily } from '@/testing/habits';
 
 const PILLS = ['Levothyroxine', 'Vitamin D', 'Magnesium'];
 const morning = () =>

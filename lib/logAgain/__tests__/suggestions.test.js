@@ -103,11 +103,14 @@ describe('a place for medicines', () => {
 		expect(namesAt('07:42', ...habits)).toContain('A + B + C');
 	});
 
-	test('a stopped one gives its own up', () => {
+	test('a stopped one gives its own up, but not over a break from the diary', () => {
 		const stopped = dayRange('2026-12-20', '2027-01-10').map((day) =>
 			once(day, '12:00', 'medication', 'Old'),
 		);
 		expect(namesAt('12:00', stopped, many('food', 11))).not.toContain('Old');
+		const soups = [0, 1, 2, 6].map((day) => once(LAST_WEEK[day], '12:00', 'food', 'Soup'));
+		const aches = daily('09:00', 'symptom', 'Ache');
+		expect(namesAt('12:00', stopped, soups, aches)).toEqual(['Old', 'Soup']);
 	});
 });
 
