@@ -3,6 +3,7 @@ import { printToFileAsync } from 'expo-print';
 import { Platform } from 'react-native';
 import { readRegion } from '@/device/clock';
 import { shareFileAt } from '@/device/files';
+import { WriteError } from '@/lib/errors';
 import { pageRule, paperFor } from '@/lib/report/page/paper';
 
 export const PRINT_ACTION = { label: 'Share PDF', icon: 'share-outline' };
@@ -24,6 +25,10 @@ export async function printPage({ name, body }) {
 	</head><body>${body}</body></html>`;
 	const margins = { top: margin, right: margin, bottom: margin, left: margin };
 	// Without `textZoom`, Android would enlarge the page's text with the phone's.
-	const { uri } = await printToFileAsync({ html, width, height, margins, textZoom: 100 });
+	const { uri } = await printToFileAsync({ html, width, height, margins, textZoom: 100 }).catch(
+		(error) => {
+			throw new WriteError(error);
+		},
+	);
 	await shareFileAt(uri, { name: `${name}.pdf`, mimeType: 'application/pdf' });
 }

@@ -93,3 +93,20 @@ test('a day that could not be read is named', async ({ app, page }) => {
 	expect(rowsOf(await download({ app, page }, 'Export CSV'))).toHaveLength(1);
 	await expect(app.text(/could not be read.*2 Jan/)).toBeVisible();
 });
+
+test('the rows are counted before they are written, for each ready-made range', async ({
+	app,
+	page,
+}) => {
+	const days = ['2026-10-06', '2026-10-07', '2026-12-07', '2026-12-08', TODAY];
+	const entries = days.map((day) => food(`${day}T08:00`, 'Toast'));
+	await openExport(app, { entries, dailySteps: [manualSteps(TODAY, 7000)] });
+	await expect(app.text('6 rows to export')).toBeVisible();
+	await app.tap('Last 3 months');
+	await expect(app.text('5 rows to export')).toBeVisible();
+	await app.tap('Last 30 days');
+	await app.tap(/^\W*Steps$/);
+	await expect(app.text('2 rows to export')).toBeVisible();
+	const file = await download({ app, page }, 'Export CSV');
+	expect([file.name, rowsOf(file).length]).toEqual(['symptom-log-20261208-20270106.csv', 2]);
+});

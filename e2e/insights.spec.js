@@ -82,3 +82,66 @@ test('offline, analysis is disabled and the rest works', async ({ app, page, con
 	await context.setOffline(false);
 	await expect(app.button('Analyse with AI')).toBeEnabled();
 });
+
+test('a symptom chip drives the answer, the months and the calendar, whose days open', async ({
+	app,
+	page,
+}) => {
+	const attack = (time, durationMin) =>
+		entry(time, 'symptom', 'Migraine', { intensity: 8, durationMin });
+	const entries = [
+		attack('2026-12-31T20:00', 1440),
+		attack('2027-01-01T20:00', 600),
+		entry('2027-01-01T08:00', 'medication', 'Sumatriptan'),
+		pain('2027-01-04T09:00', 2),
+	];
+	await openInsights(app, { entries });
+	await expect(
+		app.button(/^January 2027: 3 days logged, 3 symptom days, 1 episode, 1 day with/),
+	).toBeVisible();
+
+	await app.tap('Migraine');
+	await expect(chart(page)).toHaveAccessibleName(/3 of 4 logged days/);
+	await expect(
+		app.button(/^January 2027: 3 days logged, 2 symptom days, 0 episodes.*partial/),
+	).toBeVisible();
+	await expect(
+		app.button(/^December 2026: 1 day logged, 1 symptom day, 1 episode.*34 h/),
+	).toBeVisible();
+	await expect(app.button('Sunday 3 January 2027')).toBeVisible();
+	await expect(app.button('Monday 4 January 2027, logged, no symptoms')).toBeVisible();
+	await app.tap('Saturday 2 January 2027, logged, highest pain 8');
+	await expect(page).toHaveURL(/\/\?day=2027-01-02$/);
+});
+
+test('a painkiller that passed for daily is corrected with a tap', async ({ app, page }) => {
+	const entries = lastDays(6).map((day) => entry(`${day}T08:00`, 'medication', 'Ibuprofen'));
+	const january = app.button(/^January 2027: /);
+	await openInsights(app, { entries });
+	await expect(january).toHaveAccessibleName(/ 0 days with as-needed/);
+	await app.tap('All medicines, before and after');
+	await app.tap('As needed');
+	await expect(app.text('No outcome recorded after 6 doses')).toBeVisible();
+	await page.goto('/insights');
+	await expect(january).toHaveAccessibleName(/ 6 days with as-needed/);
+});
+
+test('All reaches the first month, and the range survives a save and midnight', async ({
+	app,
+	page,
+}) => {
+	const entries = [pain('2024-05-10T09:00', 5), ...loggedDays(3)];
+	await app.open({ path: '/insights', now: `${TODAY}T23:50`, diary: { entries } });
+	await app.tap('All');
+	await app.tap('Earlier months');
+	await expect(app.button(/^May 2024: 1 day logged/)).toBeVisible();
+
+	await page.clock.fastForward('15:00');
+	await app.goToTab('Today');
+	await app.tap('Add Symptom/Pain');
+	await app.rate(9);
+	await app.save();
+	await app.goToTab('Insights');
+	await expect(app.button('All')).toHaveAttribute('aria-pressed', 'true');
+	await expect(chart(page)).toHaveAccessibleName(/by month.*5 of 5 logged days.*worst pain was 9/);
+});

@@ -1,4 +1,4 @@
-// Three seeded, invented diaries of the kinds that are taken to a doctor. Each ends before `today`.
+// Seeded, invented diaries of the kinds that are taken to a doctor. Each ends before `today`.
 import { MINUTE } from '../constants/time.js';
 import { atClock, shiftDay, toIso } from '../lib/days.js';
 import { entryFields } from '../lib/diary/entries.js';
@@ -98,4 +98,24 @@ export const rareDiary = (options) =>
 			log(18, 'symptom', 'Back pain', { intensity: whole(3, 8) });
 			if (happens(0.5)) log(18, 'medication', 'Naproxen');
 		} else if (happens(0.03)) log(20, 'symptom', NO_SYMPTOMS, { intensity: 0 });
+	});
+
+/** More than most people have to tell: nine symptoms, and a dozen medicines that keep changing. */
+export const crowdedDiary = (options) =>
+	diaryOf(options, 130, ({ happens, whole, daysAgo, log, sleep }) => {
+		sleep(7);
+		for (let index = 0; index < 8; index++) {
+			const amount = daysAgo > 20 + index * 5 ? '12.5 mg' : '25 mg';
+			if (daysAgo < 70 + index * 5) log(8, 'medication', `Daily medicine ${index}`, { amount });
+		}
+		for (let index = 0; index < 9; index++) {
+			const hasTrigger = happens(0.2);
+			if (hasTrigger) log(9, 'activity', `Activity ${'ABCDEFGHI'[index]}`);
+			if (!happens(hasTrigger ? 0.9 : 0.05)) continue;
+			log(11, 'symptom', `Symptom ${index}`, {
+				intensity: whole(1, 9),
+				durationMin: whole(1, 9) * 45,
+			});
+			if (index < 4) log(11.5, 'medication', `Painkiller ${index}`, { amount: '2 tablets' });
+		}
 	});

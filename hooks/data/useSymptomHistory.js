@@ -4,21 +4,13 @@ import { useMemo, useState } from 'react';
 import { useToday } from '@/hooks/useClock';
 import { factsOf } from '@/lib/report/dayFacts';
 import { historyOf, historyRange } from '@/lib/report/history';
-import { canChangeDays, walkDays } from '@/storage/days';
+import { canChangeDays } from '@/storage/days';
+import { readFacts } from '@/storage/history';
 import { useDays } from './useDays';
 import { useSettings } from './useSettings';
 
-// Drawing every slice would take longer than reading it.
-const PROGRESS_STEPS = 10;
-
-async function readFacts(range, signal, onProgress) {
-	const days = [];
-	for await (const slice of walkDays({ ...range, oldestFirst: true, signal })) {
-		days.push(...slice.days.map(factsOf));
-		onProgress(Math.floor(slice.progress * PROGRESS_STEPS) / PROGRESS_STEPS);
-	}
-	return { ...range, days };
-}
+// Drawing every slice's progress would take longer than reading it.
+const inTenths = (share) => Math.floor(share * 10) / 10;
 
 /**
  * The `history` behind figures that start at `from`. Until that `isCovered`, it is the last one
@@ -30,7 +22,7 @@ export function useSymptomHistory(from) {
 	const [progress, setProgress] = useState(0);
 	const query = useQuery({
 		queryKey: ['history', range],
-		queryFn: ({ signal }) => readFacts(range, signal, setProgress),
+		queryFn: ({ signal }) => readFacts(range, (done) => setProgress(inTenths(done)), signal),
 		enabled: useIsFocused(),
 		placeholderData: keepPreviousData,
 		structuralSharing: false,

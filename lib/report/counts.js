@@ -18,6 +18,7 @@ import { splitRange, within } from './ranges.js';
  * @property {import('../diary/episodes.js').Episode[]} episodes Those that began in it
  * @property {number} timedEpisodes
  * @property {?number} usualMinutes Of the timed episodes
+ * @property {?number} mostMinutes
  * @property {?number} worstIntensity Of the episodes
  * @property {number} nights
  * @property {?number} usualSleep In hours
@@ -25,6 +26,8 @@ import { splitRange, within } from './ranges.js';
  */
 
 const known = (values) => values.filter((value) => value !== null);
+
+const greatest = (values) => values.reduce((most, value) => Math.max(most, value), null);
 
 /** An episode's length in minutes, or null if its end was never logged. */
 export const lengthOf = ({ start, end, isOpen }) => (isOpen ? null : minutesSince(start, end));
@@ -60,7 +63,8 @@ export function countDays(history, { from, to, keys }) {
 		episodes,
 		timedEpisodes: lengths.length,
 		usualMinutes: median(lengths),
-		worstIntensity: peaks.reduce((worst, peak) => Math.max(worst, peak), null),
+		mostMinutes: greatest(lengths),
+		worstIntensity: greatest(peaks),
 		nights: nights.length,
 		usualSleep: median(nights),
 		days,

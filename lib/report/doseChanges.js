@@ -1,5 +1,6 @@
 // Reads a daily medicine's story from its doses. People miss doses, log one twice and mistype, and
 // none of that is a change.
+import { LATEST_DAY } from '../../constants/time.js';
 import { groupBy } from '../collections.js';
 import { shiftDay } from '../days.js';
 import { nameKey } from '../diary/names.js';
@@ -87,6 +88,6 @@ export function coursesOf(taken, loggedDayCount) {
 			...laterRegimens.map((held) => ({ type: 'changed', ...held })),
 			hasStopped && { type: 'stopped', day: shiftDay(last.day, 1), regimen: null },
 		].filter(Boolean);
-		return { from: first.day, to: last.day, regimen, changes };
+		return { from: first.day, to: hasStopped ? last.day : LATEST_DAY, regimen, changes };
 	});
 }

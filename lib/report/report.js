@@ -1,3 +1,5 @@
+import { SLEEP_QUALITY_WORDS } from '../../constants/categories.js';
+import { median } from '../collections.js';
 import { shiftDay } from '../days.js';
 import { isolated } from '../direction.js';
 import { countOf, formatCount, formatHours, listOf } from '../words.js';
@@ -31,28 +33,41 @@ function subjectOf(symptoms, keys) {
 	return listOf(names) || 'No symptoms logged';
 }
 
-const headlinesOf = (counts) =>
-	[
-		{
-			figure: `${formatCount(counts.symptomDays)} of ${formatCount(counts.loggedDays)}`,
-			label: 'logged days had symptoms',
-		},
-		{ figure: intensityText(counts.usualIntensity), label: 'usual intensity on those days' },
-		{
-			figure: lengthText(counts.usualMinutes),
-			label: `usual length, of ${countOf(counts.timedEpisodes, 'timed episode')}`,
-		},
-		{
-			figure:
-				counts.medicineDays &&
-				`${formatCount(counts.medicineDays)} of ${formatCount(counts.loggedDays)}`,
-			label: 'logged days had as-needed medicine',
-		},
-		{
-			figure: counts.nights && formatHours(counts.usualSleep),
-			label: `usual sleep, over ${countOf(counts.nights, 'day')}`,
-		},
-	].filter(({ figure }) => figure);
+function usualQuality(days) {
+	const ratings = days.flatMap(({ entries }) =>
+		entries.flatMap(({ sleepQuality }) => sleepQuality ?? []),
+	);
+	return (
+		ratings.length > 0 && `usually rated “${SLEEP_QUALITY_WORDS[Math.round(median(ratings))]}”`
+	);
+}
+
+function headlinesOf(counts, days) {
+	const { dayCount, loggedDays, medicineDays, timedEpisodes, nights } = counts;
+	const ofLogged = (count) => `${formatCount(count)} of ${formatCount(loggedDays)}`;
+	const headlines = [
+		[
+			ofLogged(counts.symptomDays),
+			'logged days had symptoms',
+			dayCount > loggedDays && `${countOf(dayCount - loggedDays, 'day')} not logged`,
+		],
+		[intensityText(counts.usualIntensity), 'usual intensity on symptom days'],
+		[
+			lengthText(counts.usualMinutes),
+			`usual length of ${countOf(timedEpisodes, 'timed episode')}`,
+			timedEpisodes > 1 && `longest ${lengthText(counts.mostMinutes)}`,
+		],
+		[medicineDays && ofLogged(medicineDays), 'logged days had medicine as needed'],
+		[
+			nights && formatHours(counts.usualSleep),
+			`usual sleep over ${countOf(nights, 'day')}`,
+			usualQuality(days),
+		],
+	];
+	return headlines
+		.filter(([figure]) => figure)
+		.map(([figure, ...parts]) => ({ figure, label: parts.filter(Boolean).join('; ') }));
+}
 
 function monthsOf(history, scope) {
 	const starts = periodStarts(history);
@@ -93,14 +108,13 @@ export function buildReport(history, asked, extras) {
 		from,
 		to,
 		subject: subjectOf(keys ? chosen(history.symptoms, keys) : symptoms, keys),
-		headlines: headlinesOf(counts),
+		headlines: headlinesOf(counts, days),
 		months: monthsOf(history, scope),
 		sections: [
-			sections.asNeededSection(asNeeded, scope),
+			sections.asNeededSection(asNeeded, history, scope),
 			sections.dailySection(daily, scope),
 			sections.eachSymptomSection(symptoms, history, scope),
 			sections.beforeAfterSection(daily, canCompare && comparedDay, history, scope),
-			sections.sleepSection(counts, days),
 			sections.togetherSection(history, scope),
 			sections.patternsSection(findings, scope),
 			hasEpisodes && sections.episodesSection(counts.episodes, uses24Hours),

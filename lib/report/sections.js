@@ -1,13 +1,12 @@
 // The report's tables as plain text, which the preview and the printed page both lay out.
-import { SLEEP_QUALITY_WORDS } from '../../constants/categories.js';
-import { median, unique } from '../collections.js';
+import { unique } from '../collections.js';
 import { titleOf } from '../diary/describe.js';
 import { nameKey } from '../diary/names.js';
 import { isRealSymptom } from '../diary/symptoms.js';
 import { isolated } from '../direction.js';
 import { formatDayAs } from '../format.js';
 import { NOT_A_CAUSE, wordFinding } from '../patterns/wording.js';
-import { countOf, formatCount, formatHours } from '../words.js';
+import { countOf, formatCount } from '../words.js';
 import { compareAround, DAYS_COMPARED } from './beforeAfter.js';
 import { countDays, lengthOf } from './counts.js';
 import { lastWholeMonths, splitRange, within } from './ranges.js';
@@ -20,34 +19,48 @@ import * as words from './wording.js';
  * @property {{ title: string, isFigure?: boolean }[]} columns The first names each row
  * @property {(Cell|Cell[])[][]} rows A pair in a cell is a figure and what it rests on. In a short
  *   row, the last cell takes the room that is left.
+ * @property {boolean} [isStacked] Whether the halves of a pair are printed one above the other
  * @property {string} [note]
  * @typedef {?(string|number)} Cell
  */
 
 const MOST_MONTH_COLUMNS = 13;
+// These keep three months within two pages.
 const MOST_SYMPTOMS = 6;
-const MOST_PAIRS = 5;
-const MOST_PATTERNS = 8;
+const MOST_PAIRS = 4;
+const MOST_PATTERNS = 6;
+const MOST_COMPARISONS = 6;
+
 const CHANGES_BEFORE_THE_RANGE = 2;
 
 const text = (title) => ({ title });
 const figure = (title) => ({ title, isFigure: true });
 
 /** A column for each month of a scope, or for each year if that would be too many. */
-function periodColumns(scope) {
+function periodColumns(history, scope) {
 	const months = splitRange(scope, 'month');
 	const [periods, pattern] =
 		months.length > MOST_MONTH_COLUMNS ? [splitRange(scope, 'year'), 'yyyy'] : [months, 'MMM'];
-	return periods.map((period) => ({ ...figure(formatDayAs(period.from, pattern)), period }));
+	return periods.map((period) => ({
+		...figure(formatDayAs(period.from, pattern)),
+		period,
+		isLogged: within(history.days, period).length > 0,
+	}));
 }
 
+const periodCells = (columns, count) =>
+	columns.map(({ period, isLogged }) => (isLogged ? count(period) : null));
+
+const onlySome = (which, shown, all) =>
+	shown.length < all.length ? `Only the ${which} ${shown.length} of ${all.length} are shown. ` : '';
+
 export function eachSymptomSection(symptoms, history, scope) {
-	const periods = periodColumns(scope);
+	const periods = periodColumns(history, scope);
 	const rowOf = (name, keys) => {
 		const counts = countDays(history, { ...scope, keys });
 		return [
 			name,
-			...periods.map(({ period }) => countDays(history, { ...period, keys }).symptomDays),
+			...periodCells(periods, (period) => countDays(history, { ...period, keys }).symptomDays),
 			formatCount(counts.episodes.length),
 			words.lengthText(counts.usualMinutes),
 			words.intensityText(counts.usualIntensity),
@@ -73,14 +86,14 @@ export function eachSymptomSection(symptoms, history, scope) {
 	};
 }
 
-export function asNeededSection(medicines, scope) {
-	const periods = periodColumns(scope);
+export function asNeededSection(medicines, history, scope) {
+	const periods = periodColumns(history, scope);
 	return {
 		title: 'Days with each as-needed medicine',
 		columns: [text('Medicine'), ...periods, text(words.FOLLOWED_TITLE)],
 		rows: medicines.map((medicine) => [
 			[isolated(medicine.name), words.doseText(medicine)],
-			...periods.map(({ period }) => within(medicine.taken, period).length),
+			...periodCells(periods, (period) => within(medicine.taken, period).length),
 			words.followedText(medicine.followed),
 		]),
 	};
@@ -102,28 +115,6 @@ export const dailySection = (medicines, scope) => ({
 	]),
 });
 
-export function sleepSection({ nights, usualSleep }, days) {
-	const hours = days.map(({ sleepHours }) => sleepHours).filter((value) => value !== null);
-	const quality = median(
-		days.flatMap(({ entries }) => entries.map(({ sleepQuality }) => sleepQuality).filter(Boolean)),
-	);
-	const row = () => [
-		`Usually ${formatHours(usualSleep)} a day`,
-		formatHours(Math.min(...hours)),
-		formatHours(Math.max(...hours)),
-		quality && SLEEP_QUALITY_WORDS[Math.round(quality)],
-		formatCount(nights),
-	];
-	return {
-		title: 'Sleep',
-		columns: [
-			text('Length'),
-			...['Shortest', 'Longest', 'Usual quality', 'Days logged'].map(figure),
-		],
-		rows: nights ? [row()] : [],
-	};
-}
-
 export function beforeAfterSection(medicines, comparedDay, history, scope) {
 	const changes = medicines.flatMap((medicine) =>
 		changesToTell(medicine, scope).map((change) => ({
@@ -137,6 +128,8 @@ export function beforeAfterSection(medicines, comparedDay, history, scope) {
 			label: ['Date chosen by the patient', words.dateText(comparedDay)],
 		});
 	}
+	const room = Math.max(MOST_COMPARISONS, splitRange(scope, 'month').length);
+	const shown = changes.sort((a, b) => a.day.localeCompare(b.day)).slice(-room);
 	const cellsOf = (side) => [
 		[words.rateText(side), words.ofLoggedDays(side.symptomDays, side.loggedDays)],
 		words.intensityText(side.usualIntensity),
@@ -144,15 +137,14 @@ export function beforeAfterSection(medicines, comparedDay, history, scope) {
 	return {
 		title: `Before and after: ${words.RATE_TITLE.toLowerCase()}`,
 		columns: ['Change', 'Before', 'Usual intensity', 'After', 'Usual intensity'].map(text),
-		rows: changes
-			.sort((a, b) => a.day.localeCompare(b.day))
-			.map(({ day, label }) => {
-				const comparison = compareAround(day, history, scope);
-				return comparison.isTooEarly
-					? [label, words.tooEarlyText(comparison)]
-					: [label, ...cellsOf(comparison.before), ...cellsOf(comparison.after)];
-			}),
-		note: `Up to ${DAYS_COMPARED} days on each side. ${words.CHANGE_CAVEAT}`,
+		isStacked: true,
+		rows: shown.map(({ day, label }) => {
+			const comparison = compareAround(day, history, scope);
+			return comparison.isTooEarly
+				? [label, words.tooEarlyText(comparison)]
+				: [label, ...cellsOf(comparison.before), ...cellsOf(comparison.after)];
+		}),
+		note: `${onlySome('latest', shown, changes)}Up to ${DAYS_COMPARED} days on each side. ${words.CHANGE_CAVEAT}`,
 	};
 }
 
@@ -173,19 +165,20 @@ export function patternsSection(findings, { from, to, keys }) {
 	const sure = findings.filter(
 		({ confidence, symptomKey }) => confidence !== 'low' && (!keys || keys.includes(symptomKey)),
 	);
+	const shown = sure.slice(0, MOST_PATTERNS);
 	const span =
 		from < lastWholeMonths(12, to).from ? 'the last twelve months of these dates' : 'these dates';
 	return {
 		title: 'Patterns',
 		columns: ['Pattern', 'Counts'].map(text),
-		rows: sure
-			.slice(0, MOST_PATTERNS)
+		isStacked: true,
+		rows: shown
 			.map(wordFinding)
 			.map(({ title, sureness, sentence, doubts }) => [
 				[title, sureness],
 				[sentence, ...doubts].join(' '),
 			]),
-		note: `Found by the app in the entries of ${span}. ${NOT_A_CAUSE}`,
+		note: `${onlySome('surest', shown, sure)}Found by the app in the entries of ${span}. ${NOT_A_CAUSE}`,
 	};
 }
 

@@ -84,26 +84,27 @@ export const FOLLOWED_TITLE = `In the ${HOURS_AFTER_A_DOSE} hours after a dose`;
 
 export function followedText({ eased, continued, unrecorded }) {
 	const doses = countOf(eased + continued + unrecorded, 'dose');
-	if (eased + continued === 0) return `Nothing recorded after ${doses}`;
+	if (eased + continued === 0) return `No outcome recorded after ${doses}`;
 	return [
 		`Ended or eased after ${formatCount(eased)} of ${doses}`,
 		unrecorded && `${formatCount(unrecorded)} not recorded`,
-		continued && `went on after ${formatCount(continued)}`,
+		continued && `${formatCount(continued)} no better`,
 	]
 		.filter(Boolean)
 		.join('; ');
 }
 
-const timesText = (times) => ({ 1: '', 2: ' twice a day' })[times] ?? ` ${times} times a day`;
+const timesText = (times) => ({ 1: '', 2: ' twice a day' })[times] ?? `, ${times} times a day`;
 
 const regimenText = (regimen) =>
 	regimen?.map(({ amount, times }) => isolated(amount) + timesText(times)).join(' + ');
 
 const MOST_AMOUNTS_NAMED = 3;
 
-export function doseText({ regimen, amounts }) {
+export function doseText({ regimen, amounts, changes }) {
 	const others = amounts.slice(0, MOST_AMOUNTS_NAMED).map(isolated).join(' or ');
-	return [regimenText(regimen), others].filter(Boolean).join(', some days ');
+	const dose = [regimenText(regimen), others].filter(Boolean).join(', some days ');
+	return changes?.at(-1)?.type === 'stopped' ? `${dose} (stopped)`.trim() : dose;
 }
 
 export function changeText({ type, day, regimen }) {

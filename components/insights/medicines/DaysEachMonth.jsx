@@ -18,12 +18,13 @@ export function DaysEachMonth({ taken, history }) {
 			<FirstFew items={months.reverse()} count={MONTHS_AT_ONCE} moreLabel="Earlier months">
 				{(month) => {
 					const count = within(taken, month).length;
+					const logged = within(history.days, month).length;
 					return (
 						<View key={month.from} accessible className="flex-row flex-wrap items-center gap-x-2">
 							<Text className="min-w-[4.25rem] text-sm">{formatDayAs(month.from, 'MMM yyyy')}</Text>
 							<Bar share={count / LONGEST_MONTH} className="bg-medication" />
 							<Text style={TABULAR} className="min-w-[3.75rem] text-right text-sm">
-								{`${count} of ${within(history.days, month).length}`}
+								{logged ? `${count} of ${logged}` : 'Not logged'}
 							</Text>
 						</View>
 					);

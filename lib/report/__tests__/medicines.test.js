@@ -68,11 +68,12 @@ describe('a daily medicine', () => {
 	});
 
 	test('counts its days among those logged while it was being taken', () => {
+		expect(medicineOf('aaaaaaa...').daysDue).toBe(10);
 		const medicine = medicineOf('.....aaaaa.a  a+++++.........');
 		expect([medicine.taken.length, medicine.daysDue, doseText(medicine)]).toEqual([
 			12,
 			13,
-			'10 mg + 20 mg',
+			'10 mg + 20 mg (stopped)',
 		]);
 	});
 });
@@ -120,7 +121,7 @@ describe('after a dose at noon', () => {
 			'Ended or eased after 8 of 11 doses; 3 not recorded',
 		);
 		expect(followedText({ eased: 0, continued: 0, unrecorded: 2 })).toBe(
-			'Nothing recorded after 2 doses',
+			'No outcome recorded after 2 doses',
 		);
 	});
 });

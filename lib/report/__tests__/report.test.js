@@ -25,9 +25,10 @@ test('nothing, only steps, or only older entries make no report', () => {
 test('only sleeps make a page about sleep', () => {
 	const report = reportOf(historyFrom([sleepFields('2026-12-01T23:00', '2026-12-02T06:30')]));
 	expect(report.subject).toBe('No symptoms logged');
-	expect(report.sections.map(({ title }) => title)).toEqual(['Sleep']);
-	expect(pageOf(report).body).toContain('7.5 h');
-	expect(pageOf(report).body).not.toMatch(/NaN|undefined|null|false|Infinity/);
+	expect(report.sections).toEqual([]);
+	expect(report.headlines.at(-1)).toEqual({ figure: '7.5 h', label: 'usual sleep over 1 day' });
+
+	expect(pageOf(report).body).not.toMatch(/NaN|undefined|null|false|Infinity|Usual\slength/);
 });
 
 test('a preventive is listed with its doses and changes, and compared around each', () => {

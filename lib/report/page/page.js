@@ -1,18 +1,12 @@
+import { BAD_DAY_MIN_PAIN } from '../../diary/symptoms.js';
 import { formatHours } from '../../words.js';
-import {
-	intensityText,
-	lengthText,
-	MARK_WORDS,
-	monthText,
-	partMonthText,
-	rangeText,
-} from '../wording.js';
+import { intensityText, lengthText, monthText, partMonthText, rangeText } from '../wording.js';
 import { calendarOf } from './calendar.js';
 import { markup } from './markup.js';
 import { PAGE_STYLE } from './style.js';
 
 // A longer section may run over a page's end, and a wider table gives its first column less room.
-const MOST_ROWS_KEPT_TOGETHER = 13;
+const MOST_ROWS_KEPT_TOGETHER = 4;
 const MOST_ROOMY_COLUMNS = 10;
 
 const monthsSection = (months) => ({
@@ -22,7 +16,7 @@ const monthsSection = (months) => ({
 		...[
 			'Days\nlogged',
 			'Symptom\ndays',
-			`${MARK_WORDS.severe}\ndays`,
+			`Days at\n${BAD_DAY_MIN_PAIN} or more`,
 			'Episodes\nbegun',
 			'Usual\nlength',
 			'Worst\nintensity',
@@ -63,19 +57,27 @@ function tableRow([name, ...cells], [, ...columns]) {
 	)}</tr>`;
 }
 
-const titled = (title, rowCount, contents) =>
-	markup`<section class="${rowCount > MOST_ROWS_KEPT_TOGETHER && 'long'}"><h2>${title}</h2>${contents}</section>`;
+function withoutEmptyColumns({ columns, rows }) {
+	const isUsed = columns.map((_, index) => rows.some((row) => (row[index] ?? null) !== null));
+	const used = (cells) => cells.filter((_, index) => isUsed[index]);
+	return { columns: used(columns), rows: rows.map(used) };
+}
 
-const tableOf = ({ title, columns, rows, note }) =>
-	titled(
-		title,
-		rows.length,
-		markup`<table class="figures ${columns.length > MOST_ROOMY_COLUMNS && 'crowded'}">
-			<thead><tr>${columns.map((column) => markup`<th class="${classOf(column)}">${column.title}</th>`)}</tr></thead>
+function tableOf(section) {
+	const { title, isStacked, note } = section;
+	const { columns, rows } = withoutEmptyColumns(section);
+	const heads = columns.map(
+		(column) => markup`<th class="${classOf(column)}">${column.title}</th>`,
+	);
+	return markup`<section class="${rows.length > MOST_ROWS_KEPT_TOGETHER && 'long'}">
+		<h2>${title}</h2>
+		<table class="figures ${columns.length > MOST_ROOMY_COLUMNS && 'crowded'} ${isStacked && 'stacked'}">
+			<thead><tr>${heads}</tr></thead>
 			<tbody>${rows.map((row) => tableRow(row, columns))}</tbody>
 		</table>
-		${note && markup`<p class="small">${note}</p>`}`,
-	);
+		${note && markup`<p class="small">${note}</p>`}
+	</section>`;
+}
 
 /**
  * A report as HTML that needs nothing but itself.
@@ -91,7 +93,7 @@ export function pageOf(report) {
 		</header>
 		<div class="headlines">${headlines.map(({ figure, label }) => markup`<p><b>${figure}</b> ${label}</p>`)}</div>
 		${tableOf(monthsSection(months))}
-		${titled('Highest intensity each day', months.length, calendarOf(months))}
+		<section class="long"><h2>Highest intensity each day</h2>${calendarOf(months)}</section>
 		${sections.map(tableOf)}
 	</article>`;
 	return {

@@ -12,8 +12,9 @@ article {
 h1, h2, p { margin: 0; }
 h1 { font-size: 17pt; line-height: 1.2; }
 h2 { font-size: 10.5pt; margin-bottom: 2pt; break-after: avoid; }
-small, .small { font-size: 7.5pt; font-weight: normal; }
-p.small { margin-top: 3pt; }
+small { font-size: 8pt; line-height: 1; }
+.small { font-size: 7.5pt; }
+p.small { margin-top: 3pt; break-before: avoid; }
 header { display: flex; justify-content: space-between; align-items: flex-end; gap: 16pt; overflow-wrap: anywhere; }
 header > :last-child { flex: none; max-width: 50%; text-align: right; }
 .name { border-bottom: 0.5pt solid; margin-bottom: 4pt; text-align: left; }
@@ -26,43 +27,43 @@ section.long { break-inside: auto; }
 .figures { width: 100%; border-collapse: collapse; }
 .figures tr { break-inside: avoid; }
 .figures th, .figures td {
-	padding: 2pt 0 2pt 9pt;
+	padding: 1.5pt 0 1.5pt 9pt;
+	font-weight: normal;
 	border-bottom: 0.5pt solid #bbb;
 	text-align: left;
 	vertical-align: top;
 	white-space: pre-line;
 	overflow-wrap: anywhere;
 }
-.figures thead th { border-color: #000; font-size: 7.5pt; font-weight: normal; vertical-align: bottom; overflow-wrap: normal; }
+.figures thead th { border-color: #000; font-size: 7.5pt; vertical-align: bottom; overflow-wrap: normal; }
 .figures tr > :first-child { padding-left: 0; width: 30%; }
 .figures .figure { text-align: right; }
 .figures td.figure { white-space: nowrap; }
 .figures .figure + :not(.figure) { padding-left: 18pt; }
 .crowded tr > :first-child { width: 18%; }
 .crowded .figure { padding-left: 4pt; }
-.long tbody th { font-weight: normal; }
+.stacked small { display: block; line-height: 1.3; }
 
-.calendars { display: flex; gap: 10pt; }
-.calendar { border-spacing: 1pt; table-layout: fixed; width: 24%; font-size: 6pt; line-height: 1; }
+.calendars { display: flex; align-items: flex-start; gap: 10pt; }
+.calendar { border-spacing: 1.5pt; table-layout: fixed; width: 24%; font-size: 6pt; line-height: 1; }
 .calendar caption { font-size: 8pt; font-weight: bold; text-align: left; padding: 1pt 1pt 2pt; }
 .calendar th { font-weight: normal; padding: 0; }
-.calendar td { padding: 0; height: 20pt; vertical-align: top; }
+.calendar td { padding: 0; height: 19.5pt; vertical-align: top; }
 .calendar tr { break-inside: avoid; }
-.day { position: relative; height: 19pt; }
+.day { position: relative; box-sizing: border-box; height: 19.5pt; }
 .day > * { position: absolute; font-style: normal; }
 .day .date { top: 1pt; left: 1pt; }
 .day b { right: 1pt; bottom: 1pt; font-size: 8pt; }
 .day .medicine { left: 1pt; bottom: 2pt; }
 .day .period { right: 1pt; top: 1pt; }
-.strips { width: 100%; }
+.strips { width: 100%; border-spacing: 0.75pt; }
 .strips tr > :first-child { width: 36pt; font-size: 7.5pt; text-align: left; }
-.strips td { height: 15pt; }
-.strips .day { height: 14.5pt; }
+.strips td, .strips .day { height: 15pt; }
 .strips .day b { inset: 1pt 0 auto; text-align: center; font-size: 7pt; }
 .strips .day i { top: auto; bottom: 1pt; }
 
 .unlogged { border: 0.5pt solid #fff; color: #666; }
-.fine { border: 0.5pt solid #777; }
+.fine { border: 0.5pt solid #999; }
 .unrated { border: 0.5pt solid #000; outline: 0.75pt solid #000; outline-offset: -1.5pt; }
 .mild { border: 0.5pt solid #777; background: #ddd; }
 .moderate { border: 0.5pt solid #777; background: #a0a0a0; }
