@@ -1,12 +1,12 @@
-import { lazy, Suspense } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/Button';
+import { lazyComponent } from '@/components/ui/lazyComponent';
 import { Heading } from '@/components/ui/Text';
 import { useToday } from '@/hooks/useClock';
 import { formatDayAs } from '@/lib/format';
 import { monthOf, shiftMonth } from '@/lib/report/ranges';
 
-const CalendarGrid = lazy(async () => ({ default: (await import('./CalendarGrid')).CalendarGrid }));
+const CalendarGrid = lazyComponent(() => import('./CalendarGrid'), 'CalendarGrid');
 
 /** One `month`, written YYYY-MM, between arrows to its neighbours. It needs 308 points of width. */
 export function MonthCalendar({ month, onMonth, ...grid }) {
@@ -30,9 +30,7 @@ export function MonthCalendar({ month, onMonth, ...grid }) {
 				/>
 			</View>
 			<View className="min-h-[284px]">
-				<Suspense>
-					<CalendarGrid month={month} {...grid} />
-				</Suspense>
+				<CalendarGrid month={month} {...grid} />
 			</View>
 		</View>
 	);
