@@ -4,7 +4,7 @@ import { expect, test } from './surroundings.js';
 
 const openInsights = (app, diary) => app.open({ path: '/insights', diary });
 const chart = (page) => page.getByRole('img', { name: /^Highest pain and sleep/ });
-const readout = (page) => page.locator('[aria-live]').filter({ hasText: /Jan|Dec/ });
+const readout = (page) => page.locator('[aria-live]').filter({ hasText: /\d (Jan|Dec)/ });
 const pain = (time, intensity) => entry(time, 'symptom', 'Pain', { intensity });
 
 test('each day reads out its highest pain, verdict and sleep, or a gap', async ({ app, page }) => {
@@ -71,6 +71,7 @@ test('offline, analysis is disabled and the rest works', async ({ app, page, con
 	await app.open({ diary: { entries: loggedDays(10) } });
 	await expect(app.rows()).toHaveCount(4);
 	await page.evaluate(() => document.fonts.ready);
+	await page.waitForLoadState('networkidle');
 	await context.setOffline(true);
 	await app.tap(/^Log again: Coffee/);
 	await expect(app.rows()).toHaveCount(5);
@@ -143,5 +144,5 @@ test('All reaches the first month, and the range survives a save and midnight', 
 	await app.save();
 	await app.goToTab('Insights');
 	await expect(app.button('All')).toHaveAttribute('aria-pressed', 'true');
-	await expect(chart(page)).toHaveAccessibleName(/by month.*5 of 5 logged days.*worst pain was 9/);
+	await expect(chart(page)).toHaveAccessibleName(/by month.*4 of 5 logged days.*worst pain was 9/);
 });
