@@ -1,13 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useUses24Hours } from '@/hooks/useClock';
+import { findPatternsInSlices } from '@/lib/patterns/findPatterns';
 import { within } from '@/lib/report/ranges';
 import { buildReport } from '@/lib/report/report';
 import { useSettings } from './useSettings';
 import { useSymptomHistory } from './useSymptomHistory';
 
 async function findingsIn(history, range, signal) {
-	const { findPatternsInSlices } = await import('@/lib/patterns/findPatterns');
 	const days = within(history.days, range);
 	const entries = days.flatMap((day) => day.entries);
 	const dailySteps = days.flatMap((day) => day.steps ?? []);

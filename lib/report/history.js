@@ -31,19 +31,24 @@ export function historyRange(from, today) {
 	return { from: later(shiftDay(first, -DAYS_COMPARED), EARLIEST_DAY), to: today };
 }
 
+/** The kinds of the medicines that pass `isWanted`, judged on these logged days. */
+function kindsOn(days, isWanted, corrections) {
+	// Any one entry shows that a day was logged, and ten years of them all would take a while.
+	const evidence = days.flatMap(({ entries, doses }) => {
+		const wanted = doses.filter(({ key }) => isWanted(key)).map(({ entry }) => entry);
+		return wanted.length ? wanted : entries.slice(0, 1);
+	});
+	return [...medicineKinds(evidence, corrections)].filter(([key]) => isWanted(key));
+}
+
 // A medicine in use this past year is judged on that year however much more has been read, so a
 // month's figures are the same in every range.
 function kindsOf(days, today, corrections) {
-	const year = lastWholeMonths(12, today);
-	const judge = (range) =>
-		medicineKinds(
-			within(days, range).flatMap(({ entries }) => entries),
-			corrections,
-		);
-	const inUse = new Set(within(days, year).flatMap(({ doses }) => doses.map(({ key }) => key)));
+	const year = within(days, lastWholeMonths(12, today));
+	const inUse = new Set(year.flatMap(({ doses }) => doses.map(({ key }) => key)));
 	return new Map([
-		...judge({ from: EARLIEST_DAY, to: year.from }),
-		...[...judge(historyRange(today, today))].filter(([key]) => inUse.has(key)),
+		...kindsOn(days, (key) => !inUse.has(key), corrections),
+		...kindsOn(within(days, historyRange(today, today)), (key) => inUse.has(key), corrections),
 	]);
 }
 

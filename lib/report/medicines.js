@@ -5,6 +5,7 @@ import { whatFollowed } from './afterDose.js';
 import { DAYS_COMPARED } from './beforeAfter.js';
 import { chosen } from './dayFacts.js';
 import { coursesOf } from './doseChanges.js';
+import { historyRange } from './history.js';
 import { earlier, lastWholeMonths, later, within } from './ranges.js';
 
 /**
@@ -94,7 +95,9 @@ const lastChange = ({ changes }) => changes.at(-1)?.day ?? '';
  * ones that were taken most.
  * @returns {{ daily: Medicine[], asNeeded: Medicine[] }}
  */
-export function medicinesIn(history, scope) {
+export function medicinesIn(whole, scope) {
+	const range = historyRange(scope.from, whole.to);
+	const history = { ...whole, ...range, days: within(whole.days, range) };
 	const medicines = { daily: [], asNeeded: [] };
 	for (const [key, everyDayTaken] of daysTaken(history)) {
 		const taken = within(everyDayTaken, scope);

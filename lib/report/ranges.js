@@ -49,5 +49,20 @@ export function splitRange(range, unit) {
 	return parts;
 }
 
-/** Those of `items` whose `day` is in a range. */
-export const within = (items, { from, to }) => items.filter(({ day }) => day >= from && day <= to);
+/** How many of `items` pass a test that all the early ones pass and all the later ones fail. */
+function leadingCount(items, passes) {
+	let [low, high] = [0, items.length];
+	while (low < high) {
+		const middle = (low + high) >> 1;
+		if (passes(items[middle])) low = middle + 1;
+		else high = middle;
+	}
+	return low;
+}
+
+/** Of `items` in the order of their `day`, those in a range. */
+export const within = (items, { from, to }) =>
+	items.slice(
+		leadingCount(items, ({ day }) => day < from),
+		leadingCount(items, ({ day }) => day <= to),
+	);
