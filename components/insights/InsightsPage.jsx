@@ -10,7 +10,7 @@ import { useSymptomHistory } from '@/hooks/data/useSymptomHistory';
 import { useChosenSymptom } from '@/hooks/useChosenSymptom';
 import { DamageHint } from './DamageHint';
 
-const backToInsights = () => router.dismissTo('/insights');
+const goBack = () => (router.canDismiss() ? router.dismiss() : router.replace('/insights'));
 
 function Contents({ from, children }) {
 	const { query, history, progress, isCovered } = useSymptomHistory(from);
@@ -44,7 +44,7 @@ export function InsightsFrame({ title, children }) {
 		<Screen>
 			<TitleBar
 				title={title}
-				left={<IconButton label="Back" icon="chevron-back" onPress={backToInsights} />}
+				left={<IconButton label="Back" icon="chevron-back" onPress={goBack} />}
 			/>
 			{children}
 		</Screen>

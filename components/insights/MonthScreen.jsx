@@ -10,7 +10,9 @@ import { Heading, TABULAR, Text } from '@/components/ui/Text';
 import { useToday, useUses24Hours } from '@/hooks/useClock';
 import { isDay } from '@/lib/days';
 import { countDays, lengthOf } from '@/lib/report/counts';
-import { earlier, monthOf, wholeMonth } from '@/lib/report/ranges';
+import { sinceDiaryBegan } from '@/lib/report/history';
+import { EARLIEST_DAY } from '@/constants/time';
+import { earlier, lastWholeMonths, monthOf, wholeMonth } from '@/lib/report/ranges';
 import { intensityText, lengthText, momentText, monthSentence } from '@/lib/report/wording';
 import { CalendarSection } from './CalendarSection';
 import { InsightsPage } from './InsightsPage';
@@ -35,7 +37,9 @@ function EpisodeRow({ episode }) {
 function Month({ history, month, keys }) {
 	const navigation = useNavigation();
 	const { from, to } = wholeMonth(month);
-	const counts = countDays(history, { from, to: earlier(to, history.to), keys });
+	const asked = { from, to: earlier(to, history.to), keys };
+const kept = sinceDiaryBegan(history, asked);
+const counts = countDays(history, kept.from <= kept.to ? kept : asked);
 	return (
 		<>
 			<CalendarSection
@@ -68,10 +72,12 @@ function Month({ history, month, keys }) {
 /** The days and episodes behind a month's row. */
 export function MonthScreen() {
 	const asked = useLocalSearchParams().month;
-	const thisMonth = monthOf(useToday());
+	const today = useToday();
+const thisMonth = monthOf(today);
 	const month = isDay(`${asked}-01`) ? earlier(asked, thisMonth) : thisMonth;
-	return (
-		<InsightsPage title="Month" from={`${month}-01`}>
+	// One read of everything serves each further step back.
+const from = `${month}-01` < lastWholeMonths(12, today).from ? EARLIEST_DAY : today;
+return (<InsightsPage title="Month" from={from}>
 			{(history, keys) => <Month history={history} month={month} keys={keys} />}
 		</InsightsPage>
 	);

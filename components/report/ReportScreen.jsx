@@ -26,7 +26,7 @@ function Report() {
 		...choice,
 		...daysChosen(choice, today),
 	});
-	const { job, button } = usePrinting(isComplete ? report : null);
+	const { job, button } = usePrinting(report);
 
 	if (failed) return <ReadError query={failed} />;
 	return (
@@ -49,7 +49,7 @@ function Report() {
 			</ScrollView>
 			<SheetFooter>
 				<JobStatus job={job} />
-				<Button {...button} aria-busy={job.isRunning} />
+				<Button {...button} disabled={!report || !isComplete} aria-busy={job.isRunning} />
 			</SheetFooter>
 		</View>
 	);

@@ -58,9 +58,7 @@ export function eachSymptomSection(symptoms, history, scope) {
 	const periods = periodColumns(history, scope);
 	const rowOf = (name, keys) => {
 		const counts = countDays(history, { ...scope, keys });
-		return [
-			name,
-			...periodCells(periods, (period) => countDays(history, { ...period, keys }).symptomDays),
+		return [[name], ...periodCells(periods, (period) => countDays(history, { ...period, keys }).symptomDays),
 			formatCount(counts.episodes.length),
 			words.lengthText(counts.usualMinutes),
 			words.intensityText(counts.usualIntensity),
@@ -171,7 +169,6 @@ export function patternsSection(findings, { from, to, keys }) {
 	return {
 		title: 'Patterns',
 		columns: ['Pattern', 'Counts'].map(text),
-		isStacked: true,
 		rows: shown
 			.map(wordFinding)
 			.map(({ title, sureness, sentence, doubts }) => [

@@ -4,7 +4,7 @@ import { dayOf, monthEnd, shiftDay } from '../days.js';
 import { BAD_DAY_MIN_PAIN, GOOD_DAY_MAX_PAIN } from '../diary/symptoms.js';
 import { isolated } from '../direction.js';
 import { formatDayAs, formatTime } from '../format.js';
-import { countOf, formatCount, formatMinutes } from '../words.js';
+import { countOf, formatCount, formatMinutes, formatTenths } from '../words.js';
 import { HOURS_AFTER_A_DOSE } from './afterDose.js';
 import { FEWEST_LOGGED_DAYS, RATE_DAYS } from './beforeAfter.js';
 import { monthOf } from './ranges.js';
@@ -113,7 +113,7 @@ export function changeText({ type, day, regimen }) {
 	return [verb, regimenText(regimen), 'on', dateText(day)].filter(Boolean).join(' ');
 }
 
-export const rateText = ({ rate }) => String(Math.round(rate * 10) / 10);
+export const rateText = ({ rate }) => formatTenths(rate);
 
 export const tooEarlyText = ({ before, after }) =>
 	`Too early to compare: ${countOf(before.loggedDays, 'logged day')} before and ${after.loggedDays} after. Each side needs ${FEWEST_LOGGED_DAYS}.`;

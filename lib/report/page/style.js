@@ -19,9 +19,10 @@ header { display: flex; justify-content: space-between; align-items: flex-end; g
 header > :last-child { flex: none; max-width: 50%; text-align: right; }
 .name { border-bottom: 0.5pt solid; margin-bottom: 4pt; text-align: left; }
 .headlines { display: flex; gap: 12pt; margin-top: 6pt; padding: 6pt 0; border: solid; border-width: 1.5pt 0 0.5pt; }
-.headlines p { flex: 0 1 20%; font-size: 8pt; }
+.headlines p { flex: 0 1 19%; font-size: 7.5pt; }
+.headlines p:first-child { flex-basis: 22%; }
 .headlines b { display: block; font-size: 14pt; white-space: nowrap; }
-section { margin-top: 11pt; break-inside: avoid; }
+section { margin-top: 10pt; break-inside: avoid; }
 section.long { break-inside: auto; }
 
 .figures { width: 100%; border-collapse: collapse; }
@@ -36,12 +37,13 @@ section.long { break-inside: auto; }
 	overflow-wrap: anywhere;
 }
 .figures thead th { border-color: #000; font-size: 7.5pt; vertical-align: bottom; overflow-wrap: normal; }
-.figures tr > :first-child { padding-left: 0; width: 30%; }
+.figures tr > :first-child { padding-left: 0; width: 33%; }
 .figures .figure { text-align: right; }
 .figures td.figure { white-space: nowrap; }
 .figures .figure + :not(.figure) { padding-left: 18pt; }
 .crowded tr > :first-child { width: 18%; }
 .crowded .figure { padding-left: 4pt; }
+.stacked tr > :first-child { width: 40%; }
 .stacked small { display: block; line-height: 1.3; }
 
 .calendars { display: flex; align-items: flex-start; gap: 10pt; }
@@ -58,8 +60,8 @@ section.long { break-inside: auto; }
 .day .period { right: 1pt; top: 1pt; }
 .strips { width: 100%; border-spacing: 0.75pt; }
 .strips tr > :first-child { width: 36pt; font-size: 7.5pt; text-align: left; }
-.strips td, .strips .day { height: 15pt; }
-.strips .day b { inset: 1pt 0 auto; text-align: center; font-size: 7pt; }
+.strips td, .strips .day { height: 14pt; }
+.strips .day b { inset: 0.5pt 0 auto; text-align: center; font-size: 7pt; }
 .strips .day i { top: auto; bottom: 1pt; }
 
 .unlogged { border: 0.5pt solid #fff; color: #666; }
