@@ -20,5 +20,5 @@ export function usePrinting(report) {
 				return printPage(page);
 			},
 		});
-	return { job, button: { ...PRINT_ACTION,  onPress } };
+	return { job, button: { ...PRINT_ACTION, onPress } };
 }

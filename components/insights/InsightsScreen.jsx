@@ -36,9 +36,9 @@ function Details({ history, from, keys, onReveal }) {
 	return (
 		<>
 			<DamageHint history={history} />
+			<PatternsSection symptomKey={keys?.[0] ?? null} />
 			{hasEntries && (
 				<>
-					<PatternsSection symptomKey={keys?.[0] ?? null} />
 					<MonthsCard history={history} from={from} keys={keys} />
 					<MedicinesCard history={history} keys={keys} />
 					<Button
@@ -59,10 +59,10 @@ function Insights() {
 	const today = useToday();
 	const [range, setRange] = useState(RANGES[0]);
 	const { from } = range.until(today);
+	const firstLook = useShortHistory(RANGES[0].until(today));
 	const { query, history, progress, isCovered } = useSymptomHistory(from);
-	const firstLook = useShortHistory(RANGES[0].until(today), !history && range === RANGES[0]);
 	const choice = useChosenSymptom(history);
-	const charted = isCovered ? history : firstLook;
+	const charted = isCovered ? history : range === RANGES[0] && firstLook;
 
 	// The answer at the top is drawn first, and what lies below it a moment later.
 	const details = {

@@ -7,11 +7,11 @@ import { Figures } from '@/components/ui/Figures';
 import { FirstFew } from '@/components/ui/FirstFew';
 import { Tappable } from '@/components/ui/Tappable';
 import { Heading, TABULAR, Text } from '@/components/ui/Text';
+import { EARLIEST_DAY } from '@/constants/time';
 import { useToday, useUses24Hours } from '@/hooks/useClock';
 import { isDay } from '@/lib/days';
 import { countDays, lengthOf } from '@/lib/report/counts';
 import { sinceDiaryBegan } from '@/lib/report/history';
-import { EARLIEST_DAY } from '@/constants/time';
 import { earlier, lastWholeMonths, monthOf, wholeMonth } from '@/lib/report/ranges';
 import { intensityText, lengthText, momentText, monthSentence } from '@/lib/report/wording';
 import { CalendarSection } from './CalendarSection';
@@ -38,8 +38,8 @@ function Month({ history, month, keys }) {
 	const navigation = useNavigation();
 	const { from, to } = wholeMonth(month);
 	const asked = { from, to: earlier(to, history.to), keys };
-const kept = sinceDiaryBegan(history, asked);
-const counts = countDays(history, kept.from <= kept.to ? kept : asked);
+	const kept = sinceDiaryBegan(history, asked);
+	const counts = countDays(history, kept.from <= kept.to ? kept : asked);
 	return (
 		<>
 			<CalendarSection
@@ -73,11 +73,12 @@ const counts = countDays(history, kept.from <= kept.to ? kept : asked);
 export function MonthScreen() {
 	const asked = useLocalSearchParams().month;
 	const today = useToday();
-const thisMonth = monthOf(today);
+	const thisMonth = monthOf(today);
 	const month = isDay(`${asked}-01`) ? earlier(asked, thisMonth) : thisMonth;
 	// One read of everything serves each further step back.
-const from = `${month}-01` < lastWholeMonths(12, today).from ? EARLIEST_DAY : today;
-return (<InsightsPage title="Month" from={from}>
+	const from = `${month}-01` < lastWholeMonths(12, today).from ? EARLIEST_DAY : today;
+	return (
+		<InsightsPage title="Month" from={from}>
 			{(history, keys) => <Month history={history} month={month} keys={keys} />}
 		</InsightsPage>
 	);

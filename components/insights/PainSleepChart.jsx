@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { Circle, G, Line, Path, Polyline, Svg, Text } from 'react-native-svg';
 import { Legend } from '@/components/diary/MarkLegend';
@@ -107,6 +107,9 @@ function Selection({ x, plot }) {
 
 export function PainSleepChart({ unit, points, index, summary, onSelect }) {
 	const [width, setWidth] = useState(0);
+	const frame = useRef(null);
+	// Waiting for `onLayout` would leave the chart out of the first frame.
+	useLayoutEffect(() => setWidth(frame.current.getBoundingClientRect().width), []);
 	const layout = chartLayout(unit, points, width, HEIGHT);
 	// The sleep line crosses wide bars, and passes behind thin ones that it would hide.
 	const areBarsWide = layout.slot > 14;
@@ -120,6 +123,7 @@ export function PainSleepChart({ unit, points, index, summary, onSelect }) {
 				<Legend items={[{ label: 'Sleep hours', shape: 'h-0.5 w-4 bg-sleep' }]} />
 			</View>
 			<View
+				ref={frame}
 				accessible
 				role="img"
 				aria-label={summary}

@@ -34,7 +34,7 @@ export function useSymptomHistory(from) {
 }
 
 /** A few days as a history, to show while the year is being read. */
-export function useShortHistory(range, enabled) {
-	const { data } = useDays(range.from, range.to, { enabled });
-	return enabled && data ? historyOf({ ...range, days: data.map(factsOf) }) : undefined;
+export function useShortHistory(range) {
+	const { data } = useDays(range.from, range.to, { enabled: useIsFocused() });
+	return data && historyOf({ ...range, days: data.map(factsOf) });
 }

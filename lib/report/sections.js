@@ -58,7 +58,9 @@ export function eachSymptomSection(symptoms, history, scope) {
 	const periods = periodColumns(history, scope);
 	const rowOf = (name, keys) => {
 		const counts = countDays(history, { ...scope, keys });
-		return [[name], ...periodCells(periods, (period) => countDays(history, { ...period, keys }).symptomDays),
+		return [
+			[name],
+			...periodCells(periods, (period) => countDays(history, { ...period, keys }).symptomDays),
 			formatCount(counts.episodes.length),
 			words.lengthText(counts.usualMinutes),
 			words.intensityText(counts.usualIntensity),
