@@ -4,8 +4,11 @@ import { deleteDB, openDB } from 'idb';
 const NAME = 'symptom-trigger-log';
 const TABLE = 'values';
 const PUTS_AT_ONCE = 100;
+const RETRIES_MS = [0, 3_000, 60_000];
 
 let opening;
+// What an erase on a full disk could not store. Reads see it, and the next update stores it.
+let unstored = {};
 
 /** Connects, and makes the database with `firstValues` in it if there is none. */
 function connect(firstValues) {
@@ -47,7 +50,7 @@ async function inTransaction(mode, work) {
 }
 
 const getEach = (table, keys) =>
-	Promise.all(keys.map(async (key) => (await table.get(key)) ?? null));
+	Promise.all(keys.map(async (key) => (await table.get(key)) ?? unstored[key] ?? null));
 
 // Waiting for a batch lets the screen draw, and unlike a timer it keeps the transaction open.
 async function putEach(table, values) {
@@ -71,17 +74,36 @@ export const lastKeys = (prefix, count) =>
 	});
 
 // Reading inside the transaction is what keeps two tabs from overwriting each other.
-export const update = (keys, decide) =>
-	inTransaction('readwrite', async (table) => {
+export async function update(keys, decide) {
+	await inTransaction('readwrite', async (table) => {
+		for (const [key, value] of Object.entries(unstored)) {
+			if ((await table.count(key)) === 0) await table.put(value, key);
+		}
 		await putEach(table, decide(await getEach(table, keys)));
 	});
+	unstored = {};
+}
+
+// Chromium is still reading a database's old files as it deletes it, and so leaves them on the disk
+// until it next deletes one.
+async function releaseOldFiles() {
+	const name = `${NAME}-scratch`;
+	(await openDB(name)).close();
+	await deleteDB(name);
+}
 
 // Emptying the table would need free space, and would leave the text in the browser's files.
 export async function replaceAll(values) {
+	unstored = {};
 	const deleting = deleteDB(NAME);
 	// Asked for at once, so that no other tab gets in between and finds a diary without `values`.
-	const remaking = connect(values).catch(() => {});
+	const remaking = connect(values).catch(() => (unstored = values));
 	await Promise.all([deleting, remaking]);
+	await releaseOldFiles().catch(() => {});
+	// The browser takes a while to count the freed space.
+	if (unstored === values) {
+		for (const wait of RETRIES_MS) setTimeout(() => update([], () => ({})).catch(() => {}), wait);
+	}
 }
 
 /** IndexedDB has a write on the disk before it confirms it, so a browser keeps one copy. */

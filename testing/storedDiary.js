@@ -32,7 +32,9 @@ export async function dumpStore() {
 
 /** Every row that the screens can reach, under the names that a backup uses. */
 export async function readDiary() {
-	const dates = (await store.listKeys()).flatMap((key) => daysUnder(key) ?? []).sort();
+	const dates = Object.keys(await dumpStore())
+		.flatMap((key) => daysUnder(key) ?? [])
+		.sort();
 	const days = dates.length ? await readDays(dates[0], dates.at(-1)) : [];
 	return {
 		entries: days.flatMap((day) => day.entries),

@@ -86,6 +86,19 @@ test('what was removed before the second copy was made stays removed after a rol
 	await expectInEachCopy(AFTER);
 });
 
+test('whichever byte of a key changes in the second copy, mending makes that copy whole', async () => {
+	const days = Object.fromEntries([1, 2, 3, 4, 5, 6, 7].map((day) => [`day ${day}`, 'tea']));
+	for (const key of Object.keys(days)) {
+		for (const find of ['indexOf', 'lastIndexOf']) {
+			await store.replaceAll(days);
+			const spoil = (bytes) => bytes.with(Buffer.from(bytes)[find](key), 'z'.charCodeAt(0));
+			await relaunch(() => changeSecond(spoil));
+			expect(await store.mendCopies()).toEqual({ ...NOTHING_MENDED, isSecondCopyMended: true });
+			await expectInEachCopy(days);
+		}
+	}
+});
+
 describe('mending says', () => {
 	test('nothing when all is well', async () => {
 		await move();

@@ -190,6 +190,7 @@ export const finishComparison = ({ standingAtStart }) =>
 	withCopies(async (current) => {
 		// After any fault on the way, the slices before it prove nothing.
 		if (current !== standingAtStart) return;
+		await second.checkStructure();
 		await commit(current, current.isSecondWhole ? {} : { [WHOLE_SINCE]: `${current.count + 1}` });
 		Object.assign(current, { isMainBehind: false, isSecondWhole: true, areAlike: true });
 	});

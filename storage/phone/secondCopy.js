@@ -52,6 +52,12 @@ export const isDamage = (error) => DAMAGE.test(error.message);
 /** SQLite does not notice a changed byte inside a value. */
 export const isSound = ({ key, text, checksum }) => checksum === checksumOf(key, text);
 
+/** Throws if the file's structure is damaged, which could hide rows without any error. */
+export async function checkStructure() {
+	const [{ integrity_check: result }] = await select('PRAGMA integrity_check(1)');
+	if (result !== 'ok') throw new Error('The database is malformed');
+}
+
 /** A Map from each of these keys that has a row to that row. */
 export async function read(keys) {
 	const rows = await select(`SELECT key, text, checksum FROM texts WHERE ${AMONG_KEYS}`, keys);
