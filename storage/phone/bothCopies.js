@@ -19,7 +19,7 @@ const isDiaryKey = (key) => !COUNTS.includes(key);
 const countIn = (text) => Number(text) || 0;
 const readMainCount = () => countIn(main.read([WRITE_COUNT])[0]);
 
-// `{ count, isMainBehind, isSecondWhole, areAlike }`, or null when the counts have to be read again.
+// `{ count, isMainBehind, isSecondWhole, isStructureSound, areAlike }`, or null until it is read.
 let standing = null;
 let repairs = { recoveredKeys: new Set(), isSecondCopyMended: false };
 
@@ -50,7 +50,6 @@ async function readStanding() {
 function rightText(mainText, row) {
 	if (!row || row.text === mainText) return mainText;
 	if (second.isSound(row)) return row.text;
-	repairs.isSecondCopyMended = true;
 	// The last trace of a day is kept for the user to see, marked so that it is never read as entries.
 	const isLastTrace = mainText === null && row.text !== null && standing?.isMainBehind;
 	return isLastTrace ? `damaged: ${row.text}` : mainText;
@@ -62,8 +61,7 @@ async function compare(keys) {
 		const key = keys[index];
 		const row = rows.get(key);
 		const text = rightText(mainText, row);
-		if (text !== mainText) repairs.recoveredKeys.add(key);
-		return { key, text, isInMain: text === mainText, isInSecond: text === (row?.text ?? null) };
+		return { key, text, row, isInMain: text === mainText };
 	});
 }
 
@@ -72,19 +70,36 @@ async function writeTo(copy, found) {
 }
 
 const missingFromMain = (found) => found.filter(({ isInMain }) => !isInMain);
-const missingFromSecond = (found) => found.filter(({ isInSecond }) => !isInSecond);
+const missingFromSecond = (found) =>
+	found.filter(({ text, row }) => (row ? !second.isSound(row) : text !== null));
+
+function noteRecovered(found) {
+	for (const { key } of missingFromMain(found)) repairs.recoveredKeys.add(key);
+	return found;
+}
+
+// A broken file can give an outdated row, so it is checked before it first overrules the main copy.
+async function compareWarily(keys) {
+	const found = await compare(keys);
+	if (missingFromMain(found).length && !standing.isStructureSound) {
+		await second.checkStructure();
+		standing.isStructureSound = true;
+	}
+	return noteRecovered(found);
+}
 
 function nothingIfDamaged(error) {
 	if (!second.isDamage(error)) throw error;
 	return [];
 }
 
-// The main copy may have lost data too, so whatever can still be read is taken out first.
+// If the main copy has lost data too, whatever can still be read is taken out first.
 async function discardSecondCopy() {
-	const mayHoldMore = standing ? !standing.areAlike : readMainCount() === 0;
+	const mayHoldMore = standing ? standing.isMainBehind : readMainCount() === 0;
 	const keys = mayHoldMore ? await second.listKeys().catch(nothingIfDamaged) : [];
 	for (const key of keys.filter(isDiaryKey)) {
-		await writeTo(main, missingFromMain(await compare([key]).catch(nothingIfDamaged)));
+		const found = await compare([key]).then(noteRecovered, nothingIfDamaged);
+		await writeTo(main, missingFromMain(found));
 	}
 	repairs.isSecondCopyMended = true;
 	standing = null;
@@ -117,7 +132,7 @@ async function reading(fromMain, fromBoth) {
 export const read = (keys) =>
 	reading(
 		() => main.read(keys),
-		async () => (await compare(keys)).map(({ text }) => text),
+		async () => (await compareWarily(keys)).map(({ text }) => text),
 	);
 
 async function listKeysOfBoth() {
@@ -181,9 +196,12 @@ export const startComparison = () =>
 
 export const mend = (keys) =>
 	withCopies(async () => {
-		const found = await compare(keys);
+		const found = await compareWarily(keys);
 		await writeTo(main, missingFromMain(found));
-		await writeTo(second, missingFromSecond(found));
+		const lacking = missingFromSecond(found);
+		await writeTo(second, lacking);
+		// A key with no row at all is just waiting to be copied.
+		if (lacking.some(({ row }) => row)) repairs.isSecondCopyMended = true;
 	});
 
 export const finishComparison = ({ standingAtStart }) =>

@@ -17,6 +17,7 @@ const SETUP = `
 	PRAGMA journal_mode = WAL;
 	PRAGMA synchronous = FULL;
 	PRAGMA fullfsync = ON;
+	PRAGMA secure_delete = ON;
 	CREATE TABLE IF NOT EXISTS texts (key TEXT PRIMARY KEY, text TEXT, checksum INTEGER);`;
 const AMONG_KEYS = 'key IN (SELECT value FROM json_each(?))';
 
