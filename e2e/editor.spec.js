@@ -1,5 +1,5 @@
 import { expect, test } from './fixtures.js';
-import { daysAgo, entry, TODAY, utc, YESTERDAY } from './samples.js';
+import { daysAgo, entry, everyDay, TODAY, utc, YESTERDAY } from './samples.js';
 
 const UNSET = {
 	name: null,
@@ -224,4 +224,19 @@ test('typed names and chips go into one save, and the toast names each dose', as
 	await app.tap(/One more$/);
 	await app.save();
 	await expect(app.text('Saved Sumatriptan 50 mg and Ibuprofen 400 mg')).toBeVisible();
+});
+
+test("a medicine's chip lends the dose for the entry's time, and a correction its own", async ({
+	app,
+}) => {
+	const insulin = (clock, amount) =>
+		everyDay(7, (day) => entry(`${day}T${clock}`, 'medication', 'Insulin', { amount }));
+	const slip = entry(`${TODAY}T08:00`, 'medication', 'Ibuprofen', { amount: '400 mg' });
+	const entries = [...insulin('08:00', '4 units'), ...insulin('22:00', '20 units'), slip];
+	await app.open({ diary: { entries } });
+	await app.tap(app.row('Ibuprofen'));
+	await app.tap('Insulin');
+	await app.expectFields({ Name: 'Insulin', Dose: '4 units' });
+	await app.tap('Ibuprofen');
+	await app.expectFields({ Dose: '400 mg' });
 });
