@@ -3,7 +3,7 @@ import { isExists } from 'date-fns/isExists';
 import { DAY, MINUTE } from '../../../constants/time.js';
 import { atClock, clockOfMinute, utcDayOf } from '../../days.js';
 import { foldText } from '../../text.js';
-import { typedWholeNumber } from '../../typed.js';
+import { plainly } from '../../typed.js';
 import { monthNumber } from './calendarWords.js';
 
 /**
@@ -76,10 +76,7 @@ function timeIn([, hours, minutes = 0, seconds, half, zone, sign, zoneHours = 0,
 const tidied = (text) =>
 	text.length > LONGEST_MOMENT
 		? ''
-		: foldText(text)
-				.replace(/[٠-٩۰-۹०-९]/g, (digit) => typedWholeNumber(digit))
-				.replace(/[\u200e\u200f]/g, '')
-				.trim()
+		: foldText(plainly(text))
 				.replace(/\s+/g, ' ')
 				.replace(/ ?(uhr|hrs)$/, '');
 
