@@ -25,7 +25,7 @@ export function ChoiceRow({ title, detail, value, off, groups, onChange }) {
 			<Tappable
 				aria-label={`${isolated(title)}: ${label}`}
 				aria-expanded={isOpen}
-				className="flex-row items-center gap-1.5 px-4 py-2"
+				className="flex-row gap-1.5 px-4 py-2"
 				onPress={() => setIsOpen(!isOpen)}
 			>
 				<View className="flex-1">
@@ -42,7 +42,9 @@ export function ChoiceRow({ title, detail, value, off, groups, onChange }) {
 					</View>
 					<Text variant="secondary">{detail}</Text>
 				</View>
-				<Icon name={isOpen ? 'chevron-up' : 'chevron-down'} tint="muted" size={16} />
+				<View className="pt-1">
+					<Icon name={isOpen ? 'chevron-up' : 'chevron-down'} tint="muted" size={16} />
+				</View>
 			</Tappable>
 			{isOpen && (
 				<View className="gap-3 px-4 pb-4 pt-1">

@@ -34,7 +34,7 @@ function Waiting({ file }) {
 			<EmptyScreen icon={error ? 'alert-circle-outline' : 'document-outline'} title={file.name}>
 				<View className="self-stretch">
 					{job && <Progress label={job.label} progress={job.progress} />}
-					<ErrorText className="text-center text-base">{error}</ErrorText>
+					<ErrorText className="text-center text-base text-ink">{error}</ErrorText>
 				</View>
 			</EmptyScreen>
 			{error && (

@@ -33,7 +33,7 @@ export function NameChoices({ names }) {
 	const chosen = useImport('choices').names;
 	if (names.length === 0) return null;
 	return (
-		<Section title="Names" detail="Tap a name to give it another category or leave it out.">
+		<Section title="Names" detail="Tap one to move it or leave it out.">
 			<ShortList items={names} first={8} what="names">
 				{({ key, name, category, count }) => (
 					<ChoiceRow

@@ -78,12 +78,12 @@ export function Preview({ file, plan }) {
 							<NotImported plan={plan} />
 						</Summary>
 						{plan.usualName && <DefaultName usualName={plan.usualName} />}
-						<FirstEntries days={additions.firstDays} />
-						<LeftOutRows rows={additions.leftOut} />
 						{plan.highestRating !== null && (
 							<ScaleChoice guessedTop={plan.scaleTop} highestRating={plan.highestRating} />
 						)}
 						{plan.hasUndatedSleep && <NightChoice />}
+						<FirstEntries days={additions.firstDays} />
+						<LeftOutRows rows={additions.leftOut} />
 						<NameChoices names={plan.names} />
 						<ColumnChoices columns={plan.columns} />
 					</>

@@ -29,7 +29,7 @@ export function ScaleChoice({ guessedTop, highestRating }) {
 					<Chip
 						key={top}
 						label={`0–${top}`}
-						aria-label={`0 to ${top}`}
+						className="grow px-2"
 						selected={top === scaleTop}
 						onPress={() => changeChoices({ scaleTop: top })}
 					/>

@@ -11,7 +11,7 @@ export function Section({ title, detail, children }) {
 	return (
 		<View className="gap-1.5">
 			<Heading variant="label">{title}</Heading>
-			{Boolean(detail) && <Text className="text-sm">{detail}</Text>}
+			{Boolean(detail) && <Text variant="secondary">{detail}</Text>}
 			{children}
 		</View>
 	);

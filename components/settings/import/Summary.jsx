@@ -57,6 +57,9 @@ export function Summary({ title, additions, children }) {
 			)}
 			<View className="gap-1 border-t border-line pt-3">
 				<Text variant="secondary">{accountOf(additions)}</Text>
+				{additions.hasLongAttack && (
+					<Text variant="secondary">An attack over 24 hours long counts once for each day.</Text>
+				)}
 				{children}
 			</View>
 		</Card>

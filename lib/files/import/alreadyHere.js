@@ -28,7 +28,7 @@ function isNoteExtended(a, b) {
 }
 
 const exactKey = (entry) =>
-	`${minuteOf(entry)}|${entry.category}|${entry.name}|${entry.amount}|${entry.intensity}|${entry.durationMin}|${entry.bodyArea}|${entry.note}`;
+	`${entry.occurredAt.slice(0, 16)}|${entry.category}|${entry.name}|${entry.amount}|${entry.intensity}|${entry.durationMin}|${entry.bodyArea}|${entry.note}`;
 
 // A file of nothing but one minute must not take quadratic time.
 const MOST_COMPARED = 100;

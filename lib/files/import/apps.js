@@ -60,7 +60,7 @@ function recastBearable({ category = '', name: detail = '', value, notes }) {
 	// The last bracket is a severity or a unit. Earlier ones are part of the name.
 	const [bracket = '', unit] = /\(([^()]*)\)$/.exec(detail) ?? [];
 	const name = detail.slice(0, detail.length - bracket.length).trim();
-	const present = (tags) => tagsIn(tags).filter((tag) => !/ - none$/i.test(tag));
+	const present = (tags) => tagsIn(tags).filter((tag) => !/\s[-–]\snone$/i.test(tag));
 
 	if (kind === 'symptom') return { category: 'symptom', name, severity: value, notes };
 	if (/^med/.test(kind)) return { category: 'medication', name, value, unit, notes };
@@ -73,7 +73,8 @@ function recastBearable({ category = '', name: detail = '', value, notes }) {
 	if (kind === 'sleep quality') return { sleepQuality: value, notes };
 	if (kind === 'sleep') {
 		const clock = String.raw`(\d\d?:\d\d(?:\s?[ap]m)?)`;
-		const [, bedtime, wake] = new RegExp(String.raw`${clock}\s-\s${clock}`, 'i').exec(detail) ?? [];
+		const [, bedtime, wake] =
+			new RegExp(String.raw`${clock}\s[-–]\s${clock}`, 'i').exec(detail) ?? [];
 		return { bedtime, wake, sleepLength: value, notes };
 	}
 	if (kind === 'health measurements') {
@@ -239,6 +240,7 @@ export function castBy(app, columns) {
 	}
 	return columns.map((column) => ({
 		...column,
+		unfitRoles: column.unfitRoles.filter((role) => role !== given.get(column)),
 		role: given.get(column) ?? (app.keeps?.includes(column.role) ? column.role : 'unused'),
 	}));
 }

@@ -10,8 +10,8 @@ import {
 	wholeNumberIn,
 	wordsOf,
 } from './cells.js';
-import { onOneLine } from './excerpt.js';
-import { firstMatch, TIME_UNITS } from './vocabulary.js';
+import { capitalised, onOneLine } from './excerpt.js';
+import { firstMatch, HEADINGS, NAME_WORDS, TIME_UNITS } from './vocabulary.js';
 
 /**
  * @typedef {object} Column
@@ -27,17 +27,20 @@ import { firstMatch, TIME_UNITS } from './vocabulary.js';
  * @property {string[]} samples Its first values
  * @property {boolean} holdsValues Whether its cells rate or tick what the heading names, as against
  *   holding names themselves
+ * @property {string[]} unfitRoles Those that none of its values could have
  * @property {string} role One of `ROLE_GROUPS`, or 'unused'
  */
 
 const SAMPLE_SIZE = 100;
 const LONGEST_HEADING = 200;
-const SCALE = /[\s([]*(?:\b[01] ?(?:-|–|to) ?|out of |\/ ?)([1-9]\d*)[)\]]?$/i;
-const UNIT = /\s*[([]([^()[\]]+)[)\]]$|[ _](mg|mcg|ml|g|cups|glasses)$/i;
+const SCALE = /[\s([]*(?:\b[01] ?(?:[-–/]|to) ?|out of |\/ ?)([1-9]\d*)[)\]]?$/i;
+const UNIT = /\s*[([]([^()[\]]+)[)\]]$|(?<!\d)[ _](mg|mcg|ml|g|cups|glasses)$/i;
+const QUESTION = /[?:]?\s*(\(?\b(y\/n|yes\/no)\)?)?[?:]?$/i;
+const RATING_WORD = / (severity|intensity|level|score|rating)$/i;
 const KNOWN_UNIT = /^(mg|mcg|ug|g|ml|l|oz|iu|cups?|glass(es)?|units?|tablets?|pills?|puffs?)$/;
 
 export const isNumber = (text) => decimalIn(text) !== null || wholeNumberIn(text) !== null;
-const isMark = (text) => isYes(text) || isNo(text);
+export const isMark = (text) => isYes(text) || isNo(text);
 export const isRating = (text) => ratingIn(text) !== null;
 export const isLength = (text) => minutesIn(text) !== null || isNumber(text);
 const isQuantity = (text) =>
@@ -57,6 +60,16 @@ function samplesOf(rows, index) {
 	return samples;
 }
 
+/** What a heading is about: "Pain" for "pain_level" or "How bad is your pain today?". */
+function subjectOf(heading) {
+	const words = wordsOf(heading);
+	const asked = HEADINGS.question.test(words) && NAME_WORDS[firstMatch(NAME_WORDS, words)];
+	const subject = asked
+		? asked.exec(words)[0]
+		: heading.replaceAll('_', ' ').replace(RATING_WORD, '');
+	return capitalised(subject.trim());
+}
+
 function describeColumn({ headings, rows }, table, index) {
 	const heading = onOneLine((headings[index] ?? '').slice(0, LONGEST_HEADING));
 	const label = heading || `Column ${index + 1}`;
@@ -65,14 +78,14 @@ function describeColumn({ headings, rows }, table, index) {
 	const unit = KNOWN_UNIT.test(wordsOf(written ?? '')) ? (bracketed ?? bare) : undefined;
 	const timeUnit = firstMatch(TIME_UNITS, wordsOf(heading));
 	const hasUnit = unit || (bracketed && firstMatch(TIME_UNITS, wordsOf(bracketed)));
-	const name = label.replace(hasUnit ? UNIT : SCALE, '').replace(/[?:]$/, '');
+	const name = label.replace(hasUnit ? UNIT : SCALE, '').replace(QUESTION, '');
 	const samples = samplesOf(rows, index);
 	return {
 		id: `${table}:${index}`,
 		table,
 		index,
 		label,
-		name: name.replaceAll('_', ' ').trim() || label,
+		name: subjectOf(name) || label,
 		words: heading && wordsOf(name),
 		unit,
 		timeUnit,

@@ -3,7 +3,7 @@ import { LIMITS } from '../../../constants/limits.js';
 import { sum, unique } from '../../collections.js';
 import { weekdayNumber } from './calendarWords.js';
 import { decimalIn, ratingIn, wholeNumberIn, wordsOf } from './cells.js';
-import { isLength, isNumber, isRating, isValue, mostly } from './columns.js';
+import { isLength, isMark, isNumber, isRating, isValue, mostly } from './columns.js';
 import { dateCell, momentIn, timeCell } from './moments.js';
 import { isSharedRole, NAMED_CATEGORIES } from './roles.js';
 import {
@@ -102,6 +102,14 @@ function guessContentByValue(columns, { has, free, give, holderOf }) {
 	);
 	// Beside a list of symptoms or foods, a column called "name" is the person's.
 	if (hasLists && holderOf('name')?.words === 'name') give(holderOf('name'), 'unused');
+	// After "Headache?", a column called "Pain level" rates that headache.
+	const [tick, rating, ...others] = columns.filter(({ role }) => role === 'symptom');
+	const ratesTick =
+		rating &&
+		mostly(tick, isMark) &&
+		mostly(rating, isRating) &&
+		!others.some((other) => mostly(other, isRating));
+	if (ratesTick && ['pain', tick.words].includes(wordsOf(rating.name))) give(rating, 'severity');
 	for (const column of free(({ words }) => HEADINGS.description.test(words))) {
 		give(column, has('category') && !has('name') ? 'name' : 'note');
 	}
@@ -142,7 +150,7 @@ function guessContentByValue(columns, { has, free, give, holderOf }) {
 /** In a table about sleep and nothing else, a start and an end are the bedtime and the wake time. */
 function guessSleepSpan(columns, { has, give, holderOf }) {
 	const isAboutSleep =
-		columns.some(({ words }) => HEADINGS.sleep.test(words)) &&
+		(has('sleepQuality') || columns.some(({ words }) => HEADINGS.sleep.test(words))) &&
 		!has('name', 'severity', 'symptom', 'bedtime', 'wake');
 	if (!isAboutSleep) return;
 	const start = holderOf('time') ?? holderOf('date');
@@ -154,6 +162,23 @@ function guessSleepSpan(columns, { has, give, holderOf }) {
 	give(holderOf('date'), 'unused');
 	give(holderOf('endDate'), 'date');
 }
+
+const ROLE_NEEDS = [
+	[['date', 'endDate'], (text) => dateCell(text)?.date || isYearless(text)],
+	[['time', 'end', 'bedtime', 'wake'], timeCell],
+	[['year'], (text) => /^(19|20)?\d\d(\.0)?$/.test(text)],
+	[['month', 'day'], (text) => momentIn(`${text} 1 2000`)],
+	[['steps'], isNumber],
+	[['severity', 'sleepQuality'], isRating],
+	[['duration', 'hours', 'sleepLength'], isLength],
+	[['value'], isValue],
+	[['name', 'category', 'unit'], (text) => !isNumber(text) && !momentIn(text)],
+];
+
+const unfitRoles = ({ samples, role }) =>
+	ROLE_NEEDS.flatMap(([roles, fits]) =>
+		roles.includes(role) || samples.some((text) => fits(text)) ? [] : roles,
+	);
 
 /** The columns of one table, each with its likeliest `role`. */
 export function withGuessedRoles(described) {
@@ -169,5 +194,9 @@ export function withGuessedRoles(described) {
 	guessSleepSpan(columns, cast);
 	guessContentByValue(columns, cast);
 	if (cast.has('bedtime') && cast.has('wake')) cast.give(cast.holderOf('sleepLength'), 'unused');
-	return columns.map((column) => ({ ...column, role: column.role ?? 'unused' }));
+	return columns.map((column) => ({
+		...column,
+		role: column.role ?? 'unused',
+		unfitRoles: unfitRoles(column),
+	}));
 }

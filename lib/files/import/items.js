@@ -1,7 +1,16 @@
 // Finds the things that a row names, and hands each the row's details, still as text.
 import { hasField } from '../../../constants/categories.js';
 import { DiaryError } from '../../errors.js';
-import { isAbsent, isNo, medicineIn, namesIn, withUnit, wordsOf } from './cells.js';
+import {
+	decimalIn,
+	isAbsent,
+	isNo,
+	isYes,
+	medicineIn,
+	namesIn,
+	withUnit,
+	wordsOf,
+} from './cells.js';
 import { onOneLine } from './excerpt.js';
 import { NAMED_CATEGORIES } from './roles.js';
 import { categoryOf, firstMatch, NAME_WORDS } from './vocabulary.js';
@@ -19,6 +28,7 @@ import { categoryOf, firstMatch, NAME_WORDS } from './vocabulary.js';
  * @property {string} [bodyArea]
  * @property {string} [note]
  * @property {boolean} [isSubject] Whether the row as a whole is about it
+ * @property {boolean} [awaitsRating] Whether it is ticked before a severity column: "Headache? Severity"
  * @property {boolean} [isUnnamed] Whether the file gave it no name
  * @property {boolean} [isDenial] Whether it says that there was none, as "No medication" does
  */
@@ -52,11 +62,31 @@ function namedItem(category, about, hasOwnDose) {
 	return { category, name, amount, isDenial: about.isDenial };
 }
 
-function listedItems({ column, text, names, note }, record, { remembered }) {
+function listedItems(
+	{ column, text, names, note },
+	record,
+	{ remembered, tickColumns, severityIndex },
+) {
 	const { role: category, name, top } = column;
 	if (column.holdsValues && !names) {
 		const unit = category === 'activity' ? column.timeUnit : column.unit;
-		return { category, name, value: text, unit, top };
+		const value = text === '1' && tickColumns.includes(column) ? 'yes' : text;
+		if (
+			category === 'medication' &&
+			remembered(medicineIn, name).amount &&
+			(isYes(value) || decimalIn(value) > 0)
+		) {
+			// Under "Sumatriptan 50 mg", a number counts the tablets.
+			return { category, ...remembered(medicineIn, `${isYes(value) ? 1 : value} x ${name}`) };
+		}
+		return {
+			category,
+			name,
+			value,
+			unit,
+			top,
+			awaitsRating: isYes(value) && column.index < severityIndex,
+		};
 	}
 	return (names ?? namesIn(text)).map((written) =>
 		Object.assign(namedItem(category, remembered(aboutName, written), record.amount), { note }),
@@ -81,8 +111,10 @@ function impliedSubjects(record, present, { app, defaultName, isListOfAttacks })
 	if (lacksName && present.length === 0) throw new DiaryError('It has no name');
 	if (category !== 'symptom') return [];
 
-	const listed = present.filter((item) => item.category === 'symptom' && !item.value);
-	if (listed.length && !app.defaultName) return listed;
+	const symptoms = app.defaultName ? [] : present.filter((item) => item.category === 'symptom');
+	const ticked = symptoms.find(({ awaitsRating }) => awaitsRating);
+	const listed = ticked ? [ticked] : symptoms.filter((item) => !item.value);
+	if (listed.length) return listed;
 	const hasLoneDuration =
 		record.duration && !present.some((item) => hasField(item.category, 'durationMin'));
 	const isSymptom =

@@ -15,6 +15,7 @@ import { symptomDays } from './wholeDays.js';
  * @property {{ added: number, here: number, empty: number }} rows How many source rows add something,
  *   are already here, or have nothing to record
  * @property {{ line: number, reason: string, cells: string[] }[]} leftOut The other source rows
+ * @property {boolean} hasLongAttack Whether any is stored as several entries
  */
 
 const PREVIEWED_ROWS = 100;
@@ -41,7 +42,13 @@ function additionsOf(readings, fileEntries, diary) {
 	const stored = readings.some(({ fineMark }) => fineMark) ? diary.entries : [];
 	const [ratedDays, fineDays] = [stored, stored.filter(isFineDayMark)].map(symptomDays);
 
-	const additions = { entries: [], steps: [], rows: { added: 0, here: 0, empty: 0 }, leftOut: [] };
+	const additions = {
+		entries: [],
+		steps: [],
+		rows: { added: 0, here: 0, empty: 0 },
+		leftOut: [],
+		hasLongAttack: false,
+	};
 	for (const { source, problem, day, entries, steps, fineMark, partOf } of readings) {
 		if (problem) {
 			additions.leftOut.push({ line: source.line, cells: source.cells, reason: problem });
@@ -56,6 +63,9 @@ function additionsOf(readings, fileEntries, diary) {
 		const fresh = own.filter((entry) => !here.has(entry));
 		const hasFreshSteps = steps !== undefined && !countedDays.has(day);
 		for (const entry of fresh) additions.entries.push(entry);
+		additions.hasLongAttack ||= fresh.some(
+			(entry) => entry.durationMin && entry.occurredAt !== own[0].occurredAt,
+		);
 		if (hasFreshSteps) additions.steps.push({ date: day, count: steps });
 
 		if (fresh.length || hasFreshSteps || (partOf && !here.has(partOf))) additions.rows.added++;

@@ -11,8 +11,7 @@ const VALUE_MEANS = { symptom: 'severity', activity: 'duration' };
 function intensityOf({ severity, top }, context) {
 	if (severity === undefined || isYes(severity)) return null;
 	if (isNo(severity)) return 0;
-	if (!top) context.noteRating(severity);
-	return readRating(severity, top ?? context.scaleTop, LIMITS.intensity, 'severity');
+	return readRating(severity, context.scaleTopFor(severity, top), LIMITS.intensity, 'severity');
 }
 
 function minutesOf({ duration }) {

@@ -11,7 +11,7 @@ import { itemsOf } from './items.js';
 import { readItem } from './readItem.js';
 import { NAMED_CATEGORIES } from './roles.js';
 import { readRating } from './scales.js';
-import { minutesToEnd, readSleepSpan, readStart } from './times.js';
+import { minutesToEnd, readSleepSpan } from './times.js';
 import { categoryOf } from './vocabulary.js';
 
 /**
@@ -29,17 +29,21 @@ const labelled = (...parts) => parts.filter(Boolean).join(': ');
 
 /**
  * A record with its category as a key. Under one that takes no name, its cells move to the roles
- * that they have there. A category that the diary lacks, such as "Weather", makes a note.
+ * that they have there. A category that the diary lacks, such as "Weather", makes a note unless the
+ * person gives it another.
  */
-function underCategory(record, { app, remembered }) {
+function underCategory(record, { app, remembered, applyNameChoice }) {
 	if (!record.category) return record;
-	const category = remembered(categoryOf, record.category);
+	const known = remembered(categoryOf, record.category);
+	const kind = { category: known ?? 'note', name: record.category };
+	if (!known && !applyNameChoice(kind)) return { names: [], lists: [], notes: [] };
+	const { category } = kind;
 	if (NAMED_CATEGORIES.includes(category)) return Object.assign(record, { category });
 
 	const { name, value, amount, ...rest } = record;
 	if (category === 'steps') return { ...rest, category, steps: record.steps ?? amount ?? value };
 	if (category !== 'sleep') {
-		const line = labelled(!category && record.category, name, value);
+		const line = labelled(!known && record.category, name, value);
 		return { ...rest, category: 'note', amount, notes: [line, ...record.notes] };
 	}
 	const { duration, end, sleepLength = duration ?? value ?? amount, ...night } = rest;
@@ -105,9 +109,8 @@ function refuseFuture(start, latest, { now, today }) {
 }
 
 /** @returns {Reading} */
-export function readRow(written, context) {
+export function readRow(written, start, context) {
 	const record = underCategory(written, context);
-	const start = readStart(record, context);
 	if ((record.end || record.endDate) && !record.duration) {
 		const minutes = minutesToEnd(record, start, context);
 		record.duration = minutes && `${minutes} min`;

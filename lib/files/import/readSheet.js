@@ -1,17 +1,18 @@
 // Reads every row of a sheet under the person's choices.
 import { CATEGORIES } from '../../../constants/categories.js';
 import { LIMITS } from '../../../constants/limits.js';
-import { dayOf, shiftDay } from '../../days.js';
+import { sum, unique } from '../../collections.js';
+import { dayOf } from '../../days.js';
 import { nameKey } from '../../diary/names.js';
 import { DiaryError } from '../../errors.js';
 import { inSlices } from '../../slices.js';
-import { decimalIn } from './cells.js';
+import { formatCount } from '../../words.js';
+import { ratingIn } from './cells.js';
 import { settleDateOrder } from './dateOrder.js';
-import { dateCell } from './moments.js';
 import { readRow } from './readRow.js';
 import { recordReader } from './records.js';
-import { ROLE_GROUPS } from './roles.js';
-import { likelyTop } from './scales.js';
+import { likelySeverityTop, tableFacts } from './tableFacts.js';
+import { readStart } from './times.js';
 import { settleDays } from './wholeDays.js';
 
 /**
@@ -27,34 +28,6 @@ import { settleDays } from './wholeDays.js';
 
 const ROWS_PER_SLICE = 2500;
 const LONGEST_CELL = 100_000;
-const QUALITY_TOPS = [LIMITS.sleepQuality, 10, 100];
-const WITHOUT_SUBJECT = [...Object.keys(ROLE_GROUPS.When), 'unused'];
-const ABOUT_AN_ATTACK = ['end', 'endDate', 'duration', 'hours', 'bodyArea'];
-
-const withRoles = (columns, ...roles) => columns.filter(({ role }) => roles.includes(role));
-
-const ratingsIn = (columns) => columns.flatMap(({ samples }) => samples.map(decimalIn));
-
-/** What reading a row needs to know about its table as a whole. */
-function tableFacts(columns) {
-	const has = (...roles) => withRoles(columns, ...roles).length > 0;
-	const hasOnly = (...roles) =>
-		withRoles(columns, ...WITHOUT_SUBJECT, ...roles).length === columns.length;
-	const [date] = withRoles(columns, 'date');
-	const quality = withRoles(columns, 'sleepQuality');
-	const isDose = withRoles(columns, 'amount').some(({ words }) => words.startsWith('dos'));
-	const isBareMidnight = (moment) => !moment?.time && moment?.offset === undefined;
-	return {
-		// Each row of such a table is an attack, even one with nothing but its date.
-		isListOfAttacks:
-			columns.every(({ role }) => role in ROLE_GROUPS.When) ||
-			(has(...ABOUT_AN_ATTACK) && hasOnly(...ABOUT_AN_ATTACK, 'note', 'remark')),
-		// A spreadsheet adds 00:00 to dates that have no time.
-		midnightIsBlank: date?.samples.map(dateCell).every(isBareMidnight),
-		qualityTop: quality[0]?.top ?? likelyTop(ratingsIn(quality), QUALITY_TOPS),
-		usualCategory: has('amount') && !has('severity') ? (isDose ? 'medication' : 'food') : 'symptom',
-	};
-}
 
 /** Names and categories repeat all through a file, so each is worked out once. */
 function memory() {
@@ -68,6 +41,72 @@ function memory() {
 
 const keyOfName = (name) => nameKey(name.slice(0, LIMITS.nameLength));
 
+/** The person's `choices` as the row readers apply them, and what they have `seen` while doing so. */
+function applying(choices, app, columns) {
+	const remembered = memory();
+	const usualName = app.defaultName ?? CATEGORIES.symptom.defaultName;
+	const likelyTop = app.scaleTop ?? likelySeverityTop(columns);
+	const scaleTop = choices.scaleTop ?? likelyTop;
+	const seen = {
+		names: new Map(),
+		scaleTop,
+		highestRating: null,
+		usualName: null,
+		hasUndatedSleep: false,
+	};
+	return {
+		seen,
+		remembered,
+		defaultName: choices.defaultName?.trim() || usualName,
+		isNightAfter() {
+			seen.hasUndatedSleep = !app.name;
+			return choices.night === 'after';
+		},
+		/** The top of the scale that a rating is on. A column may have a different `ownTop`. */
+		scaleTopFor(rating, ownTop = likelyTop) {
+			if (ownTop !== likelyTop) return ownTop;
+			const { value, top } = remembered(ratingIn, rating) ?? {};
+			if (value >= 0 && !top) seen.highestRating = Math.max(seen.highestRating, value);
+			return scaleTop;
+		},
+		/** Gives an item the category chosen for its name. False if it is to be left out. */
+		applyNameChoice(item) {
+			const { category, name } = item;
+			const key = item.isUnnamed ? 'unnamed' : `${category}:${remembered(keyOfName, name)}`;
+			if (item.isUnnamed) seen.usualName = usualName;
+			const known = seen.names.get(key) ?? { key, name, category, count: 0 };
+			if (known.count++ === 0) seen.names.set(key, known);
+			item.category = choices.names?.[known.key] ?? category;
+			return item.category !== 'none';
+		},
+	};
+}
+
+/** Makes the function that reads a table's rows, in order. */
+function rowReader(columns, shared) {
+	if (columns.every(({ role }) => role === 'unused')) return (source) => ({ source, entries: [] });
+	const context = { ...shared, ...tableFacts(columns), previousInstant: undefined };
+	const recordOf = recordReader(columns, shared.app);
+
+	return (source) => {
+		let start;
+		try {
+			if (source.cells.some((cell) => cell.length > LONGEST_CELL)) {
+				throw new DiaryError(
+					`One of its cells has more than ${formatCount(LONGEST_CELL)} characters`,
+				);
+			}
+			const record = recordOf(source.cells);
+			start = readStart(record, context);
+			context.previousInstant = start.isTimed ? start.instant : undefined;
+			return Object.assign(readRow(record, start, context), { source, ignored: record.ignored });
+		} catch (error) {
+			if (!(error instanceof DiaryError)) throw error;
+			return { source, day: start?.day, entries: [], problem: error.message };
+		}
+	};
+}
+
 /**
  * @param {import('./sheet.js').Sheet} sheet
  * @param {Choices} choices
@@ -75,83 +114,17 @@ const keyOfName = (name) => nameKey(name.slice(0, LIMITS.nameLength));
  *   that leaves it out. They are null while `dateQuestion` is unanswered. The rest is for the preview.
  */
 export async function readSheet({ app, tables: found }, choices, now, onProgress) {
-	const tables = found.map(({ rows, columns }) => ({
-		rows,
-		columns: columns.map((column) => ({
-			...column,
-			role: choices.roles?.[column.id] ?? column.role,
-		})),
-	}));
+	const chosen = (column) => ({ ...column, role: choices.roles?.[column.id] ?? column.role });
+	const tables = found.map(({ rows, columns }) => ({ rows, columns: columns.map(chosen) }));
 	const columns = tables.flatMap((table) => table.columns);
 	const { order = choices.dateOrder, question: dateQuestion } = settleDateOrder(tables);
 	if (dateQuestion && !order) return { columns, dateQuestion, readings: null };
 
-	const rated = withRoles(columns, 'severity', 'symptom').filter(({ top }) => !top);
-	const scaleTop =
-		choices.scaleTop ??
-		app.scaleTop ??
-		withRoles(columns, 'severity', 'value')[0]?.top ??
-		likelyTop(ratingsIn(rated), [LIMITS.intensity, 100]);
-	const usualName = app.defaultName ?? CATEGORIES.symptom.defaultName;
-	const names = new Map();
-	const ignored = new Set();
-	const seen = { highestRating: null, usualName: null, hasUndatedSleep: false };
-
-	const remembered = memory();
-	const shared = {
-		app,
-		order,
-		now,
-		today: dayOf(now),
-		yesterday: shiftDay(dayOf(now), -1),
-		scaleTop,
-		defaultName: choices.defaultName?.trim() || usualName,
-		remembered,
-		askNight() {
-			seen.hasUndatedSleep = true;
-			return choices.night;
-		},
-		noteRating(text) {
-			const rating = decimalIn(text);
-			if (rating !== null) seen.highestRating = Math.max(seen.highestRating, rating);
-		},
-		/** Gives an item the category chosen for its name. False if it is to be left out. */
-		applyNameChoice(item) {
-			const { category, name } = item;
-			const key = item.isUnnamed ? 'unnamed' : `${category}:${remembered(keyOfName, name)}`;
-			if (item.isUnnamed) seen.usualName = usualName;
-			if (!names.has(key)) names.set(key, { key, name, category, count: 0 });
-			names.get(key).count++;
-			const chosen = choices.names?.[key];
-			item.category = chosen ?? category;
-			return chosen !== 'none';
-		},
-	};
-
+	const { seen, ...applied } = applying(choices, app, columns);
 	const readings = [];
-	const rowCount = tables.reduce((count, { rows }) => count + rows.length, 0);
+	const rowCount = sum(tables.map(({ rows }) => rows.length));
 	for (const table of tables) {
-		const context = { ...shared, ...tableFacts(table.columns), previousInstant: undefined };
-		const recordOf = recordReader(table.columns, app);
-		const isUsed = table.columns.some(({ role }) => role !== 'unused');
-
-		function read(source) {
-			if (!isUsed) return { source, entries: [] };
-			try {
-				if (source.cells.some((cell) => cell.length > LONGEST_CELL)) {
-					throw new DiaryError('One of its cells has more than 100,000 characters');
-				}
-				const record = recordOf(source.cells);
-				if (record.ignored) ignored.add(record.ignored);
-				const reading = readRow(record, context);
-				context.previousInstant = record.time ? reading.instant : undefined;
-				reading.source = source;
-				return reading;
-			} catch (error) {
-				if (!(error instanceof DiaryError)) throw error;
-				return { source, entries: [], problem: error.message };
-			}
-		}
+		const read = rowReader(table.columns, { ...applied, app, order, now, today: dayOf(now) });
 		await inSlices(table.rows, ROWS_PER_SLICE, (rows) => {
 			readings.push(...rows.map(read));
 			onProgress?.(readings.length / rowCount);
@@ -159,12 +132,11 @@ export async function readSheet({ app, tables: found }, choices, now, onProgress
 	}
 	settleDays(readings);
 	return {
+		...seen,
 		columns,
 		dateQuestion,
 		readings,
-		scaleTop,
-		names: [...names.values()].sort((a, b) => b.count - a.count),
-		ignored: [...ignored],
-		...seen,
+		names: [...seen.names.values()].sort((a, b) => b.count - a.count),
+		ignored: unique(readings.map(({ ignored }) => ignored)).filter(Boolean),
 	};
 }

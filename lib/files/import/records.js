@@ -1,7 +1,8 @@
 // Sorts each row's cells by their columns' roles, still as text.
 import { monthNumber } from './calendarWords.js';
 import { isBlank, isNone, wholeNumberIn, withUnit, wordsOf } from './cells.js';
-import { dateCell } from './moments.js';
+import { capitalised } from './excerpt.js';
+import { dateCell, timeCell } from './moments.js';
 import { NAMED_CATEGORIES } from './roles.js';
 import { TOTALS } from './vocabulary.js';
 
@@ -25,17 +26,21 @@ const cleaned = (text) =>
 	/[^ -~]/.test(text)
 		? text
 				.replace(INVISIBLE, '')
+				.replaceAll('\u00a0', ' ')
 				.replace(/\r\r?\n|\r/g, '\n')
 				.trim()
 		: text;
 
-const capitalised = (text) => text[0].toUpperCase() + text.slice(1);
+// "On waking" or "still going" is worth keeping, and no reason to lose the row.
+const isTimeInWords = (role, text) =>
+	(role === 'time' || role === 'end') && !/\d/.test(text) && !timeCell(text);
 
 function place(record, column, text) {
 	const { role, timeUnit } = column;
 	if (NAMED_CATEGORIES.includes(role)) record.lists.push({ column, text });
 	else if (role === 'note') record.notes.push(text);
-	else if (role === 'remark') record.notes.push(`${capitalised(column.label)}: ${text}`);
+	else if (role === 'remark' || isTimeInWords(role, text))
+		record.notes.push(`${capitalised(column.label.toLowerCase())}: ${text}`);
 	else if (role === 'duration') record.duration = withUnit(text, timeUnit !== 'h' && timeUnit);
 	else if (role === 'hours') record.duration = withUnit(text, 'h');
 	else if (role === 'sleepLength') record.sleepLength = withUnit(text, timeUnit);
@@ -51,20 +56,24 @@ function wholeDate({ date, year, month, day }) {
 }
 
 /**
- * Makes the function that reads a table's rows, which must be given them in order: a blank date, or
- * part of one, means "as above".
+ * Makes the function that reads a table's rows, which must be given them in order: where people
+ * type, a blank date or part of one means "as above".
  * @returns {(cells: string[]) => Record}
  */
 export function recordReader(columns, app) {
 	const dateColumns = columns.filter(({ role }) => DATE_PARTS.includes(role));
-	const others = columns.filter(({ role }) => role !== 'unused' && !DATE_PARTS.includes(role));
+	// Free text goes last in a note, after the lines with headings.
+	const others = columns
+		.filter(({ role }) => role !== 'unused' && !DATE_PARTS.includes(role))
+		.sort((a, b) => (a.role === 'note') - (b.role === 'note'));
+	const fillsDown = !app.name || app.isExact;
 	const above = {};
 
 	return (cells) => {
 		let isDated = false;
 		for (const { index, role } of dateColumns) {
-			if (DITTO.test(cells[index] ?? '')) continue;
-			above[role] = cleaned(cells[index]);
+			if (fillsDown && DITTO.test(cells[index] ?? '')) continue;
+			above[role] = cleaned(cells[index] ?? '');
 			isDated = true;
 		}
 		const total = !isDated && cells.find((cell) => cell && TOTALS.test(wordsOf(cell)));

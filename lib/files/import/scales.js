@@ -5,8 +5,6 @@ import { ratingIn, refuse } from './cells.js';
 export const SEVERITY_TOPS = [3, 4, 5, 10, 100];
 
 const LONGEST_LISTED_SCALE = 5;
-// Fewer ratings than this above a scale's top are slips, and their rows are left out.
-const STRAY_SHARE = 1 / 3;
 
 /** A rating on a scale to `newTop`. Anything above 0 stays above 0. */
 const rescaled = (value, top, newTop) => value && Math.max(1, Math.round((value * newTop) / top));
@@ -16,15 +14,6 @@ export function readRating(text, scaleTop, newTop, what) {
 	const { value, top = scaleTop } = ratingIn(text) ?? refuse(text, `is not a ${what}`);
 	if (value < 0 || value > top) refuse(text, `is outside the ${what} scale of 0 to ${top}`);
 	return rescaled(value, top, newTop);
-}
-
-/** The lowest of `tops` that holds nearly all of the ratings above 0. */
-export function likelyTop(ratings, tops) {
-	const felt = ratings.filter((rating) => rating > 0);
-	const holds = (top) =>
-		felt.filter((rating) => rating > top).length <=
-		Math.max(felt.length * STRAY_SHARE, +(felt.length > 1));
-	return tops.find(holds) ?? tops[0];
 }
 
 /** Severities `from` a scale, and what they come `to` out of 10. */

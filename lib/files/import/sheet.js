@@ -5,7 +5,7 @@ import { decodeText } from '../decodeText.js';
 import { castBy, recogniseApp } from './apps.js';
 import { columnsOf } from './columns.js';
 import { withGuessedRoles } from './guess.js';
-import { dateCell } from './moments.js';
+import { dateCell, momentIn } from './moments.js';
 import { findTables } from './tables.js';
 
 /**
@@ -51,7 +51,13 @@ async function textOf(file) {
 
 // A column of years may be the start of a date that the person can piece together.
 const mayHoldDates = ({ samples }) =>
-	samples.some((text) => dateCell(text)?.date) || /^(19|20)\d\d$/.test(samples[0]);
+	samples.some((text) => dateCell(text)?.date) || /^(19|20)\d\d(\.0)?$/.test(samples[0]);
+
+const isOnItsSide = ({ columns }) =>
+	columns.filter(
+		({ samples }) =>
+			samples.length > 1 && samples.findLastIndex((text) => momentIn(text)?.date) === 0,
+	).length > 2 && columns.every(({ words }) => !words);
 
 /**
  * @param {{ size: number, bytes: () => Promise<Uint8Array> }} file
@@ -77,6 +83,12 @@ export async function openSheet(file) {
 	if (!tables.some(({ columns }) => columns.some(mayHoldDates))) {
 		throw new DiaryError(
 			'No dates were found in this file. Give it a row for each day or event and a column of dates with their year, such as 2026-03-14, then save it as CSV again.',
+		);
+	}
+
+	if (tables.every(isOnItsSide)) {
+		throw new DiaryError(
+			'The dates in this file run along a row. Copy the table into a new sheet with “Paste special, Transpose”, and save that as CSV.',
 		);
 	}
 

@@ -43,7 +43,9 @@ const cellsOf = (text, delimiter) =>
 		.data;
 
 const hasDate = (cells) => cells.some((cell) => momentIn(cell)?.date);
-const hasDateHeading = (cells) => cells.some((cell) => HEADINGS.when.test(wordsOf(cell)));
+const mentionsDate = (cells) => cells.some((cell) => HEADINGS.when.test(wordsOf(cell)));
+const isDateHeading = (cell) =>
+	[HEADINGS.day, HEADINGS.time].some((words) => words.test(wordsOf(cell)));
 const filledCount = (cells) => cells.filter(Boolean).length;
 
 function best(items, score) {
@@ -70,7 +72,7 @@ function rowsOf(text) {
 	let [line, followsGap] = [1, false];
 	for (const written of all) {
 		const cells = written.map((cell) => cell.trim());
-		const isComment = COMMENT.test(cells[0]) && !(cells[1] && hasDateHeading(cells.slice(0, 1)));
+		const isComment = COMMENT.test(cells[0]) && !(cells[1] && mentionsDate(cells.slice(0, 1)));
 		const isEmpty = isComment || !cells.some(Boolean);
 		if (!isEmpty) rows.push({ line, cells, followsGap });
 		followsGap = isEmpty;
@@ -86,7 +88,7 @@ const holdsValue = ({ cells }) =>
 /** Whether all that a table has so far is details such as "Exported,2026-03-01". */
 const isPreamble = ({ headings, rows }) =>
 	rows.length <= LONGEST_PREAMBLE &&
-	!(filledCount(headings) > 2 || hasDateHeading(headings)) &&
+	!(filledCount(headings) > 2 || mentionsDate(headings)) &&
 	rows.every(({ cells }) => filledCount(cells) <= 2 && !momentIn(cells[0]));
 
 /** Which of the rows of words between `table` and the row `next` heads a new table, if any does. */
@@ -99,13 +101,13 @@ function headerAmong(wordRows, table, next) {
 	const header = best(wordRows.slice(gap), ({ cells }, index) => {
 		const filled = filledCount(cells);
 		// Of titles, the last is nearest to being a heading. Of full rows, the last may be units.
-		return filled > 1 ? filled + (hasDateHeading(cells) ? width : 0) : index / wordRows.length;
+		return filled > 1 ? filled + (mentionsDate(cells) ? width : 0) : index / wordRows.length;
 	});
 	if (filledCount(header.cells) === 1 && width > 1) {
 		// A title alone starts a table only over rows that cannot belong to the one above.
 		return isNewShape && !hasDate(next.cells) ? { ...header, cells: [] } : undefined;
 	}
-	return isFirst || isNewShape || hasDateHeading(header.cells.slice(0, 2)) ? header : undefined;
+	return isFirst || isNewShape || header.cells.some(isDateHeading) ? header : undefined;
 }
 
 /** @returns {{ headings: string[], rows: SourceRow[] }[]} `headings` is empty where there are none. */

@@ -114,7 +114,7 @@ function spanOf(record, start, context) {
 	const [hasBed, hasWake] = [bed.time !== undefined, wake.time !== undefined];
 	const isUndated = !bed.day && !wake.day && !context.app.isExact && !record.isDatedByBedtime;
 	const isNightAfter = isUndated
-		? context.askNight() === 'after'
+		? context.isNightAfter()
 		: record.isDatedByBedtime && bed.time >= wake.time;
 	const wakeDay = wake.day ?? (isNightAfter ? shiftDay(start.day, 1) : start.day);
 	if (hasBed && hasWake) return spanBetween(bed, wake, wakeDay);

@@ -11,10 +11,12 @@ export const CATEGORY_WORDS = {
 		'beschwerden?|symptomes?|symptomen|sintom[aio]s?|klachten?',
 	),
 	food: oneOf(
-		'foods?( eaten| items?| name| diary)?|meals?|ate|eaten|diet|nutrition',
+		'foods?( eaten| items?| name| diary)?|meals?|(what .*)?(ate|eat|eaten)|diet|nutrition',
 		'breakfast|lunch|dinner|supper|snacks?|essen|mahlzeit(en)?|repas|aliment(o?s?)|comidas?|cibo|eten',
 	),
-	drink: oneOf('drinks?|beverages?|getranke?|boissons?|bebidas?|bevand[ae]|drinken'),
+	drink: oneOf(
+		'(what .*)?(drinks?|drank)|beverages?|getranke?|boissons?|bebidas?|bevand[ae]|drinken',
+	),
 	medication: oneOf(
 		'(medications?|medicines?|meds?|drugs?|pills?|supplements?|painkillers?)( taken| used| name)?',
 		'medikamente?|medicament(o?s?)|medicacion|farmac[oi]|medicatie|medicijn(en)?',
@@ -73,6 +75,7 @@ export const HEADINGS = {
 		'(uhr|start)?zeit|beginn|heure( de debut)?|debut|hora( de inicio)?|inicio|ora|inizio|tijd',
 	),
 
+	question: /^(how|did|do|have|had|any|rate|was|were) /,
 	timeUnit: oneOf('mins?|minutes|hrs|hours'),
 	year: oneOf('year|yr|jahr|annee|ano|anno|jaar'),
 	month: oneOf('month|monat|mois|mes|mese|maand'),
@@ -95,7 +98,7 @@ export const HEADINGS = {
 	description: oneOf('description|details?|text|entry|beschreibung|descripcion'),
 	category: oneOf('(entry |event )?(category|type|kind)|kategorie|art|categorie|categoria|tipo'),
 	severity: oneOf(
-		'((pain|symptom|max|peak) )?(severity|intensity|level|score|rating|scale|strength)',
+		'((pain|symptom|max|peak) )?(severity|intensity|level|score|rating|scale|strength)|how (bad|strong|severe)( (is|was) it)?',
 		'(schmerz)?starke|intensitat|intensite|intensidade?|intensita|intensiteit|gravite|ernst',
 	),
 	value: oneOf('value|rating amount|wert|valeur|valore?'),
@@ -103,11 +106,13 @@ export const HEADINGS = {
 	amount: oneOf('(amount|dose|dosage|quantity|qty|portion)( \\w+)?|menge|dosis|quantite|cantidad'),
 	unit: oneOf('units?|einheit|unite|unidad'),
 	bodyArea: oneOf(
-		'(body |pain )?(area|location|site|side|part|region)|where',
+		'(body |pain )?(area|location|site|side|part|region)|where( .*)?',
 		'ort|seite|stelle|zon[ae]|localisation|cote|lado|plaats',
 	),
 	// Triggers that a person guessed exist only on bad days, so as entries they would fake a pattern.
-	remark: holding('triggers?|causes?|mood|feelings?|relief|ausloser|stimmung|declencheurs?|humeur'),
+	remark: holding(
+		'triggers?|causes?|mood|stress|energy|feelings?|relief|ausloser|stimmung|declencheurs?|humeur',
+	),
 	measurement: holding(
 		'id|index|no|nr|number|count|row ?(names?)?|unnamed|week(day)?|day|cycle|age|total|average|mood',
 		'energy|happiness|quality|score|sleep|temp(erature)?|weather|humidity|pressure|rain|wind|uv|weight',

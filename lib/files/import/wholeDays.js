@@ -16,6 +16,8 @@ export const symptomDays = (entries) =>
 function markFineDays(readings) {
 	const fine = readings.filter(({ isFine }) => isFine);
 	const taken = symptomDays(fine.length ? entriesOf(readings) : []);
+	// A row that was left out may have held a symptom.
+	for (const { problem, day } of readings) if (problem) taken.add(day);
 	for (const reading of fine) {
 		if (taken.has(dayOf(reading.instant))) continue;
 		taken.add(dayOf(reading.instant));

@@ -32,7 +32,7 @@ test('Bearable: quarters of the day, units in brackets, and quality in a row of 
 
 test('Migraine Buddy: guessed triggers stay in the note, and the place stays out', async () => {
 	expect(await resultOf(MIGRAINE_BUDDY)).toEqual([
-		'2026-08-19 22:10 symptom | Migraine | 9/10 | 110 min | Right Eye | Potential Triggers: Heat, Red wine',
+		'2026-08-19 22:10 symptom | Migraine | 9/10 | 110 min | Right Eye | Potential triggers: Heat, Red wine',
 		'2026-08-19 22:10 symptom | Vomiting',
 		'2026-08-19 22:10 symptom | Aura',
 		'2026-08-19 22:10 medication | Naproxen | 2 x 250 mg | Helpful Medication',

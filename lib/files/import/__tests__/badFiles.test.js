@@ -73,6 +73,7 @@ test.each([
 	['an empty file', '\ufeff\n', /empty/],
 	['a file with no dates', 'Food,Rating\nRice,4', /No dates were found/],
 	['dates with no year', 'Date,Pain\n14 March,4', /with their year/],
+	['a table on its side', 'Day,2026-03-14,2026-03-15,2026-03-16\nGout,4,0,2', /Transpose/],
 	['headings alone', 'Date,Pain', /No dates were found/],
 ])('%s is refused with its cause', async (_, content, message) => {
 	await expect(planOf(content)).rejects.toThrow(message);

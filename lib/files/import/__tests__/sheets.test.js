@@ -37,6 +37,17 @@ describe('a row for each event', () => {
 			'Date,Level,Duration\n2026-03-14,4,all day',
 			['12:00 symptom | Pain | 4/10 | Duration: all day'],
 		],
+		['Date,Headache? (Y/N),Severity\n2026-03-14,Y,6', ['12:00 symptom | Headache | 6/10']],
+		[
+			'Date,Migraine,Pain level,Nausea\n2026-03-14,yes,6,yes',
+			['12:00 symptom | Migraine | 6/10', '12:00 symptom | Nausea'],
+		],
+		['Date,Time,Level\n2026-03-14,on waking,6', ['12:00 symptom | Pain | 6/10 | Time: on waking']],
+		['Date,How bad is your nausea today?\n2026-03-14,6', ['12:00 symptom | Nausea | 6/10']],
+		['Date,Naproxen 250 mg\n2026-03-14,2', ['12:00 medication | Naproxen | 2 x 250 mg']],
+		['Date,Gout severity\n2026-03-14,6', ['12:00 symptom | Gout | 6/10']],
+		['Date,Pain\n2026-03-14,65', ['12:00 symptom | Pain | 7/10']],
+		['Year,Month,Day,Pain\n2026.0,3.0,14.0,6.0', ['12:00 symptom | Pain | 6/10']],
 		['Date,Symptom,Severity\n2026-03-14,Gout,Severe', ['12:00 symptom | Gout | 8/10']],
 		['Date,Symptom,Severity (1-5)\n2026-03-14,Gout,3', ['12:00 symptom | Gout | 6/10']],
 		['Date,Symptom,Severity\n2026-03-14,Gout,1/4', ['12:00 symptom | Gout | 3/10']],
@@ -87,6 +98,19 @@ describe('a row for each day', () => {
 		]);
 	});
 
+	test('columns of nothing but 0 and 1 are ticks', async () => {
+		const file = 'Date,Migraine,Nausea\n2026-03-14,1,0\n2026-03-15,0,0';
+		expect(await resultOf(file)).toEqual([
+			'2026-03-14 12:00 symptom | Migraine',
+			'2026-03-15 12:00 symptom | No symptoms | 0/10',
+		]);
+	});
+
+	test('a day with a row left out is not a day with no symptoms', async () => {
+		const file = 'Date,Symptom,Level\n2026-03-14,Gout,0\n2026-03-14,Cramp,12';
+		expect(await resultOf(file)).toEqual(['line 3: “12” is outside the severity scale of 0 to 10']);
+	});
+
 	test('a day that an attack reaches is not a day with no symptoms', async () => {
 		const file = 'Date,Time,Level,Duration\n2026-03-14,22:00,5,6 h\n2026-03-15,,0,';
 		expect(await resultOf(file)).toEqual(['2026-03-14 22:00 symptom | Pain | 5/10 | 360 min']);
@@ -121,6 +145,25 @@ describe('choices', () => {
 		expect(await resultOf(file, { roles: { '0:1': 'drink' }, scaleTop: 5 })).toEqual([
 			'2026-03-14 12:00 drink | Kahvi | 2',
 			'2026-03-14 12:00 symptom | Särky | 6/10',
+		]);
+	});
+
+	test('a scale in a heading can be changed too', async () => {
+		expect(await resultOf('Date,Pain (0-5)\n2026-03-14,3', { scaleTop: 10 })).toEqual([
+			'2026-03-14 12:00 symptom | Pain | 3/10',
+		]);
+	});
+
+	test('a category in an unknown language is a note until it is given another', async () => {
+		const kinds =
+			'Date,Laji,Name\n2026-03-14,Ruoka,Puuro\n2026-03-14,Sää,Sade\n2026-03-14,Muu,Sauna';
+		const choices = {
+			roles: { '0:1': 'category' },
+			names: { 'note:ruoka': 'food', 'note:muu': 'none' },
+		};
+		expect(await resultOf(kinds, choices)).toEqual([
+			'2026-03-14 12:00 food | Puuro',
+			'2026-03-14 12:00 note | Sää: Sade',
 		]);
 	});
 
