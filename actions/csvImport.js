@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { createStore } from 'zustand';
 import { pickFile } from '@/device/files';
 import { DiaryError } from '@/lib/errors';
+import { openImport } from '@/storage/csvImport';
 import { appState } from './appState';
 import { attempt } from './attempt';
 import { dismissNotice, reportingFailure } from './notices';
@@ -30,6 +31,7 @@ export const importState = createStore(() => ({ ...NO_FILE, undoable: [] }));
 const { getState, setState } = importState;
 
 let latestJob = null;
+let replanning;
 
 appState.subscribe(({ erasedAt }, before) => {
 	if (erasedAt === before.erasedAt) return;
@@ -65,7 +67,6 @@ export const chooseCsv = reportingFailure(async () => {
 	setState({ ...NO_FILE, file: { name: picked.name } });
 	showImport();
 	async function open(onProgress) {
-		const { openImport } = await import('@/storage/csvImport');
 		const file = { name: picked.name, ...(await openImport(picked)) };
 		return { file, plan: await file.plan({}, onProgress) };
 	}
@@ -73,20 +74,22 @@ export const chooseCsv = reportingFailure(async () => {
 });
 
 /** @param {import('@/lib/files/import/readSheet').Choices} changes */
-export async function changeChoices(changes) {
+export function changeChoices(changes) {
 	if (isWriting()) return;
 	const { file } = getState();
 	const choices = { ...getState().choices, ...changes };
 	setState({ choices });
 	const replan = async (onProgress) => ({ plan: await file.plan(choices, onProgress) });
-	await runJob({ label: 'Reading' }, replan, READ_FAILED);
+	replanning = runJob({ label: 'Reading' }, replan, READ_FAILED);
 }
 
 const undoableWithout = (file) => getState().undoable.filter((other) => other !== file);
 
 export async function runImport() {
+	// A change made just before the tap may raise a question.
+	await replanning;
 	const { file, choices, plan } = getState();
-	if (isWriting() || !plan) return;
+	if (isWriting() || !plan?.additions) return;
 	async function write(onProgress) {
 		const { additions } = await file.run(choices, onProgress).finally(() => {
 			// What a stopped import did add can be undone too.

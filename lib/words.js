@@ -16,3 +16,5 @@ export const countOf = (count, one, many = `${one}s`) =>
 
 export const listOf = (words) =>
 	words.length < 2 ? words.join('') : `${words.slice(0, -1).join(', ')} and ${words.at(-1)}`;
+
+export const capitalised = (text) => text.charAt(0).toUpperCase() + text.slice(1);

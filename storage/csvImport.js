@@ -1,4 +1,4 @@
-// The importer's way into the store. It is loaded only once a file has been chosen.
+// The importer's way into the store.
 import { groupBy, sum } from '@/lib/collections';
 import { shiftDay, toIso } from '@/lib/days';
 import { planImport } from '@/lib/files/import/plan';

@@ -2,10 +2,9 @@ import { CATEGORY_KEYS } from '@/constants/categories';
 import { BEARABLE, longSheet, pickedFile } from '@/testing/csvFiles';
 import { simulateDiary } from '@/testing/diary';
 import { fieldsAt, sleepFields } from '@/testing/entries';
-import { emptyStore, readDiary, restoreRows } from '@/testing/storedDiary';
+import { emptyStore, readDiary, restoreRows, saveEntries } from '@/testing/storedDiary';
 import { buildCsv } from '../csvExport';
 import { openImport } from '../csvImport';
-import { saveEntries } from '../entries';
 import { eraseDiary } from '../erase';
 import { saveManualSteps } from '../steps';
 

@@ -10,7 +10,8 @@ import {
 	wholeNumberIn,
 	wordsOf,
 } from './cells.js';
-import { capitalised, onOneLine } from './excerpt.js';
+import { capitalised } from '../../words.js';
+import { onOneLine } from './excerpt.js';
 import { firstMatch, HEADINGS, NAME_WORDS, TIME_UNITS } from './vocabulary.js';
 
 /**

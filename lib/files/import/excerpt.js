@@ -2,8 +2,6 @@ import { isolated } from '../../direction.js';
 
 export const onOneLine = (text) => text.replace(/\s+/g, ' ');
 
-export const capitalised = (text) => text.charAt(0).toUpperCase() + text.slice(1);
-
 /** The start of a file's text, of whatever size or direction, fit to be shown among other words. */
 export function excerpt(text, length = 40) {
 	const letters = [...text.slice(0, 2 * length + 1)];

@@ -38,7 +38,7 @@ function momentRole(column) {
 	if (!is('when')) return undefined;
 	if (holdsDates || mostly(column, isYearless)) return 'date';
 	// "Screen time" and "Cycle day" hold numbers that could pass for hours.
-	return holdsTimes && HEADINGS.time.test(words) ? 'time' : undefined;
+	return HEADINGS.time.test(words) && (holdsTimes || !column.holdsValues) ? 'time' : undefined;
 }
 
 function roleByHeading(column) {
