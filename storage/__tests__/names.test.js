@@ -1,8 +1,7 @@
 import { dayRange } from '@/lib/days';
 import { fieldsAt, stored } from '@/testing/entries';
-import { dumpStore, emptyStore, putRaw, readDiary, restoreRows } from '@/testing/storedDiary';
+import { deleteEntry, dumpStore, emptyStore, putRaw, readDiary, restoreRows, saveEntries } from '@/testing/storedDiary';
 import { failAfter, heal } from '@/testing/storeFaults';
-import { deleteEntry, saveEntries } from '../entries';
 import { eraseDiary } from '../erase';
 import { readNames, renameEntries } from '../names';
 import { readSettings, updateSettings } from '../settings';
