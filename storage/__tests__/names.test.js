@@ -1,6 +1,14 @@
 import { dayRange } from '@/lib/days';
 import { fieldsAt, stored } from '@/testing/entries';
-import { deleteEntry, dumpStore, emptyStore, putRaw, readDiary, restoreRows, saveEntries } from '@/testing/storedDiary';
+import {
+	deleteEntry,
+	dumpStore,
+	emptyStore,
+	putRaw,
+	readDiary,
+	restoreRows,
+	saveEntries,
+} from '@/testing/storedDiary';
 import { failAfter, heal } from '@/testing/storeFaults';
 import { eraseDiary } from '../erase';
 import { readNames, renameEntries } from '../names';
