@@ -56,5 +56,8 @@ export function useShieldedLayer(state) {
 /** Covers its parent while the shield is up. Each layer drawn above the app's root needs its own. */
 export function TapShield() {
 	useShieldedLayer();
-	return useIsUp() ? <View collapsable={false} className="absolute inset-0" /> : null;
+	// In a browser, an open dialog turns pointer events off for all but its own contents.
+	return useIsUp() ? (
+		<View collapsable={false} className="absolute inset-0 web:pointer-events-auto" />
+	) : null;
 }
