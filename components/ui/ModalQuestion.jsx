@@ -13,8 +13,7 @@ const MARGIN = 10;
 // On iOS a modal screen is drawn above the app's root, where the portal lives.
 const AboveModals = Platform.OS === 'ios' ? FullWindowOverlay : Fragment;
 
-/** Asks before an action. Render it only while the question is open. */
-export function ConfirmDialog({
+export function ModalQuestion({
 	title,
 	message,
 	confirmLabel,
