@@ -14,7 +14,8 @@ export function someDays(seed, share = 0.3) {
 }
 
 function penFor(date) {
-	const taken = (category) => (clock, name, values) => fieldsAt(`${date}T${clock}`, category, { name, ...values });
+	const taken = (category) => (clock, name, values) =>
+		fieldsAt(`${date}T${clock}`, category, { name, ...values });
 	const woke = new Date(`${date}T07:00`);
 	return {
 		date,
@@ -23,16 +24,21 @@ function penFor(date) {
 		drink: taken('drink'),
 		activity: taken('activity'),
 		pill: taken('medication'),
-		symptom: (clock, name, intensity, durationMin) => taken('symptom')(clock, name, { intensity, durationMin }),
+		symptom: (clock, name, intensity, durationMin) =>
+			taken('symptom')(clock, name, { intensity, durationMin }),
 		sleep: (hours, sleepQuality) => sleepFields(woke - hours * HOUR, woke, { sleepQuality }),
 		steps: (count) => ({ date, count, source: 'manual', syncedAt: null }),
-		meals: Object.entries({ '08:00': 'Toast', '12:30': 'Soup', '19:30': 'Rice' }).map((meal) => taken('food')(...meal)),
+		meals: Object.entries({ '08:00': 'Toast', '12:30': 'Soup', '19:30': 'Rice' }).map((meal) =>
+			taken('food')(...meal),
+		),
 	};
 }
 
 /** Rows as in a backup. `rowsOn(day, index)` may give nested lists, and false for nothing. */
 export function diaryOf(count, rowsOn, lastDay = LAST_DAY) {
-	const rows = Array.from({ length: count }, (_, index) => rowsOn(penFor(shiftDay(lastDay, index + 1 - count)), index))
+	const rows = Array.from({ length: count }, (_, index) =>
+		rowsOn(penFor(shiftDay(lastDay, index + 1 - count)), index),
+	)
 		.flat(Infinity)
 		.filter(Boolean);
 	return {

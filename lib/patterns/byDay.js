@@ -17,6 +17,11 @@ export function comparableDays(diary, outcome, lag, isKnown) {
 	const misses = outcome.measure === 'onset' ? rows.length - hits : Infinity;
 	if (Math.min(hits, misses, rows.length / 2) < MIN_DAYS) return null;
 
+	const signature = `${lag} ${rows}`;
+	if (!outcome.models.has(signature)) {
+		outcome.models.set(signature, dayModel(diary, outcome, rows, lag));
+	}
+
 	function rowsOf(days, shift = 0) {
 		const found = [];
 		for (let index = 0; index < days.length; index++) {
@@ -37,7 +42,7 @@ export function comparableDays(diary, outcome, lag, isKnown) {
 		isEnough: ({ length }) => Math.min(length, rows.length - length) >= MIN_DAYS,
 		columnsOfLinks: (links) =>
 			links.map(({ question, factor }) => columnOf(rowsOf(question.daysTouched(factor)))),
-		...dayModel(diary, outcome, rows, lag),
+		...outcome.models.get(signature),
 	};
 }
 

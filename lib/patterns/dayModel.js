@@ -139,6 +139,7 @@ export function dayModel(diary, outcome, rows, lag) {
 	}
 
 	const noise = Math.max(leastNoise, Math.sqrt(dot(unexplained, unexplained) / rows.length));
+	const skew = skewOf(unexplained);
 
 	/** A quick, generous guess at the score of a factor that is present on these rows. */
 	function glance(present) {
@@ -147,8 +148,10 @@ export function dayModel(diary, outcome, rows, lag) {
 			before += beforeWeekends[present[index]];
 			after += unexplained[present[index]];
 		}
-		const error = noise * Math.sqrt(present.length * (1 - present.length / rows.length));
-		return (Math.abs(before) > Math.abs(after) ? before : after) / error;
+		const share = present.length / rows.length;
+		const size = Math.sqrt(present.length * (1 - share));
+		const z = (Math.abs(before) > Math.abs(after) ? before : after) / (noise * size);
+		return allowingForSkew(z, (skew * (1 - 2 * share)) / size);
 	}
 
 	return { fit, glance };

@@ -20,7 +20,7 @@ import { SETTLED_DAYS } from './thresholds.js';
 // Medium stops short of the promised 5%, since real diaries fit no model exactly.
 const RISKS = { high: 0.003, medium: 0.045, low: 0.15 };
 const DAYS_FOR_HIGH = 10;
-const WORTH_TESTING = 2;
+const WORTH_TESTING = 2.2;
 const SIGNS = { more: 1, less: -1 };
 const TWIN_OVERLAP = 0.85;
 // As normal scores. A model's grouping gets less benefit of the doubt than a shared word.

@@ -10,6 +10,7 @@ import { DAY_MINUTES, MIN_DAYS, SETTLED_DAYS } from './thresholds.js';
  *   that is there most days by how bad it was
  * @property {boolean} isDaily Whether a day without it is unknown, not free of it
  * @property {boolean} isRated
+ * @property {Map<string, object>} models Shared by the questions that compare the same days
  * @property {object[]} flares Its entries, less the routine ratings of a daily symptom
  * @property {(?number)[]} intensities The worst of each day, 0 without it, null when unknown
  * @property {(?number)[]} values Each day's `measure`, null when unknown
@@ -80,6 +81,7 @@ function outcomeOf(symptom, days) {
 		...symptom,
 		onsets: felt,
 		flares,
+		models: new Map(),
 		measure,
 		isDaily,
 		isRated,

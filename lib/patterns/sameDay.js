@@ -46,6 +46,9 @@ export function sameDay(diary, outcome, { countsFrom, admitsUntimed }) {
 	rows.filter((day) => !starts[day]).forEach((day, at) => (moments[day] = own[at % own.length]));
 
 	const isCounted = diary.takings.map((taking) => countsFrom(taking) < moments[taking.day]);
+	const isInDoubt = diary.takings.map(
+		(taking) => starts[taking.day] && isUnordered(taking, starts[taking.day]),
+	);
 	const counted = (takings) => takings.filter(({ index }) => isCounted[index]);
 
 	function daysTouched({ takings }) {
@@ -62,11 +65,12 @@ export function sameDay(diary, outcome, { countsFrom, admitsUntimed }) {
 		const clocks = ascending(takings.filter(({ day }) => day in moments).map(countsFrom));
 		return rows.map((day) => countBelow(clocks, moments[day]) / rows.length);
 	}
-	const usualInAll = usualBy(diary.takings);
-	const countedInAll = rows.map((day) => counted(days[day].takings).length);
+	let usualInAll, countedInAll;
 
 	/** How much else had been written on each row, as a share above or below the usual. */
 	function fullnessBeside({ takings }) {
+		usualInAll ??= usualBy(diary.takings);
+		countedInAll ??= rows.map((day) => counted(days[day].takings).length);
 		const usual = usualBy(takings);
 		const others = [...countedInAll];
 		for (const row of rowsOf(counted(takings).map(({ day }) => day))) others[row]--;
@@ -94,7 +98,6 @@ export function sameDay(diary, outcome, { countsFrom, admitsUntimed }) {
 	/** On what share of the days with both factor and symptom `isSo(taking, start)` throughout. */
 	function shareWhere({ takings }, isSo) {
 		const met = counted(takings).filter(({ day }) => starts[day]);
-		if (!met.some((taking) => isSo(taking, starts[taking.day]))) return 0;
 		const eachDay = [...groupBy(met, ({ day }) => day)];
 		const so = eachDay.filter(([day, all]) => all.every((taking) => isSo(taking, starts[day])));
 		return so.length / eachDay.length;
@@ -119,6 +122,7 @@ export function sameDay(diary, outcome, { countsFrom, admitsUntimed }) {
 		daysTouched,
 		tally,
 		glance(factor) {
+			if (admitsUntimed && !factor.takings.some(({ index }) => isInDoubt[index])) return null;
 			const present = rowsOf(daysTouched(factor));
 			if (!isEnough(present)) return null;
 			const belongs =

@@ -18,7 +18,8 @@ describe.each([
 	['every other day', (index) => index % 2 === 0, true],
 	['every third day', (index) => index % 3 === 0, false],
 ])('%s', (_, isOn, hasMeals) => {
-	const found = (rowsOn) => findingsIn((day, index) => [hasMeals && day.meals, rowsOn(day, isOn(index), index)]);
+	const found = (rowsOn) =>
+		findingsIn((day, index) => [hasMeals && day.meals, rowsOn(day, isOn(index), index)]);
 	const pain = (day, on) => day.symptom('18:00', 'Pain', on ? 8 : 1);
 
 	test.each(['12:00', '12:10'])('daily water at %s is not blamed for afternoon flares', (clock) => {
@@ -33,7 +34,11 @@ describe.each([
 	test('days that hold only a pill are not free of pain', () => {
 		const findings = findingsIn((day, index) => [
 			day.pill('07:00', 'Vitamin D'),
-			!isOn(index) && [hasMeals && day.meals, day.drink('09:00', 'Coffee'), day.symptom('15:00', 'Pain', 5)],
+			!isOn(index) && [
+				hasMeals && day.meals,
+				day.drink('09:00', 'Coffee'),
+				day.symptom('15:00', 'Pain', 5),
+			],
 		]);
 		expect(findings).toEqual([]);
 	});
@@ -44,7 +49,10 @@ describe.each([
 		[
 			'coffee',
 			'coffee 5 or more times a day',
-			(day, on) => ['09', '10', '11', '13', '15'].slice(0, on ? 5 : 1).map((hour) => day.drink(`${hour}:00`, 'Coffee')),
+			(day, on) =>
+				['09', '10', '11', '13', '15']
+					.slice(0, on ? 5 : 1)
+					.map((hour) => day.drink(`${hour}:00`, 'Coffee')),
 		],
 	])('finds %s', (factor, words, rowsOn) => {
 		const findings = found((day, on) => [rowsOn(day, on), pain(day, on)]);
@@ -101,7 +109,9 @@ test('does not blame what merely leans to weekends for weekend pain', () => {
 
 test('finds an ingredient across dishes, clears the dishes, and keeps the entries behind it', () => {
 	const diary = garlicDiary();
-	const withGarlic = diary.entries.filter(({ name, occurredAt }) => /garlic/i.test(name) && occurredAt < '2027-01-05');
+	const withGarlic = diary.entries.filter(
+		({ name, occurredAt }) => /garlic/i.test(name) && occurredAt < '2027-01-05',
+	);
 	const { findings } = findPatterns(diary);
 	const times = withGarlic.length;
 	expect(findings.map((finding) => wordFinding(finding).sentence)).toEqual([
@@ -115,7 +125,10 @@ test.each([
 	['more Pain, gym, twoDays', (day, i) => isMarked(i + 2) && day.activity('20:00', 'Gym 45 min')],
 	['less Pain, yoga, nextDay', (day, i) => !isMarked(i + 1) && day.activity('20:00', 'Yoga')],
 	['more Pain, high steps, nextDay', (day, i) => day.steps(isMarked(i + 1) ? 15_000 : 4000)],
-	['more Pain, чеснок, sameDay', (day, i) => isMarked(i) && day.food('13:00', i % 2 ? 'Суп и чеснок' : 'ЧЕСНОК, рис')],
+	[
+		'more Pain, чеснок, sameDay',
+		(day, i) => isMarked(i) && day.food('13:00', i % 2 ? 'Суп и чеснок' : 'ЧЕСНОК, рис'),
+	],
 ])('finds %s', (expected, rowsOn) => {
 	const found = briefs((day, index) => [day.meals, rowsOn(day, index), markedPain(day, index)]);
 	expect(found).toEqual([`${expected}, high`]);
@@ -136,7 +149,8 @@ test('finds the five days around something monthly', () => {
 		(day, index) => [
 			day.meals,
 			index % 28 === 10 && day.activity('08:00', 'Period started'),
-			((Math.abs((index % 28) - 10) <= 2 && index % 3 > 0) || index % 17 === 0) && day.symptom('14:00', 'Migraine', 7),
+			((Math.abs((index % 28) - 10) <= 2 && index % 3 > 0) || index % 17 === 0) &&
+				day.symptom('14:00', 'Migraine', 7),
 		],
 		170,
 	);
@@ -146,29 +160,48 @@ test('finds the five days around something monthly', () => {
 test.each([
 	['a medicine', (day, i) => isMarked(i) && day.pill('08:00', 'Ibuprofen')],
 	['a remedy taken afterwards', (day, i) => isMarked(i) && day.drink('18:30', 'Ginger tea')],
-	['something met on four days', (day, i) => fourMarkedDays.includes(i) && day.food('13:00', 'Brie')],
+	[
+		'something met on four days',
+		(day, i) => fourMarkedDays.includes(i) && day.food('13:00', 'Brie'),
+	],
 	['exercise that pain cancels', (day, i) => !isMarked(i) && day.activity('19:00', 'Run')],
 ])('says nothing of %s', (_, rowsOn) => {
-	expect(briefs((day, index) => [day.meals, rowsOn(day, index), markedPain(day, index)])).toEqual([]);
+	expect(briefs((day, index) => [day.meals, rowsOn(day, index), markedPain(day, index)])).toEqual(
+		[],
+	);
 });
 
 test('a remedy for one symptom is not blamed for the next', () => {
 	const found = briefs((day, index) => [
 		day.meals,
-		isMarked(index) && [day.symptom('14:00', 'Migraine', 7), day.activity('14:30', 'Lying down'), day.symptom('16:00', 'Nausea', 5)],
+		isMarked(index) && [
+			day.symptom('14:00', 'Migraine', 7),
+			day.activity('14:30', 'Lying down'),
+			day.symptom('16:00', 'Nausea', 5),
+		],
 	]);
 	expect(found).toEqual([]);
 });
 
 test('reads no order or time of day into rows imported at noon', () => {
 	const patterns = findPatterns(
-		diaryOf(90, (day, index) => [isMarked(index) && day.food('12:00', 'Brie'), day.symptom('12:00', 'Pain', isMarked(index) ? 8 : 1)]),
+		diaryOf(90, (day, index) => [
+			isMarked(index) && day.food('12:00', 'Brie'),
+			day.symptom('12:00', 'Pain', isMarked(index) ? 8 : 1),
+		]),
 	);
-	expect(patterns.findings).toMatchObject([{ factor: 'brie', caveats: ['order'], usualMinutes: null }]);
+	expect(patterns.findings).toMatchObject([
+		{ factor: 'brie', caveats: ['order'], usualMinutes: null },
+	]);
 	expect(patterns.overall.quarters).toEqual([0, 0, 0, 0]);
 
-	const timedPain = findingsIn((day, index) => [isMarked(index) && day.food('12:00', 'Brie'), markedPain(day, index)]);
-	expect(timedPain).toMatchObject([{ caveats: ['order'], usualMinutes: null, confidence: 'medium' }]);
+	const timedPain = findingsIn((day, index) => [
+		isMarked(index) && day.food('12:00', 'Brie'),
+		markedPain(day, index),
+	]);
+	expect(timedPain).toMatchObject([
+		{ caveats: ['order'], usualMinutes: null, confidence: 'medium' },
+	]);
 });
 
 test('lists every real trigger, the strongest first', () => {
@@ -180,7 +213,11 @@ test('lists every real trigger, the strongest first', () => {
 			isThird(index + 1) && day.food('20:00', 'Anchovies'),
 			isMarked(index + 1) && day.drink('21:00', 'Whisky'),
 			isOther(index + 1) && day.activity('17:00', 'Rowing'),
-			day.symptom('10:00', 'Pain', 5 * isMarked(index) + 3 * isOther(index) + 2 * isThird(index) * (noise(index) || 0.5)),
+			day.symptom(
+				'10:00',
+				'Pain',
+				5 * isMarked(index) + 3 * isOther(index) + 2 * isThird(index) * (noise(index) || 0.5),
+			),
 		],
 		360,
 	);
@@ -188,7 +225,13 @@ test('lists every real trigger, the strongest first', () => {
 });
 
 test('under three weeks a finding is low and may be chance', () => {
-	const [finding] = findingsIn((day, index) => [index % 3 === 0 && day.food('13:00', 'Brie'), day.symptom('18:00', 'Pain', index % 3 ? 1 : 8)], 19);
+	const [finding] = findingsIn(
+		(day, index) => [
+			index % 3 === 0 && day.food('13:00', 'Brie'),
+			day.symptom('18:00', 'Pain', index % 3 ? 1 : 8),
+		],
+		19,
+	);
 	expect(finding.confidence).toBe('low');
 	expect(wordFinding(finding).detail).toMatch('could still be chance');
 });
@@ -198,7 +241,11 @@ describe('what a model adds', () => {
 	const groups = [{ label: 'dairy', names: DAIRY }];
 
 	test('names too rare to test add up to their group', () => {
-		const diary = diaryOf(90, (day, index) => [day.meals, isMarked(index) && day.food('13:00', DAIRY[index % 8]), markedPain(day, index)]);
+		const diary = diaryOf(90, (day, index) => [
+			day.meals,
+			isMarked(index) && day.food('13:00', DAIRY[index % 8]),
+			markedPain(day, index),
+		]);
 		const { findings } = findPatterns({ ...diary, groups });
 		expect(findings.map(brief)).toEqual(['more Pain, dairy, sameDay, high']);
 		expect(findings[0].members).toContain('Brie');
@@ -216,7 +263,9 @@ describe('what a model adds', () => {
 
 	test('a tag from the notes is never above low', () => {
 		const diary = diaryOf(90, markedPain);
-		const days = diary.entries.flatMap(({ intensity, occurredAt }) => (intensity > 1 ? occurredAt.slice(0, 10) : []));
+		const days = diary.entries.flatMap(({ intensity, occurredAt }) =>
+			intensity > 1 ? occurredAt.slice(0, 10) : [],
+		);
 		const { findings } = findPatterns({ ...diary, dayTags: [{ label: 'stress', days }] });
 		expect(findings).toMatchObject([{ factor: 'stress', confidence: 'low', fromNotes: true }]);
 	});
@@ -226,13 +275,23 @@ describe('the plain counts', () => {
 	const summaryOf = (...diary) => findPatterns(diaryOf(...diary)).overall;
 
 	test('a day still running is not yet free of a symptom', () => {
-		const summary = summaryOf(5, (day, index) => [day.meals, index === 0 && day.symptom('20:00', 'Pain', 5)]);
+		const summary = summaryOf(5, (day, index) => [
+			day.meals,
+			index === 0 && day.symptom('20:00', 'Pain', 5),
+		]);
 		expect(summary).toMatchObject({ days: 1, freeDays: 3 });
 	});
 
 	test('an attack in pieces begins once, and fills each day that it reaches', () => {
-		const pieces = [['15:00', 540], ['00:00', 1440], ['00:00', 300]];
-		const summary = summaryOf(10, (day, index) => [day.meals, index < 3 && day.symptom(pieces[index][0], 'Migraine', 8, pieces[index][1])]);
+		const pieces = [
+			['15:00', 540],
+			['00:00', 1440],
+			['00:00', 300],
+		];
+		const summary = summaryOf(10, (day, index) => [
+			day.meals,
+			index < 3 && day.symptom(pieces[index][0], 'Migraine', 8, pieces[index][1]),
+		]);
 		expect(summary).toMatchObject({ days: 3, freeDays: 6, quarters: [0, 0, 1, 0] });
 	});
 
@@ -260,9 +319,17 @@ describe('the plain counts', () => {
 		['Nothing to explain yet', 30, (day) => [day.meals, day.steps(5000)]],
 		['Too early to tell', 6, (day, i) => [day.meals, markedPain(day, i)]],
 		['Only bad days are logged', 60, (day, i) => isMarked(i) && [day.meals, markedPain(day, i)]],
-		['Too little to tell', 60, (day, i) => [day.meals, i % 20 === 0 && day.symptom('10:00', 'Pain', 8)]],
+		[
+			'Too little to tell',
+			60,
+			(day, i) => [day.meals, i % 20 === 0 && day.symptom('10:00', 'Pain', 8)],
+		],
 		['Nothing could be compared yet', 60, (day, i) => [day.meals, markedPain(day, i)]],
-		['No clear pattern so far', 60, (day, i) => [isOther(i) && day.food('13:00', 'Brie'), markedPain(day, i)]],
+		[
+			'No clear pattern so far',
+			60,
+			(day, i) => [isOther(i) && day.food('13:00', 'Brie'), markedPain(day, i)],
+		],
 	])('says "%s" of %i days', (title, count, rowsOn) => {
 		expect(observationsOf(findPatterns(diaryOf(count, rowsOn)))[0].title).toBe(title);
 	});

@@ -9,12 +9,19 @@ const isOther = someDays(8, 0.5);
 
 async function answersOf(diary, text, symptomKey) {
 	const answers = await (await studyInSlices(diary)).check(text, symptomKey);
-	return answers.map(wordAnswer).map(({ subject, title, detail }) => `${subject}: ${title}. ${detail}`);
+	return answers
+		.map(wordAnswer)
+		.map(({ subject, title, detail }) => `${subject}: ${title}. ${detail}`);
 }
 
 test.each([
 	['  GARLIC ', [/^Garlic and bloating: Linked/]],
-	['tea', [/No link seen.* that day, the next day and two days later\. A link of up to \d extra times? in 10/]],
+	[
+		'tea',
+		[
+			/No link seen.* that day, the next day and two days later\. A link of up to \d extra times? in 10/,
+		],
+	],
 	['sleep', [/^Short sleep and bloating: No link seen/, /^Poor sleep and bloating: No link seen/]],
 	['steps', [/^High steps and bloating: No link seen/]],
 	['coffee', [/Too little to tell.* 5 more days without coffee/]],
@@ -22,7 +29,9 @@ test.each([
 	['vitamin d', [/Too little to tell\. Medicines are not tested/]],
 	['', []],
 ])('answers "%s"', async (text, expected) => {
-	expect(await answersOf(garlicDiary(), text, 'bloating')).toEqual(expected.map((each) => expect.stringMatching(each)));
+	expect(await answersOf(garlicDiary(), text, 'bloating')).toEqual(
+		expected.map((each) => expect.stringMatching(each)),
+	);
 });
 
 const attack = (day, index) => isMarked(index) && day.symptom('18:00', 'Pain', 6 + (index % 3));
@@ -31,12 +40,23 @@ const coffee = (day) => day.drink('09:00', 'Coffee');
 test.each([
 	['4 more days without coffee', (day, i) => [day.meals, i !== 3 && coffee(day), attack(day, i)]],
 	['2 more days with coffee', (day, i) => [day.meals, i % 30 === 0 && coffee(day), attack(day, i)]],
-	['3 more days with pain', (day, i) => [day.meals, isOther(i) && coffee(day), i < 2 && day.symptom('18:00', 'Pain')]],
-	['5 more days without pain', (day, i) => isMarked(i) && [day.meals, isOther(i) && coffee(day), attack(day, i)]],
-	['cannot be told from the weekend', (day, i) => [day.meals, day.weekday % 6 === 0 && coffee(day), attack(day, i)]],
+	[
+		'3 more days with pain',
+		(day, i) => [day.meals, isOther(i) && coffee(day), i < 2 && day.symptom('18:00', 'Pain')],
+	],
+	[
+		'5 more days without pain',
+		(day, i) => isMarked(i) && [day.meals, isOther(i) && coffee(day), attack(day, i)],
+	],
+	[
+		'cannot be told from the weekend',
+		(day, i) => [day.meals, day.weekday % 6 === 0 && coffee(day), attack(day, i)],
+	],
 	['came in one stretch', (day, i) => [day.meals, i < 45 && coffee(day), attack(day, i)]],
 ])('denies no link that it could not test: %s', async (need, rowsOn) => {
-	expect(await answersOf(diaryOf(90, rowsOn), 'coffee')).toEqual([expect.stringMatching(`Too little to tell.*${need}`)]);
+	expect(await answersOf(diaryOf(90, rowsOn), 'coffee')).toEqual([
+		expect.stringMatching(`Too little to tell.*${need}`),
+	]);
 });
 
 test('checking every suspect links only what the findings already hold', async () => {

@@ -1,6 +1,9 @@
 import { termsOf, withoutAmounts, wordsOf } from '../terms.js';
 
-const keysOf = (name) => termsOf(name).map(({ key }) => key).sort();
+const keysOf = (name) =>
+	termsOf(name)
+		.map(({ key }) => key)
+		.sort();
 
 test.each([
 	['Pasta with garlic and onions', 'pasta garlic onions'],
@@ -14,7 +17,11 @@ test.each([
 	['दाल और चावल', 'दाल चावल'],
 	['أرز، ثوم', 'أرز ثوم'],
 ])('%s holds %s', (name, words) => {
-	expect(wordsOf(name).map(({ text }) => text).join(' ')).toBe(words);
+	expect(
+		wordsOf(name)
+			.map(({ text }) => text)
+			.join(' '),
+	).toBe(words);
 });
 
 test.each([
