@@ -3,7 +3,7 @@
 // therefore never look linked.
 import { sum, unique } from '../collections.js';
 import { sideOf } from './byDay.js';
-import { isAttended } from './outcomes.js';
+import { isAttended } from './keptDays.js';
 import { countBelow, middleOf } from './statistics.js';
 import { DAY_MINUTES, MIN_DAYS, SOON_HOURS, TOGETHER_MINUTES } from './thresholds.js';
 

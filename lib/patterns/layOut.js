@@ -2,14 +2,14 @@
 // `clock` is minutes since midnight, and other times are minutes since the line began.
 import { STEPS } from '../../constants/categories.js';
 import { HOUR, MINUTE } from '../../constants/time.js';
-import { groupBy, unique } from '../collections.js';
+import { groupBy } from '../collections.js';
 import { dayOf, daysBetween, minuteOfDay, shiftDay } from '../days.js';
 import { episodesOf } from '../diary/episodes.js';
 import { nameKey } from '../diary/names.js';
 import { isSleep, lengthOf, SHORTEST_NIGHT, sleepHours, spanOf } from '../diary/sleep.js';
 import { isFineDayMark, isSymptom } from '../diary/symptoms.js';
+import { markKeptDays } from './keptDays.js';
 import { lastLoggedYear, LONGEST_BREAK } from './span.js';
-import { middleOf } from './statistics.js';
 import { DAY_MINUTES } from './thresholds.js';
 
 /**
@@ -22,7 +22,8 @@ import { DAY_MINUTES } from './thresholds.js';
  * @property {boolean} isWeekend
  * @property {boolean} isLogged Whether it has an entry, or an episode reaches it
  * @property {boolean} isReported Whether it says anything about symptoms
- * @property {boolean} isKept Whether what it leaves out can be taken not to have happened
+ * @property {boolean} isKept Whether a food, drink or activity that it leaves out did not happen
+ * @property {boolean} isWatched The same for a symptom
  * @property {boolean} isMarkedFine
  * @property {Taking[]} takings
  * @property {object[]} night The entries of the sleep that led into it
@@ -46,7 +47,6 @@ const TAKEN = ['food', 'drink', 'activity'];
 const NOON = 12 * 60;
 
 const LONGEST_WAKING = 3 * HOUR;
-const NAMES_IN_A_FULL_DAY = 3;
 const ROWS_PER_STEP = 250;
 
 // A time written with an offset is the sender's wall time, whatever zone this runs in.
@@ -87,6 +87,7 @@ function dayFrom(date, rows, steps) {
 		isLogged: entries.length > 0,
 		isReported: entries.some(isSymptom),
 		isKept: false,
+		isWatched: false,
 		isMarkedFine: entries.some(isFineDayMark),
 		takings: rows.filter(({ entry }) => TAKEN.includes(entry.category)),
 		...nightIn(rows),
@@ -120,19 +121,6 @@ function symptomFrom(key, rows, days) {
 		return onset;
 	});
 	return { key, name: rows.at(-1).entry.name.trim(), onsets, byDay };
-}
-
-/**
- * For someone who logs their meals, a day with almost none was simply not written down. For someone who
- * logs only a suspect or two, it is a day without them. The last day may still be running.
- */
-function markKeptDays(days) {
-	const variety = days.map(({ takings }) => unique(takings.map(({ entry }) => entry.name)).length);
-	const usual = middleOf(variety.filter(Boolean));
-	days.slice(0, -1).forEach((day, index) => {
-		const isWritten = variety[index] > (day.isReported ? 0 : usual / 3);
-		day.isKept = usual >= NAMES_IN_A_FULL_DAY ? isWritten : day.isLogged;
-	});
 }
 
 /** @returns {Generator<void, LaidOutDiary>} */

@@ -1,5 +1,6 @@
 // Each symptom as something to be explained: a value for every day, and the moment that it began.
 import { dayVerdict } from '../diary/symptoms.js';
+import { isAttended } from './keptDays.js';
 import { markRemedies } from './remedies.js';
 import { middleOf } from './statistics.js';
 import { DAY_MINUTES, MIN_DAYS, SETTLED_DAYS } from './thresholds.js';
@@ -8,7 +9,7 @@ import { DAY_MINUTES, MIN_DAYS, SETTLED_DAYS } from './thresholds.js';
  * @typedef {object} OutcomeValues
  * @property {'onset'|'intensity'} measure Attacks are judged by whether one began, and a symptom
  *   that is there most days by how bad it was
- * @property {boolean} isDaily Whether a day without it is unknown, not free of it
+ * @property {boolean} isDaily Whether it is logged on nearly every day
  * @property {boolean} isRated
  * @property {Map<string, object>} models Shared by the questions that compare the same days
  * @property {object[]} flares Its entries, less the routine ratings of a daily symptom
@@ -23,9 +24,6 @@ const DAILY_SHARE = 0.85;
 const UNRATED = 5;
 // A rating this close to the day's worst is taken as the start of the same flare.
 const FLARE_POINTS = 2;
-
-/** Whether the person was writing more that day than a pill or a night's sleep. */
-export const isAttended = (day) => day.isReported || (day.isKept && day.takings.length > 0);
 
 /** Whether widely spread ratings stop short at 2 or 3, as when fainter ones go unwritten. */
 function leavesOutFaint(ratings) {
@@ -55,8 +53,7 @@ function outcomeOf(symptom, days) {
 	const isSilenceFree = !isDaily || leavesOutFaint(ratings);
 	const intensities = days.map((day, index) => {
 		if (byDay.has(index)) return Math.max(...byDay.get(index).map(ratingOf));
-		const isFree = day.isMarkedFine || (isSilenceFree && (day.isKept || day.isReported));
-		return isFree && index < days.length - 1 ? 0 : null;
+		return day.isWatched && (isSilenceFree || day.isMarkedFine) ? 0 : null;
 	});
 	const felt = onsets.filter((onset) => ratingOf(onset) > 0);
 	const begun = new Set(felt.map(({ day }) => day));
@@ -101,7 +98,7 @@ const daysTakenUp = (onsets) =>
 function hasOnlyBadDays(days, outcomes) {
 	const isMild = (part) => dayVerdict(part.entry.intensity) === 'good';
 	const isGood = (index) => outcomes.every(({ byDay }) => byDay.get(index)?.every(isMild) ?? true);
-	const counted = days.flatMap((day, index) => (day.isKept || day.isReported ? index : []));
+	const counted = days.flatMap((day, index) => (day.isWatched || day.isReported ? index : []));
 	const hasGaps = counted.length < 0.7 * days.length;
 	const goodDays = counted.filter(isGood).length;
 	return hasGaps && counted.length >= 3 && goodDays < Math.min(MIN_DAYS, counted.length / 5);

@@ -2,7 +2,7 @@
 // that time from a day with it, so that both kinds of day are read up to the same hours.
 import { groupBy } from '../collections.js';
 import { comparableDays, tallyDays } from './byDay.js';
-import { isAttended } from './outcomes.js';
+import { isAttended } from './keptDays.js';
 import { ascending, countBelow, middleOf } from './statistics.js';
 import { DAY_MINUTES, TOGETHER_MINUTES } from './thresholds.js';
 

@@ -204,6 +204,15 @@ test('reads no order or time of day into rows imported at noon', () => {
 	]);
 });
 
+test('uses an imported history of attacks and sleeps from before meals were logged', () => {
+	const found = briefs((day, index) => [
+		index > 85 && day.meals,
+		day.sleep(isMarked(index) ? 5.5 : 8),
+		isMarked(index) && day.symptom('14:00', 'Migraine', 7),
+	]);
+	expect(found).toEqual(['more Migraine, short sleep, sameDay, high']);
+});
+
 test('lists every real trigger, the strongest first', () => {
 	const isThird = someDays(9);
 	const noise = someDays(10, 0.5);
