@@ -5,7 +5,13 @@ import { sum, unique } from '../collections.js';
 import { sideOf } from './byDay.js';
 import { isAttended } from './keptDays.js';
 import { countBelow, middleOf } from './statistics.js';
-import { DAY_MINUTES, MIN_DAYS, SOON_HOURS, TOGETHER_MINUTES } from './thresholds.js';
+import {
+	DAY_MINUTES,
+	FULLNESS_MARGIN,
+	MIN_DAYS,
+	SOON_HOURS,
+	TOGETHER_MINUTES,
+} from './thresholds.js';
 
 const SOON = SOON_HOURS * 60;
 const NEARBY_DAYS = 28;
@@ -57,6 +63,8 @@ export function* byHour({ days, takings }, outcome, { soonest, latest }) {
 	const knownDays = days.filter((_, day) => isKnown[day]);
 	const isSplit = heedsWeekends(timed, knownDays, days);
 
+	const written = days.map((day) => day.takings.filter(({ isRemedy }) => !isRemedy).length);
+
 	// A window is the hours before an onset, or the same hours of a nearby day.
 	const windows = [];
 	const windowsOf = takings.map(() => []);
@@ -67,7 +75,7 @@ export function* byHour({ days, takings }, outcome, { soonest, latest }) {
 		const opens = Math.max(onset.at - latest, overAt(previous));
 		if (opens >= closes || !isKnown[Math.floor(opens / DAY_MINUTES)]) continue;
 
-		const found = { index: cases.length, day: onset.day, at: onset.at, size: 0 };
+		const found = { index: cases.length, day: onset.day, at: onset.at, size: 0, written: 0 };
 		for (let day = onset.day - NEARBY_DAYS; day <= onset.day + NEARBY_DAYS; day++) {
 			if (!isKnown[day] || (isSplit && days[day].isWeekend !== days[onset.day].isWeekend)) continue;
 			const shift = (day - onset.day) * DAY_MINUTES;
@@ -87,6 +95,7 @@ export function* byHour({ days, takings }, outcome, { soonest, latest }) {
 			}
 			windows.push({ of: found, isOwn: shift === 0 });
 			found.size++;
+			found.written += written[day];
 		}
 		cases.push(found);
 		yield;
@@ -115,6 +124,10 @@ export function* byHour({ days, takings }, outcome, { soonest, latest }) {
 		return { hits, chances };
 	}
 	const inAll = read({ takings }, true);
+	const onTheDay = {
+		hits: cases.map(({ day }) => written[day]),
+		chances: cases.map((each) => each.written / each.size),
+	};
 
 	function glance(factor) {
 		const present = factor.days.filter((day) => isKnown[day]).length;
@@ -128,6 +141,22 @@ export function* byHour({ days, takings }, outcome, { soonest, latest }) {
 		return variance > 1e-6 ? excess / Math.sqrt(variance) : null;
 	}
 
+	/** How much more of everything else was logged before the onsets, or on their days, than usual. */
+	function fullnessBeside(factor, chances) {
+		const own = read(factor, true);
+		function ratioIn(all) {
+			const others = (field) =>
+				1 +
+				sum(
+					cases.map(
+						({ index }) => chances[index] * Math.max(0, all[field][index] - own[field][index]),
+					),
+				);
+			return others('hits') / others('chances');
+		}
+		return Math.max(1, ratioIn(inAll), ratioIn(onTheDay));
+	}
+
 	function fit(factor, links) {
 		const explained = links.map(({ question, factor: other }) => {
 			if (question.delay === 'hours') {
@@ -139,11 +168,7 @@ export function* byHour({ days, takings }, outcome, { soonest, latest }) {
 		});
 		const open = cases.filter(({ index }) => !explained.some((by) => by[index]));
 		const { hits, chances } = read(factor);
-		// Where everything is logged more before a symptom, a factor must be logged more than that.
-		const own = read(factor, true);
-		const others = (field) =>
-			1 + sum(open.map(({ index }) => chances[index] * (inAll[field][index] - own[field][index])));
-		const fullness = Math.max(1, others('hits') / others('chances'));
+		const fullness = fullnessBeside(factor, chances) ** FULLNESS_MARGIN;
 		const raised = (chance) => Math.max(chance, Math.min(0.95, chance * fullness));
 		return {
 			z: scoreOf(

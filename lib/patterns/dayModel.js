@@ -20,6 +20,7 @@ const FEWEST_SPARE_DAYS = 4;
 const LEAST_LEFT = 0.15;
 const LEAST_LEFT_BY_WEEKENDS = 0.35;
 const CLEAR_SCORE = 4;
+const SLIGHT_SKEW = 0.7;
 
 // No diary is trusted to be more exact than this, so that a perfect fit has a finite score.
 const FULLEST_FIT = 0.95;
@@ -111,8 +112,9 @@ export function dayModel(diary, outcome, rows, lag) {
 		const explained = Math.min(FULLEST_FIT, (xy * xy) / (xx * yy));
 		const z = Math.sign(xy) * Math.sqrt((-(spare - 0.5) * Math.log(1 - explained)) / widening);
 		const effect = xy / xx;
-		const scatter =
-			outcome.measure === 'onset' ? y : y.map((value, row) => value - effect * x[row]);
+		// Slight skew may be the factor's own doing, so it is measured with the factor taken out.
+		const isLopsided = outcome.measure === 'onset' || Math.abs(skewOf(y)) > SLIGHT_SKEW;
+		const scatter = isLopsided ? y : y.map((value, row) => value - effect * x[row]);
 		return {
 			z: allowingForSkew(z, (skewOf(x) * skewOf(scatter)) / Math.sqrt(rows.length)),
 			effect,

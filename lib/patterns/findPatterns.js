@@ -24,7 +24,7 @@ import { checkSuspect, usualSuspects } from './suspects.js';
  */
 
 const FINDINGS_PER_SYMPTOM = 5;
-const SLICE_MS = 12;
+const SLICE_MS = 16;
 
 function* examine({ entries, dailySteps = [], groups = [], dayTags = [] }) {
 	const diary = yield* withOutcomes(yield* layOut(entries, dailySteps));

@@ -18,7 +18,7 @@ import { SETTLED_DAYS } from './thresholds.js';
  */
 
 // Medium stops short of the promised 5%, since real diaries fit no model exactly.
-const RISKS = { high: 0.003, medium: 0.045, low: 0.15 };
+const RISKS = { high: 0.003, medium: 0.03, low: 0.12 };
 const DAYS_FOR_HIGH = 10;
 const WORTH_TESTING = 2.2;
 const SIGNS = { more: 1, less: -1 };

@@ -4,7 +4,7 @@ import { groupBy } from '../collections.js';
 import { comparableDays, tallyDays } from './byDay.js';
 import { isAttended } from './keptDays.js';
 import { ascending, countBelow, middleOf } from './statistics.js';
-import { DAY_MINUTES, TOGETHER_MINUTES } from './thresholds.js';
+import { DAY_MINUTES, FULLNESS_MARGIN, TOGETHER_MINUTES } from './thresholds.js';
 
 // The score above which a diary is taken to be written more fully on its worse days.
 const FULLER_SCORE = 1;
@@ -82,10 +82,12 @@ export function sameDay(diary, outcome, { countsFrom, admitsUntimed }) {
 		const chances = usualBy(factor.takings.filter(({ day }, at, all) => day !== all[at - 1]?.day));
 		const beside = [chances, ...columnsOfLinks(links)];
 		const plain = table.fit(column, beside);
-		if (!plain) return null;
+		// Where nothing is ever logged without it, the rest are its companions and measure nothing.
+		const isAlone = !rows.some((day, row) => !column[row] && days[day].takings.length > 0);
+		if (!plain || isAlone) return plain;
 
 		// Where everything is logged more on bad days, a factor must be logged more than that.
-		const needed = factor.kind === 'often' ? factor.limit : 1;
+		const needed = FULLNESS_MARGIN * (factor.kind === 'often' ? factor.limit : 1);
 		const surplus = fullnessBeside(factor).map((share, row) => share * needed * chances[row]);
 		if (!(table.fit(surplus, beside)?.z > FULLER_SCORE)) return plain;
 		const discounted = table.fit(

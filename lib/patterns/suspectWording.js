@@ -1,7 +1,6 @@
 import { NO_SYMPTOMS } from '../diary/symptoms.js';
 import { isolated } from '../direction.js';
-import { countOf, formatTenths, listOf } from '../words.js';
-import { capitalised } from './wording.js';
+import { capitalised, countOf, formatTenths, listOf } from '../words.js';
 
 const VERDICTS = { linked: 'Linked', noLink: 'No link seen', unsure: 'Too little to tell' };
 

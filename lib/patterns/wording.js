@@ -1,7 +1,7 @@
 // Findings in a patient's words. They say what went together, and never diagnose or advise.
 import { SLEEP_QUALITY_WORDS } from '../../constants/categories.js';
 import { isolated } from '../direction.js';
-import { countOf, formatCount, formatTenths } from '../words.js';
+import { capitalised, countOf, formatCount, formatTenths } from '../words.js';
 import { wordProgress } from './progressWording.js';
 import { wordRhythms } from './rhythmWording.js';
 import { SOON_HOURS } from './thresholds.js';
@@ -23,8 +23,6 @@ const CAVEATS = {
 	response: () => 'It could also be something that you turn to when a day is already bad.',
 	twins: () => 'These nearly always came together, so it could be any of them.',
 };
-
-export const capitalised = (text) => text.charAt(0).toUpperCase() + text.slice(1);
 
 const EXACTLY = {
 	often: (name, limit) => `${name} ${limit} or more times a day`,

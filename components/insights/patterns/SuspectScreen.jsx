@@ -12,7 +12,8 @@ import { useSuspectAnswers } from '@/hooks/data/usePatterns';
 import { nameKey } from '@/lib/diary/names';
 import { wordProgress } from '@/lib/patterns/progressWording';
 import { wordAnswer } from '@/lib/patterns/suspectWording';
-import { capitalised, NOT_A_CAUSE } from '@/lib/patterns/wording';
+import { NOT_A_CAUSE } from '@/lib/patterns/wording';
+import { capitalised } from '@/lib/words';
 import { FindingButton } from './Finding';
 import { PatternsPage } from './PatternsPage';
 
