@@ -141,7 +141,8 @@ describe('merging', () => {
 });
 
 describe('while a long job runs', () => {
-	const earlier = simulateDiary({ count: 2100, seed: 3, now: Date.UTC(2026, 9, 1) }).entries;
+	// Enough for three writes, so that what starts after the first has ended before the last.
+	const earlier = simulateDiary({ count: 4100, seed: 3, now: Date.UTC(2026, 9, 1) }).entries;
 	const BACKUP = { entries: [...earlier, TEA], dailySteps: [], analyses: [] };
 	const teasIn = (entries) => entries.filter(({ id }) => id === TEA.id);
 	const moveTea = (occurredAt) => saveEntries([{ occurredAt }], TEA);
