@@ -20,12 +20,15 @@ function errorAgainst(formatter, time) {
 }
 
 let formatter;
+let confirmedError = 0;
 
 function errorAt(time) {
-	if (formatter && errorAgainst(formatter, time) === 0) return 0;
-	// A formatter keeps the zone that it was made in, so only a new one may overrule `Date`.
+	const error = formatter && errorAgainst(formatter, time);
+	if (error === 0 || error === confirmedError) return error;
+	// A formatter keeps the zone that it was made in, so a new one must confirm that `Date` is wrong.
 	formatter = new Intl.DateTimeFormat('en-US', WEEKDAY_AND_CLOCK);
-	return errorAgainst(formatter, time);
+	confirmedError = errorAgainst(formatter, time);
+	return confirmedError;
 }
 
 // A week's error, or null if it changes during that week.
