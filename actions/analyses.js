@@ -1,3 +1,4 @@
+import { requestAnalysis } from '@/api/analysis';
 import { STEPS } from '@/constants/categories';
 import { buildAnalysisRequest, firstAnalysedDay } from '@/lib/analysisRequest';
 import { dayOf } from '@/lib/days';
@@ -13,12 +14,8 @@ let underWay = null;
 
 export const abandonAnalysis = () => underWay?.abort();
 
-async function outcomeOf(body) {
-	const controller = (underWay = new AbortController());
-	const { result, failure } = await attempt(async () => {
-		const { requestAnalysis } = await import('@/api/analysis');
-		return requestAnalysis(body, controller);
-	});
+async function outcomeOf(body, controller) {
+	const { result, failure } = await attempt(() => requestAnalysis(body, controller));
 	return failure
 		? { status: 'failed', errorMessage: failure }
 		: { ...result, status: 'done', errorMessage: null };
@@ -26,6 +23,8 @@ async function outcomeOf(body) {
 
 /** The only way by which the diary is sent. It goes by the stored consent, never by a screen's. */
 export const analyse = reportingFailure(async ({ includeNotes, retriedId }) => {
+	// Made first, so that an erase or a withdrawal at any later moment stops the sending.
+	const controller = (underWay = new AbortController());
 	const today = dayOf(Date.now());
 	const days = await readDays(firstAnalysedDay(today), today);
 	if (!(await readSettings()).aiConsentGiven) {
@@ -33,9 +32,8 @@ export const analyse = reportingFailure(async ({ includeNotes, retriedId }) => {
 	}
 	const body = buildAnalysisRequest(days, { today, includeNotes });
 	const entryCount = body.entries.filter(({ category }) => category !== STEPS.key).length;
-	await recordAnalysis({ ...body, entryCount, retriedId }, () => outcomeOf(body)).finally(
-		holdRestart(),
-	);
+	const ask = () => outcomeOf(body, controller);
+	await recordAnalysis({ ...body, entryCount, retriedId }, ask).finally(holdRestart());
 });
 
 /** Stores the user's agreement, and calls `proceed` once that is confirmed. */

@@ -98,7 +98,7 @@ test('a result shows its observations, range and disclaimer until deleted', asyn
 		for (const text of [title, detail, `${confidence} confidence`])
 			await expect(app.text(text)).toBeVisible();
 	await expect(app.text('28 Dec 2026 – 6 Jan 2027')).toBeVisible();
-	await expect(app.text(/^Today, Wed 6 Jan, 12:0\d · 40 entries/)).toBeVisible();
+	await expect(app.text(/^Today, Wed 6 Jan, 12:0\d · 40\sentries/)).toBeVisible();
 	await expect(app.text(FIRST_TITLE)).toBeInViewport();
 	await expect(app.text('not a diagnosis or medical advice')).toBeVisible();
 	expect(await readRows(page, 'analyses')).toMatchObject([

@@ -3,12 +3,12 @@ import { ANALYSIS } from '@/constants/analysis';
 
 const consentText = (includeNotes) =>
 	[
-		`Up to ${ANALYSIS.maxDays} days of your diary will leave this device each time you ask: names of symptoms, foods, drinks, medicines and activities, local times, amounts and doses, intensities, durations, body areas, sleep and step counts.`,
+		`Up to ${ANALYSIS.maxDays} days will leave this device: symptoms, food, drink, medicines, activities, sleep and steps, with their local times, amounts, doses, ratings, durations and body areas.`,
 		includeNotes
 			? 'Your notes go too, because you ticked “Include notes”.'
 			: 'Your notes stay here unless you tick “Include notes”.',
-		'The server stores none of it. It may show a language model the names of your foods, drinks and activities, any notes you included, the patterns it found in your symptoms, and your good and bad days. That model’s provider has its own terms.',
-		'You can withdraw this in Settings.',
+		'The server stores nothing. A language model, under its provider’s own terms, may see food, drink and activity names, included notes, the patterns found, and your good and bad days.',
+		'You can withdraw in Settings.',
 	].join('\n\n');
 
 /** Says what an analysis sends, and asks for agreement. */

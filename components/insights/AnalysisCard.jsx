@@ -47,7 +47,7 @@ export function AnalysisCard({ analysis, isLatest, canRetry, onRetry, onNews }) 
 	const range = [rangeStart, rangeEnd].map((day) => formatDayAs(day, 'd MMM yyyy')).join(' – ');
 	const facts = [
 		createdAt && formatMoment(createdAt, today, uses24Hours),
-		entryCount !== null && countOf(entryCount, 'entry', 'entries'),
+		entryCount !== null && countOf(entryCount, 'entry', 'entries').replace(' ', '\u00a0'),
 	];
 
 	const announce = useEffectEvent(() => onNews?.(card.current));
@@ -88,7 +88,12 @@ export function AnalysisCard({ analysis, isLatest, canRetry, onRetry, onNews }) 
 			{status === 'failed' && (
 				<>
 					<ErrorText>{`Analysis failed. ${errorMessage ?? ''}`}</ErrorText>
-					<Button label="Retry" disabled={!canRetry} onPress={onRetry} />
+					<Button
+						label="Retry"
+						variant={isLatest ? 'primary' : 'plain'}
+						disabled={!canRetry}
+						onPress={onRetry}
+					/>
 				</>
 			)}
 			{isDeleting && (

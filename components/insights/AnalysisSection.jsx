@@ -40,7 +40,7 @@ export function AnalysisSection({ onReveal }) {
 			<Card className="gap-1 p-3">
 				<Heading variant="strong">Look further with AI</Heading>
 				<Text variant="secondary">
-					{`Sends your last ${ANALYSIS.maxDays} days to be checked for what foods and activities have in common, such as dairy in latte and cheese.`}
+					{`Sends up to ${ANALYSIS.maxDays} days to a server, where a language model can add latte and cheese up to dairy, or find stress in your notes.`}
 				</Text>
 				<Toggle
 					role="checkbox"
