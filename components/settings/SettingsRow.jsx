@@ -1,8 +1,9 @@
+import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 
-export function SettingsRow({ label, icon, isDanger, opensPage, ...props }) {
+export function SettingsRow({ label, detail, icon, isDanger, opensPage, ...props }) {
 	return (
 		<Tappable
 			aria-label={label}
@@ -10,7 +11,10 @@ export function SettingsRow({ label, icon, isDanger, opensPage, ...props }) {
 			{...props}
 		>
 			<Icon name={icon} tint={isDanger ? 'danger' : 'accent'} />
-			<Text className={isDanger ? 'flex-1 text-danger' : 'flex-1'}>{label}</Text>
+			<View className="flex-1">
+				<Text className={isDanger && 'text-danger'}>{label}</Text>
+				{detail && <Text variant="secondary">{detail}</Text>}
+			</View>
 			{opensPage && <Icon name="chevron-forward" tint="muted" size={16} />}
 		</Tappable>
 	);

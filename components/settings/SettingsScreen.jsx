@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { ScrollView, View } from 'react-native';
 import { saveBackupJob } from '@/actions/backups';
-import { chooseCsv } from '@/actions/csvImport';
 import { restoreBackupJob } from '@/actions/restore';
 import { Screen } from '@/components/frame/Screen';
 import { Card } from '@/components/ui/Card';
@@ -14,6 +13,7 @@ import { AnalysisConsentSetting } from './AnalysisConsentSetting';
 import { AppearanceSetting } from './AppearanceSetting';
 import { BackupStatus } from './BackupStatus';
 import { DailyBackupSetting } from './DailyBackupSetting';
+import { ImportRows } from './import/ImportRows';
 import { ReminderSetting } from './ReminderSetting';
 import { SettingsRow } from './SettingsRow';
 import { StepImportSetting } from './StepImportSetting';
@@ -80,12 +80,7 @@ export function SettingsScreen() {
 				<Group title="Your diary">
 					<Card>
 						<SettingsRow label="Export" icon="share-outline" {...page('/settings/export')} />
-						<SettingsRow
-							label="Import CSV"
-							icon="download-outline"
-							disabled={job.isRunning}
-							onPress={chooseCsv}
-						/>
+						<ImportRows disabled={job.isRunning} />
 						<SettingsRow label="Names" icon="pricetags-outline" {...page('/settings/names')} />
 					</Card>
 				</Group>

@@ -1,4 +1,5 @@
 // Describes a table's columns by their headings and first values.
+import { capitalised } from '../../words.js';
 import {
 	decimalIn,
 	isBlank,
@@ -10,7 +11,6 @@ import {
 	wholeNumberIn,
 	wordsOf,
 } from './cells.js';
-import { capitalised } from '../../words.js';
 import { onOneLine } from './excerpt.js';
 import { firstMatch, HEADINGS, NAME_WORDS, TIME_UNITS } from './vocabulary.js';
 

@@ -1,7 +1,7 @@
 // Sorts each row's cells by their columns' roles, still as text.
+import { capitalised } from '../../words.js';
 import { monthNumber } from './calendarWords.js';
 import { isBlank, isNone, wholeNumberIn, withUnit, wordsOf } from './cells.js';
-import { capitalised } from '../../words.js';
 import { dateCell, timeCell } from './moments.js';
 import { NAMED_CATEGORIES } from './roles.js';
 import { TOTALS } from './vocabulary.js';
