@@ -54,13 +54,6 @@ export async function replaceEntries(stored, fieldSets) {
 	return { entries, undo: changes.length ? await swapRows(ENTRIES, changes) : null };
 }
 
-/** Saves new entries. With `existing`, the first set of fields replaces its own. */
-export const saveEntries = (fieldSets, existing = null) =>
-	replaceEntries(existing ? [existing] : [], fieldSets);
-
-/** Resolves to the function that undoes it. */
-export const deleteEntry = (entry) => swapRows(ENTRIES, [{ before: entry, after: null }]);
-
 export async function findEntry(id, utcDay) {
 	const [{ rows }] = await readBuckets([[ENTRIES, utcDay]]);
 	return rows.find((entry) => entry.id === id) ?? null;
