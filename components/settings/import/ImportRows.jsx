@@ -6,6 +6,7 @@ import { SettingsRow } from '../SettingsRow';
 /** Settings' way into an import, and back out of the latest one. */
 export function ImportRows({ disabled }) {
 	const latest = useImport('undoable').at(-1);
+	const detail = latest && `Removes what came from ${isolated(latest.name)}`;
 	return (
 		<>
 			<SettingsRow
@@ -17,7 +18,8 @@ export function ImportRows({ disabled }) {
 			{latest && (
 				<SettingsRow
 					label="Undo import"
-					detail={`Removes what came from ${isolated(latest.name)}`}
+					detail={detail}
+					accessibilityHint={detail}
 					icon="arrow-undo-outline"
 					disabled={disabled}
 					onPress={undoImport}

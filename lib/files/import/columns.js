@@ -1,4 +1,5 @@
 // Describes a table's columns by their headings and first values.
+import { LIMITS } from '../../../constants/limits.js';
 import { capitalised } from '../../words.js';
 import {
 	decimalIn,
@@ -34,6 +35,8 @@ import { firstMatch, HEADINGS, NAME_WORDS, TIME_UNITS } from './vocabulary.js';
 
 const SAMPLE_SIZE = 100;
 const LONGEST_HEADING = 200;
+// Above any score out of 100.
+const SHORTEST_NIGHT_IN_MINUTES = 120;
 const SCALE = /[\s([]*(?:\b[01] ?(?:[-–/]|to) ?|out of |\/ ?)([1-9]\d*)[)\]]?$/i;
 const UNIT = /\s*[([]([^()[\]]+)[)\]]$|(?<!\d)[ _](mg|mcg|ml|g|cups|glasses)$/i;
 const QUESTION = /[?:]?\s*(\(?\b(y\/n|yes\/no)\)?)?[?:]?$/i;
@@ -71,16 +74,24 @@ function subjectOf(heading) {
 	return capitalised(subject.trim());
 }
 
+/** Trackers write a night in bare seconds or minutes, which its size gives away. */
+function sleepUnitOf(heading, samples) {
+	if (!HEADINGS.sleepLength.test(wordsOf(heading))) return undefined;
+	const runsAbove = (limit) => mostly({ samples }, (text) => wholeNumberIn(text) > limit);
+	if (runsAbove(LIMITS.durationMin)) return 's';
+	return runsAbove(SHORTEST_NIGHT_IN_MINUTES) ? 'min' : undefined;
+}
+
 function describeColumn({ headings, rows }, table, index) {
 	const heading = onOneLine((headings[index] ?? '').slice(0, LONGEST_HEADING));
 	const label = heading || `Column ${index + 1}`;
 	const top = SCALE.exec(heading)?.[1];
 	const [written, bracketed, bare] = UNIT.exec(heading) ?? [];
 	const unit = KNOWN_UNIT.test(wordsOf(written ?? '')) ? (bracketed ?? bare) : undefined;
-	const timeUnit = firstMatch(TIME_UNITS, wordsOf(heading));
+	const samples = samplesOf(rows, index);
+	const timeUnit = firstMatch(TIME_UNITS, wordsOf(heading)) ?? sleepUnitOf(heading, samples);
 	const hasUnit = unit || (bracketed && firstMatch(TIME_UNITS, wordsOf(bracketed)));
 	const name = label.replace(hasUnit ? UNIT : SCALE, '').replace(QUESTION, '');
-	const samples = samplesOf(rows, index);
 	return {
 		id: `${table}:${index}`,
 		table,

@@ -87,7 +87,7 @@ export const HEADINGS = {
 	wake: oneOf('(wake|woke|got|get) ?(up)?( time| at)?|(bedtime|sleep) end'),
 	sleep: holding('a?sleep|slept|bed|schlaf\\w*|sommeil|sueno|dormid[oa]s?|sonno|slaap'),
 	sleepLength: oneOf(
-		'(total )?((hours|hrs|minutes|time) (of )?)?(a?sleep|slept|in bed)( hours| hrs| h| minutes| min| duration| length| time)?',
+		'(total )?((hours|hrs|minutes|time) (of )?)?(a?sleep|slept|in bed)( hours| hrs| h| minutes| min| dur(ation)?| length| time)?',
 		'schlaf(dauer)?|sommeil|sueno|sonno|slaap',
 	),
 	sleepQuality: oneOf('(sleep )?quality( of sleep)?|sleep (score|rating)|schlafqualitat'),

@@ -121,6 +121,8 @@ describe('a row for each day', () => {
 		['Bedtime,Woke up,Sleep quality', '12:30 am,8 am,4', '2026-03-29 08:00 sleep | 6.5 h | 4/5'],
 		['Bedtime,Hours slept', '22:00,3', '2026-03-29 01:00 sleep | 3 h'],
 		['Sleep', '"7,5"', '2026-03-29 12:00 sleep | 7.5 h'],
+		['Total Sleep Duration', '25560', '2026-03-29 12:00 sleep | 7.1 h'],
+		['Time asleep', '402', '2026-03-29 12:00 sleep | 6.7 h'],
 		['Sleep (min)', '390', '2026-03-29 12:00 sleep | 6.5 h'],
 		['Sleep quality (1-10)', '4', '2026-03-29 12:00 note | Sleep quality: 2 of 5'],
 		[
