@@ -64,27 +64,29 @@ export function EntryRow({ entry, episode, isContinuing, dayIntensity, isPreview
 			</Text>
 			<View className="shrink grow basis-[10.6rem] flex-row items-center gap-2">
 				<RowIcon entry={entry} isContinuing={isContinuing} />
-				<View className="flex-1 flex-row flex-wrap items-baseline">
-					<Text variant={standsOut ? 'strong' : 'body'} className="max-w-full pr-2">
-						<Marked>{titleOf(entry)}</Marked>
-					</Text>
-					{details.map((detail, index) => (
-						<Text key={index} variant="secondary" className="max-w-full">
-							<Marked>{index < details.length - 1 ? `${detail} · ` : detail}</Marked>
+				<View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+					<View className="shrink grow basis-[6rem] flex-row flex-wrap items-baseline">
+						<Text variant={standsOut ? 'strong' : 'body'} className="max-w-full pr-2">
+							<Marked>{titleOf(entry)}</Marked>
 						</Text>
-					))}
+						{figure && !standsOut && (
+							<Text style={TABULAR} className="pr-2">
+								<Marked>{figure}</Marked>
+							</Text>
+						)}
+						{details.map((detail, index) => (
+							<Text key={index} variant="secondary" className="max-w-full">
+								<Marked>{index < details.length - 1 ? `${detail} · ` : detail}</Marked>
+							</Text>
+						))}
+					</View>
+					{figure && standsOut && <SeverityBadge intensity={entry.intensity} />}
 					{Boolean(note) && (
-						<Text variant="secondary" numberOfLines={2} className="w-full">
+						<Text variant="secondary" numberOfLines={3} className="w-full">
 							<Marked isLong>{note}</Marked>
 						</Text>
 					)}
 				</View>
-				{figure && standsOut && <SeverityBadge intensity={entry.intensity} />}
-				{figure && !standsOut && (
-					<Text style={TABULAR}>
-						<Marked>{figure}</Marked>
-					</Text>
-				)}
 			</View>
 		</Frame>
 	);
