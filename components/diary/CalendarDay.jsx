@@ -25,7 +25,7 @@ export function CalendarDay({ date, marking: { selected = false, ...level } = {}
 			)}
 			onPress={() => onPress(date)}
 		>
-			<View className={classNames('h-9 w-9 items-center justify-center rounded-card', look?.shape)}>
+			<View className={classNames('h-9 w-9 items-center justify-center rounded-card', look?.fill)}>
 				<Text
 					variant={day === today ? 'strong' : 'body'}
 					maxFontSizeMultiplier={1.3}

@@ -25,7 +25,7 @@ export function Legend({ items, className }) {
 export function MarkLegend({ hasUnrated, more = [], className }) {
 	const items = MARKS.filter((mark) => hasUnrated || mark !== 'unrated').map((mark) => ({
 		label: MARK_WORDS[mark],
-		shape: MARK_LOOKS[mark].shape,
+		shape: MARK_LOOKS[mark].fill,
 	}));
 	return (
 		<Legend items={[...items, { label: 'Blank: not logged' }, ...more]} className={className} />

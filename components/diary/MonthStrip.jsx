@@ -1,11 +1,9 @@
 import { View } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
 import { useColors } from '@/components/ui/ColorScheme';
-import { MARK_LOOKS } from './dayMarks';
 
 const SLOT = 10;
 const WIDTH = 31 * SLOT;
-const OUTLINES = { fine: 0.6, unrated: 2.4 };
 
 const square = (x, inset) => `M${x + inset} ${inset}H${x + 8 - inset}V${8 - inset}H${x + inset}z`;
 const dot = (x) => `M${x + 2} 12a2 2 0 1 0 4 0a2 2 0 1 0 -4 0z`;
@@ -20,15 +18,15 @@ export function MonthStrip({ days }) {
 			.filter(isDrawn)
 			.map(({ day }) => shape((Number(day.slice(8)) - 1) * SLOT))
 			.join('');
+	const marked = (mark, inset = 0) =>
+		path(
+			(day) => day.mark === mark,
+			(x) => square(x, inset),
+		);
 	const layers = [
-		...Object.entries(MARK_LOOKS).map(([mark, { color }]) => {
-			const strokeWidth = OUTLINES[mark] ?? 0;
-			const d = path(
-				(day) => day.mark === mark,
-				(x) => square(x, strokeWidth / 2),
-			);
-			return { d, strokeWidth, stroke: colors[color], fill: strokeWidth ? 'none' : colors[color] };
-		}),
+		{ d: marked('fine'), fill: colors.muted, fillOpacity: 0.3 },
+		{ d: marked('unrated', 1), fill: 'none', stroke: colors.moderate, strokeWidth: 2 },
+		...['mild', 'moderate', 'severe'].map((mark) => ({ d: marked(mark), fill: colors[mark] })),
 		{ d: path((day) => day.hasMedicine, dot), fill: colors.medication },
 		{ d: path((day) => day.startsPeriod, triangle), fill: colors.ink },
 	];

@@ -1,11 +1,11 @@
-/**
- * How each mark of lib/report/dayFacts.js is drawn: the classes of its `shape` and of `text` on it,
- * and its palette `color` in a picture. A day with no intensity to shade it by is hollow.
- */
+import { BAD_DAY_MIN_PAIN, GOOD_DAY_MAX_PAIN } from '@/lib/diary/symptoms';
+import { severityClasses } from './SeverityBadge';
+
+/** For each mark of lib/report/dayFacts.js, the classes of its `fill` and of `text` on it. */
 export const MARK_LOOKS = {
-	fine: { shape: 'border border-muted/60', text: 'text-ink', color: 'muted' },
-	unrated: { shape: 'border-[3px] border-moderate', text: 'text-ink', color: 'moderate' },
-	mild: { shape: 'bg-mild', text: 'text-on-mild', color: 'mild' },
-	moderate: { shape: 'bg-moderate', text: 'text-on-moderate', color: 'moderate' },
-	severe: { shape: 'bg-severe', text: 'text-on-severe', color: 'severe' },
+	fine: { fill: 'border border-muted/50 bg-muted/15', text: 'text-ink' },
+	unrated: { fill: 'border-[3px] border-moderate', text: 'text-ink' },
+	mild: severityClasses(GOOD_DAY_MAX_PAIN),
+	moderate: severityClasses(GOOD_DAY_MAX_PAIN + 1),
+	severe: severityClasses(BAD_DAY_MIN_PAIN),
 };

@@ -2,18 +2,19 @@ import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { View } from 'react-native';
 import { openEntry } from '@/actions/navigation';
 import { MonthFigures } from '@/components/diary/MonthFigures';
+import { SeverityBadge } from '@/components/diary/SeverityBadge';
 import { Card } from '@/components/ui/Card';
 import { Figures } from '@/components/ui/Figures';
 import { FirstFew } from '@/components/ui/FirstFew';
 import { Tappable } from '@/components/ui/Tappable';
-import { Heading, TABULAR, Text } from '@/components/ui/Text';
+import { Heading, Text } from '@/components/ui/Text';
 import { EARLIEST_DAY } from '@/constants/time';
 import { useToday, useUses24Hours } from '@/hooks/useClock';
 import { isDay } from '@/lib/days';
 import { countDays, lengthOf } from '@/lib/report/counts';
 import { sinceDiaryBegan } from '@/lib/report/history';
 import { earlier, lastWholeMonths, monthOf, wholeMonth } from '@/lib/report/ranges';
-import { intensityText, lengthText, momentText, monthSentence } from '@/lib/report/wording';
+import { lengthText, momentText, monthSentence } from '@/lib/report/wording';
 import { CalendarSection } from './CalendarSection';
 import { InsightsPage } from './InsightsPage';
 
@@ -23,11 +24,11 @@ function EpisodeRow({ episode }) {
 	const uses24Hours = useUses24Hours();
 	return (
 		<Tappable className="border-t border-line py-2" onPress={() => openEntry(episode.entries[0])}>
-			<View className="flex-row flex-wrap justify-between gap-x-3">
+			<View className="flex-row flex-wrap items-center justify-between gap-x-3">
 				<Text variant="strong" className="max-w-full">
 					{episode.name}
 				</Text>
-				<Text style={TABULAR}>{intensityText(episode.intensity)}</Text>
+				{episode.intensity !== null && <SeverityBadge intensity={episode.intensity} />}
 			</View>
 			<Figures parts={[momentText(episode.start, uses24Hours), lengthText(lengthOf(episode))]} />
 		</Tappable>

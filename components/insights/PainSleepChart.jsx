@@ -13,9 +13,11 @@ import { MARK_WORDS } from '@/lib/report/wording';
 
 const HEIGHT = 176;
 const WIDEST_BAR = 22;
+const NARROWEST_SLOT_FOR_DOTS = 6;
+const NARROWEST_SLOT_TO_CROSS = 14;
 const LABEL = { fontFamily: FONTS.regular, fontSize: 11 };
 
-// A bar can be too thin to outline, so the marks that calendars leave hollow are grey here.
+// A bar can be too thin to outline, so the marks that have no severity are grey here.
 const GREY_OPACITY = { fine: 0.3, unrated: 1 };
 
 const legendOf = (points) => [
@@ -69,7 +71,7 @@ function Bars({ points, layout: { slot, xOf, blocksOf } }) {
 	));
 }
 
-function SleepLine({ points, isBold, layout: { sleepRuns, xOf, hoursY } }) {
+function SleepLine({ points, isBold, layout: { slot, sleepRuns, xOf, hoursY } }) {
 	const colors = useColors();
 	return sleepRuns.map((run) => {
 		const dots = run.map((index) => [xOf(index), hoursY(points[index].usualSleep)]);
@@ -78,13 +80,13 @@ function SleepLine({ points, isBold, layout: { sleepRuns, xOf, hoursY } }) {
 			<G key={run[0]}>
 				{isBold && <Polyline {...line} stroke={colors.card} strokeWidth={4} />}
 				<Polyline {...line} stroke={colors.sleep} strokeWidth={isBold ? 2 : 1} />
-				{(isBold || run.length === 1) &&
+				{(slot > NARROWEST_SLOT_FOR_DOTS || run.length === 1) &&
 					dots.map(([x, y]) => (
 						<Circle
 							key={x}
 							cx={x}
 							cy={y}
-							r={isBold ? 3.5 : 2}
+							r={isBold ? 3.5 : 2.5}
 							fill={colors.sleep}
 							stroke={colors.card}
 						/>
@@ -112,7 +114,7 @@ export function PainSleepChart({ unit, points, index, summary, onSelect }) {
 	useLayoutEffect(() => setWidth(frame.current.getBoundingClientRect().width), []);
 	const layout = chartLayout(unit, points, width, HEIGHT);
 	// The sleep line crosses wide bars, and passes behind thin ones that it would hide.
-	const areBarsWide = layout.slot > 14;
+	const areBarsWide = layout.slot > NARROWEST_SLOT_TO_CROSS;
 	const sleep = <SleepLine points={points} layout={layout} isBold={areBarsWide} />;
 	return (
 		<View className="gap-1">

@@ -7,7 +7,7 @@ import { isolated } from '../direction.js';
 import { formatDayAs } from '../format.js';
 import { NOT_A_CAUSE, wordFinding } from '../patterns/wording.js';
 import { countOf, formatCount } from '../words.js';
-import { compareAround, DAYS_COMPARED } from './beforeAfter.js';
+import { compareAround } from './beforeAfter.js';
 import { countDays, lengthOf } from './counts.js';
 import { lastWholeMonths, splitRange, within } from './ranges.js';
 import { symptomsTogether } from './together.js';
@@ -144,7 +144,7 @@ export function beforeAfterSection(medicines, comparedDay, history, scope) {
 				? [label, words.tooEarlyText(comparison)]
 				: [label, ...cellsOf(comparison.before), ...cellsOf(comparison.after)];
 		}),
-		note: `${onlySome('latest', shown, changes)}Up to ${DAYS_COMPARED} days on each side. ${words.CHANGE_CAVEAT}`,
+		note: onlySome('latest', shown, changes) + words.CHANGE_CAVEAT,
 	};
 }
 

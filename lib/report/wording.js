@@ -1,12 +1,13 @@
 // The figures in words, the same on screen and on paper. They describe, and never judge a treatment.
 import { LIMITS } from '../../constants/limits.js';
 import { dayOf, monthEnd, shiftDay } from '../days.js';
+import { figureOf } from '../diary/describe.js';
 import { BAD_DAY_MIN_PAIN, GOOD_DAY_MAX_PAIN } from '../diary/symptoms.js';
 import { isolated } from '../direction.js';
 import { formatDayAs, formatTime } from '../format.js';
 import { countOf, formatCount, formatMinutes, formatTenths } from '../words.js';
 import { HOURS_AFTER_A_DOSE } from './afterDose.js';
-import { FEWEST_LOGGED_DAYS, RATE_DAYS } from './beforeAfter.js';
+import { DAYS_COMPARED, FEWEST_LOGGED_DAYS, RATE_DAYS } from './beforeAfter.js';
 import { monthOf } from './ranges.js';
 
 export const MARK_WORDS = {
@@ -18,8 +19,7 @@ export const MARK_WORDS = {
 };
 
 export const RATE_TITLE = `Symptom days in every ${RATE_DAYS} logged`;
-export const CHANGE_CAVEAT =
-	'Symptoms also change by themselves, so a difference does not show what caused it.';
+export const CHANGE_CAVEAT = `Up to ${DAYS_COMPARED} days on each side. Symptoms also change by themselves, so a difference does not show what caused it.`;
 
 export const dateText = (day) => formatDayAs(day, 'd MMM yyyy');
 
@@ -40,8 +40,7 @@ export function partMonthText({ from, to }) {
 export const ofLoggedDays = (count, loggedDays) =>
 	`${formatCount(count)} of ${countOf(loggedDays, 'logged day')}`;
 
-export const intensityText = (intensity) =>
-	intensity === null ? null : `${intensity}/${LIMITS.intensity}`;
+export const intensityText = (intensity) => figureOf({ category: 'symptom', intensity });
 
 // Nobody times a long attack to the minute.
 const ROUNDED_FROM_MINUTES = 6 * 60;
@@ -59,9 +58,6 @@ export const episodeFigures = ({ episodes, usualMinutes, worstIntensity }) => [
 	worstIntensity !== null && `worst ${intensityText(worstIntensity)}`,
 ];
 
-export const medicineDaysText = ({ medicineDays }) =>
-	`${countOf(medicineDays, 'day')} with as-needed medicine`;
-
 /** A month's row as one sentence, for a screen reader. */
 export function monthSentence(month) {
 	const [episodes, ...aboutThem] = episodeFigures(month);
@@ -69,7 +65,7 @@ export function monthSentence(month) {
 		`${countOf(month.loggedDays, 'day')} logged`,
 		countOf(month.symptomDays, 'symptom day'),
 		episodes,
-		medicineDaysText(month),
+		`${countOf(month.medicineDays, 'day')} with as-needed medicine`,
 		...aboutThem,
 		partMonthText(month),
 	];

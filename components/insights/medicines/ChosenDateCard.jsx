@@ -5,6 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { DateTimeInput } from '@/components/ui/DateTimeInput';
 import { Heading, Text } from '@/components/ui/Text';
 import { useSettings } from '@/hooks/data/useSettings';
+import { CHANGE_CAVEAT } from '@/lib/report/wording';
 import { Comparison } from './Comparison';
 
 const chooseDay = (comparedDay) => changeSettings({ comparedDay });
@@ -33,7 +34,12 @@ export function ChosenDateCard({ history, keys }) {
 					/>
 				)}
 			</View>
-			{comparedDay && <Comparison day={comparedDay} history={history} keys={keys} />}
+			{comparedDay && (
+				<>
+					<Comparison day={comparedDay} history={history} keys={keys} />
+					<Text variant="caption">{CHANGE_CAVEAT}</Text>
+				</>
+			)}
 		</Card>
 	);
 }

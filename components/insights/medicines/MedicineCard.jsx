@@ -8,6 +8,7 @@ import { Heading, Text } from '@/components/ui/Text';
 import { useSettings } from '@/hooks/data/useSettings';
 import { isolated } from '@/lib/direction';
 import {
+	CHANGE_CAVEAT,
 	changeText,
 	dateText,
 	doseText,
@@ -40,6 +41,7 @@ function Daily({ medicine: { taken, daysDue, changes }, history, keys }) {
 					</View>
 				)}
 			</FirstFew>
+			{changes.length > 0 && <Text variant="caption">{CHANGE_CAVEAT}</Text>}
 		</>
 	);
 }
@@ -63,7 +65,7 @@ export function MedicineCard({ medicine, history, keys }) {
 	return (
 		<Card className="gap-2 p-3">
 			<View className="flex-row flex-wrap items-center justify-between gap-2">
-				<View className="shrink grow basis-[7rem]">
+				<View className="shrink grow basis-[6rem]">
 					<Heading variant="strong">{medicine.name}</Heading>
 					<Figures parts={[doseText(medicine)]} />
 				</View>

@@ -3,10 +3,8 @@ import { FirstFew } from '@/components/ui/FirstFew';
 import { Text } from '@/components/ui/Text';
 import { EARLIEST_DAY } from '@/constants/time';
 import { unique } from '@/lib/collections';
-import { DAYS_COMPARED } from '@/lib/report/beforeAfter';
 import { medicinesIn, mostTellingFirst } from '@/lib/report/medicines';
 import { wholeDiary } from '@/lib/report/ranges';
-import { CHANGE_CAVEAT } from '@/lib/report/wording';
 import { InsightsPage } from '../InsightsPage';
 import { ChosenDateCard } from './ChosenDateCard';
 import { MedicineCard } from './MedicineCard';
@@ -25,9 +23,6 @@ function Medicines({ history, keys }) {
 
 	return (
 		<>
-			<Text variant="secondary">
-				{`Before and after counts up to ${DAYS_COMPARED} days on each side. ${CHANGE_CAVEAT}`}
-			</Text>
 			<FirstFew items={order} count={MEDICINES_AT_ONCE} moreLabel="More medicines">
 				{(key) => (
 					<MedicineCard key={key} medicine={byKey.get(key)} history={history} keys={keys} />

@@ -1,7 +1,7 @@
 import { findPatterns } from '@/lib/patterns/findPatterns';
 import { fieldsAt, manualSteps, sleepFields } from '@/testing/entries';
 import { doseAt, historyFrom, mealsOn, symptomAt } from '@/testing/history';
-import { gutDiary, migraineDiary } from '@/testing/patientDiaries';
+import { gutDiary, migraineDiary, rareDiary } from '@/testing/patientDiaries';
 import { pageOf } from '../page/page';
 import { paperFor } from '../page/paper';
 import { lastWholeMonths } from '../ranges';
@@ -29,6 +29,15 @@ test('only sleeps make a page about sleep', () => {
 	expect(report.headlines.at(-1)).toEqual({ figure: '7.5 h', label: 'usual sleep over 1 day' });
 
 	expect(pageOf(report).body).not.toMatch(/NaN|undefined|null|false|Infinity|Usual\slength/);
+});
+
+test('a rarely kept diary says how little was logged, and an unlogged month has no count', () => {
+	const report = reportOf(historyFrom(rareDiary({ today }).entries));
+	expect(report.headlines[0]).toEqual({
+		figure: '3 of 5',
+		label: 'logged days had symptoms; 93 days not logged',
+	});
+	expect(rowsOf(report, 'Days with each as-needed')[0].slice(1, 5)).toEqual([null, 1, 2, 0]);
 });
 
 test('a preventive is listed with its doses and changes, and compared around each', () => {
