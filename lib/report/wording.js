@@ -1,7 +1,6 @@
 // The figures in words, the same on screen and on paper. They describe, and never judge a treatment.
 import { LIMITS } from '../../constants/limits.js';
 import { dayOf, monthEnd, shiftDay } from '../days.js';
-import { figureOf } from '../diary/describe.js';
 import { BAD_DAY_MIN_PAIN, GOOD_DAY_MAX_PAIN } from '../diary/symptoms.js';
 import { isolated } from '../direction.js';
 import { formatDayAs, formatTime } from '../format.js';
@@ -40,7 +39,8 @@ export function partMonthText({ from, to }) {
 export const ofLoggedDays = (count, loggedDays) =>
 	`${formatCount(count)} of ${countOf(loggedDays, 'logged day')}`;
 
-export const intensityText = (intensity) => figureOf({ category: 'symptom', intensity });
+export const intensityText = (intensity) =>
+	intensity === null ? null : `${intensity}/${LIMITS.intensity}`;
 
 // Nobody times a long attack to the minute.
 const ROUNDED_FROM_MINUTES = 6 * 60;
