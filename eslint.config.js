@@ -89,6 +89,20 @@ export default defineConfig([
 		},
 	},
 	{
+		files: LAYERS.map((layer) => `${layer}/**`),
+		ignores: [...TESTS, 'lib/utcOffset.js'],
+		rules: {
+			'no-restricted-syntax': [
+				'error',
+				{
+					selector:
+						'MemberExpression[property.name=/^[gs]et(FullYear|Month|Date|Day|Hours|Minutes|TimezoneOffset)$/]',
+					message: 'Hermes errs on past local times. Use lib/days.js.',
+				},
+			],
+		},
+	},
+	{
 		files: [...RULES, 'server'].map((layer) => `${layer}/**`),
 		ignores: TESTS,
 		rules: {
