@@ -4,9 +4,9 @@ import { fieldLabel } from '@/constants/categories';
 import { useNow } from '@/hooks/useClock';
 import { clockOf, dayOf, movedTo } from '@/lib/days';
 import { couldEndNow, minutesSince } from '@/lib/diary/episodes';
+import { typeDetail } from '@/lib/drafts/itemDraft';
 import { draftEnd, withEnd } from '@/lib/drafts/lengthDraft';
 import { momentAt } from '@/lib/drafts/momentDraft';
-import { typeDetail } from '@/lib/drafts/itemDraft';
 import { formatMinutes } from '@/lib/words';
 import { MomentInputs } from './MomentInputs';
 
