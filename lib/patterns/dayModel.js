@@ -85,14 +85,18 @@ export function dayModel(diary, outcome, rows, lag) {
 	const { top, leastNoise } = SCALES[outcome.measure];
 	const observed = rows.map((day) => outcome.values[day]);
 	const trend = trendOver(rows);
-	const basis = axesAdded([], controlsFor(diary, outcome, rows, lag).map(trend.without));
+	const detrended = trend.without(observed);
+	// A control that does nothing for the symptom can mislead nobody, and would use up a day's worth.
+	const matters = (control) => Math.abs(correlationOf(control, detrended)) > rows.length ** -0.5;
+	const controls = controlsFor(diary, outcome, rows, lag).map(trend.without);
+	const basis = axesAdded([], controls.filter(matters));
 	const weekends = axesAdded(
 		basis,
 		unique([0, lag]).map((back) =>
 			trend.without(rows.map((day) => Number(diary.days[day - back].isWeekend))),
 		),
 	);
-	const beforeWeekends = residualOf(trend.without(observed), basis);
+	const beforeWeekends = residualOf(detrended, basis);
 	const unexplained = residualOf(beforeWeekends, weekends);
 	// A symptom varies most in the stretches when it is neither absent nor constant.
 	const spreads = observed.map((value, row) => {

@@ -37,9 +37,12 @@ const WHOLE_DAYS = [
 
 // In minutes: a reaction that is nearly immediate, and one that waits for digestion.
 const HOURS = [
-	{ soonest: TOGETHER_MINUTES, latest: 120, shares: { more: 1.5 } },
-	{ soonest: 45, latest: SOON_HOURS * 60, shares: { more: 6 } },
+	{ soonest: TOGETHER_MINUTES, latest: 120, share: 1.2 },
+	{ soonest: 45, latest: SOON_HOURS * 60, share: 5 },
 ];
+
+/** What comes and goes more than once in a day is likelier to follow something within hours. */
+const isShortLived = ({ isDaily, onsets, byDay }) => !isDaily && onsets.length > 1.07 * byDay.size;
 
 function* questionsFor(diary, outcome, factors) {
 	const questions = [];
@@ -48,7 +51,8 @@ function* questionsFor(diary, outcome, factors) {
 	const isWanted = (kinds) => factors.some(({ kind }) => kinds.includes(kind));
 
 	if (isWanted(TAKEN)) {
-		for (const { shares, ...window } of HOURS) {
+		for (const { share, ...window } of HOURS) {
+			const shares = { more: share * (isShortLived(outcome) ? 3 : 1) };
 			ask(yield* byHour(diary, outcome, window), {
 				delay: 'hours',
 				kinds: ['item', 'group'],

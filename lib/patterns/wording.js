@@ -73,8 +73,8 @@ function sentenceOf(finding, symptom, factor) {
 
 /**
  * @param {import('./findPatterns.js').Finding} finding
- * @returns {{ title: string, sentence: string, sureness: string, meaning: string, doubts: string[], notes: string[], detail: string }}
- *   `doubts` are particular to the finding, and `notes` add what is true of every one.
+ * @returns {{ title: string, sentence: string, sureness: string, meaning: string, doubts: string[], detail: string }}
+ *   `doubts` are particular to the finding, and `detail` is all of it as one paragraph.
  */
 export function wordFinding(finding) {
 	const { kind, limit, direction, confidence, caveats, measure } = finding;
@@ -93,7 +93,6 @@ export function wordFinding(finding) {
 		sureness: SURENESS[confidence],
 		meaning: `${MEANINGS[confidence]} ${NOT_A_CAUSE}`,
 		doubts,
-		notes: [...doubts, NOT_A_CAUSE],
 		detail: [sentence, ...doubts, NOT_A_CAUSE].join(' '),
 	};
 }

@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { openDay } from '@/actions/navigation';
 import { openedFinding } from '@/actions/patterns';
