@@ -65,7 +65,7 @@ export function MedicineCard({ medicine, history, keys }) {
 	return (
 		<Card className="gap-2 p-3">
 			<View className="flex-row flex-wrap items-center justify-between gap-2">
-				<View className="shrink grow basis-[6rem]">
+				<View className="shrink grow basis-[7rem]">
 					<Heading variant="strong">{medicine.name}</Heading>
 					<Figures parts={[doseText(medicine)]} />
 				</View>
