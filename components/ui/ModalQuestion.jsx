@@ -38,21 +38,22 @@ export function ModalQuestion({
 								aria-modal
 								className="max-h-full w-full max-w-[448px] self-center overflow-hidden rounded-card border border-line bg-page web:outline-none"
 							>
-								<ScrollView className="grow-0" contentContainerClassName="gap-2 p-5">
+								<ScrollView
+									tabIndex={0}
+									className="grow-0"
+									contentContainerClassName="gap-2 px-5 pt-5"
+								>
 									<AlertDialog.Title asChild>
 										<Heading level={1}>{title}</Heading>
 									</AlertDialog.Title>
 									<AlertDialog.Description asChild>
 										<Text className="text-muted">{message}</Text>
 									</AlertDialog.Description>
-									<Button
-										label={confirmLabel}
-										variant={variant}
-										className="mt-3"
-										onPress={onConfirm}
-									/>
-									<Button label={cancelLabel} variant="secondary" onPress={onCancel} />
 								</ScrollView>
+								<View className="gap-2 p-5">
+									<Button label={confirmLabel} variant={variant} onPress={onConfirm} />
+									<Button label={cancelLabel} variant="secondary" onPress={onCancel} />
+								</View>
 							</View>
 						</AlertDialog.Content>
 						<TapShield />
