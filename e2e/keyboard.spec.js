@@ -51,9 +51,11 @@ for (const [path, opener] of [
 ]) {
 	test(`the sheet behind ${opener} takes the focus, keeps it and hands it back`, async ({
 		app,
+		page,
 	}) => {
 		const sheet = app.editor();
 		await app.open({ path });
+		await page.waitForLoadState('networkidle');
 		await tabAndPress(app.button(opener));
 		await expectFocusIn(sheet);
 		await expectTabToStayIn(sheet, 25);

@@ -6,7 +6,7 @@ import { useToday } from '@/hooks/useClock';
 import { formatDayAs } from '@/lib/format';
 import { monthOf, shiftMonth } from '@/lib/report/ranges';
 
-const CalendarGrid = lazyComponent(() => import('./CalendarGrid'), 'CalendarGrid');
+export const CalendarGrid = lazyComponent(() => import('./CalendarGrid'), 'CalendarGrid');
 
 /** One `month`, written YYYY-MM, between arrows to its neighbours. It needs 308 points of width. */
 export function MonthCalendar({ month, onMonth, ...grid }) {

@@ -1,4 +1,6 @@
 import { lazyComponent } from '@/components/ui/lazyComponent';
 
+const loadScreens = () => import('./screens');
+
 /** A screen that launch does not wait for. Its modules run only when it is opened. */
-export const laterScreen = (name) => lazyComponent(() => import('./screens'), name);
+export const laterScreen = (name) => lazyComponent(loadScreens, name);

@@ -1,29 +1,26 @@
 import { useEffect, useState } from 'react';
 
-const fetchers = [];
-
-/** Fetches every lazy component's script, so that losing the network afterwards changes nothing. */
-export const fetchLazyComponents = () => Promise.allSettled(fetchers.map((fetchOne) => fetchOne()));
+const fetched = new Map();
 
 /**
- * The component `name` of a module that launch does not wait for. React.lazy would do, but Suspense
- * holds its fallback for 300 ms however soon the code arrives.
+ * The component `name` of a module that launch does not wait for. Its `fetchCode` gets the script
+ * early. React.lazy would do, but Suspense holds its fallback for 300 ms however soon that arrives.
  */
 export function lazyComponent(load, name) {
-	let fetched;
-	const fetchModule = async () => (fetched ??= await load());
-	fetchers.push(fetchModule);
+	const fetchCode = async () => fetched.has(load) || fetched.set(load, await load());
+	const whatHasArrived = () => ({ Component: fetched.get(load)?.[name] });
 
-	return function Lazy(props) {
-		const [{ Component, error }, setOutcome] = useState(() => ({ Component: fetched?.[name] }));
+	function Lazy(props) {
+		const [{ Component, error }, setOutcome] = useState(whatHasArrived);
 		useEffect(() => {
 			if (Component) return;
-			fetchModule().then(
-				(arrived) => setOutcome({ Component: arrived[name] }),
+			fetchCode().then(
+				() => setOutcome(whatHasArrived),
 				(fault) => setOutcome({ error: fault }),
 			);
 		}, [Component]);
 		if (error) throw error;
 		return Component ? <Component {...props} /> : null;
-	};
+	}
+	return Object.assign(Lazy, { fetchCode });
 }
