@@ -1,31 +1,18 @@
-import { CATEGORY_FIELDS, CATEGORY_KEYS } from '@/constants/categories';
 import { unique } from '@/lib/collections';
 import { toIso } from '@/lib/days';
 import { inTimeOrder, revised } from '@/lib/diary/entries';
+import { isReadableEntry } from '@/lib/diary/readableEntry';
 import { entrySchema } from '@/schemas/entry';
 import { suffixesIn, lastSuffixes, listBucketKeys, readBuckets } from './buckets';
 import { newId } from './ids';
 import { swapRows } from './undoable';
-
-const NUMBER_FIELDS = ['intensity', 'durationMin', 'sleepQuality'];
-const FIELD_TYPES = [...CATEGORY_FIELDS, 'note'].map((field) => [
-	field,
-	NUMBER_FIELDS.includes(field) ? 'number' : 'string',
-]);
-const isTime = (value) => typeof value === 'string' && !isNaN(Date.parse(value));
 
 // One bucket per UTC day, so a change of time zone rewrites nothing.
 export const ENTRIES = {
 	name: 'entries',
 	suffixOf: (entry) => entry.occurredAt.slice(0, 10),
 	idOf: (entry) => entry.id,
-	// The full schema ran at the write. It is too slow for reads, which only check the shape.
-	isRow: (row) =>
-		typeof row.id === 'string' &&
-		CATEGORY_KEYS.includes(row.category) &&
-		isTime(row.occurredAt) &&
-		FIELD_TYPES.every(([field, type]) => row[field] === null || typeof row[field] === type) &&
-		(row.category !== 'sleep' || (isTime(row.sleepStart) && isTime(row.sleepEnd))),
+	isRow: isReadableEntry,
 };
 
 function checked(entry) {

@@ -1,5 +1,5 @@
 import { sleepHours } from '@/lib/diary/sleep';
-import { fieldsAt, sleepFields } from '@/testing/entries';
+import { fieldsAt, sleepFields, stored } from '@/testing/entries';
 import { deleteEntry, emptyStore, putRaw, saveEntries } from '@/testing/storedDiary';
 import { setZone } from '@/testing/zone';
 import { readDays } from '../days';
@@ -121,6 +121,20 @@ describe('a store that is not as we left it', () => {
 			expect(kept?.unreadable ?? JSON.stringify([kept])).toBe(text);
 		},
 	);
+
+	test.each([
+		{ category: 'medication', name: null },
+		{ category: 'symptom', intensity: 99 },
+		{ category: 'symptom', durationMin: -5 },
+		{ category: 'sleep', sleepStart: '2027-01-06T08:00Z', sleepEnd: '2027-01-05T08:00Z' },
+		{ updatedAt: 'x' },
+	])('an entry with %j is damage, and the rest of its day is read', async (fault) => {
+		const [sound, other] = [1, 2].map(() => stored(coffee('2027-01-05T08:00Z')));
+		await putRaw({ 'entries:2027-01-05': JSON.stringify([sound, { ...other, ...fault }]) });
+		expect(await readDays('2027-01-05', '2027-01-05')).toMatchObject([
+			{ damaged: true, entries: [sound] },
+		]);
+	});
 
 	test('fields from another version are carried over', async () => {
 		const { entry } = await saveOne(coffee('2027-01-05T08:00'));
