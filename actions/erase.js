@@ -5,10 +5,11 @@ import { appState } from './appState';
 
 /**
  * Resetting the settings is what cancels the reminder, forgets the bedtime and stops a running sync
- * from writing; the store itself refuses any Undo from before.
+ * from writing; the store itself refuses any Undo from before. `onBlocked` is called if another
+ * tab has to be closed first.
  */
-export async function eraseEverything() {
-	await eraseDiary();
+export async function eraseEverything(onBlocked) {
+	await eraseDiary(onBlocked);
 	abandonAnalysis();
 	appState.setState({ erasedAt: Date.now() });
 	await clearCachedFiles();

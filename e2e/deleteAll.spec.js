@@ -83,6 +83,20 @@ test('what was typed in the Timeline goes too', async ({ app }) => {
 	await expect(app.text('Your history will appear here.')).toBeVisible();
 });
 
+test('it says so while another tab holds it up, and then finishes', async ({ app, page }) => {
+	await app.open({ path: '/delete-all', diary: fullDiary() });
+	await page.evaluate(() => {
+		window.held = indexedDB.open('symptom-trigger-log');
+	});
+	await app.field('Type DELETE to confirm').fill('DELETE');
+	await app.tap('Delete everything');
+	await expect(app.error()).toContainText('Not deleted yet');
+
+	await page.evaluate(() => window.held.result.close());
+	await expect(app.text('All data deleted')).toBeVisible();
+	expect(await app.stored()).toEqual([]);
+});
+
 // A browser uses its files, and counts their size, only with a profile on the disk.
 const onDisk = test.extend({
 	async profile({ playwright, launchOptions, baseURL }, provide, testInfo) {

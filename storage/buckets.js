@@ -134,13 +134,14 @@ export async function editsUntilErased(stoppedMessage) {
 }
 
 /** Erases every bucket, damaged ones too, and leaves one bucket holding `rows`. */
-export async function eraseBuckets([kind, suffix], rows) {
+export async function eraseBuckets([kind, suffix], rows, onBlocked) {
 	const meta = await readMeta();
 	const generation = meta.generation + 1;
-	await store.replaceAll({
+	const values = {
 		[META]: JSON.stringify({ ...meta, generation, erasedIn: generation }),
 		[bucketKey(kind, suffix)]: JSON.stringify(rows),
-	});
+	};
+	await store.replaceAll(values, onBlocked);
 	announceChange(null);
 }
 

@@ -93,9 +93,10 @@ async function releaseOldFiles() {
 }
 
 // Emptying the table would need free space, and would leave the text in the browser's files.
-export async function replaceAll(values) {
+// `onBlocked` is called if it has to wait for a tab that keeps its connection, such as a frozen one.
+export async function replaceAll(values, onBlocked) {
 	unstored = {};
-	const deleting = deleteDB(NAME);
+	const deleting = deleteDB(NAME, { blocked: onBlocked });
 	// Asked for at once, so that no other tab gets in between and finds a diary without `values`.
 	const remaking = connect(values).catch(() => (unstored = values));
 	await Promise.all([deleting, remaking]);

@@ -13,17 +13,20 @@ import { useSheetWrite } from '@/hooks/editor/useSheetWrite';
 import { BackupStatus } from './BackupStatus';
 
 const WORD = 'DELETE';
+const BLOCKED =
+	'Not deleted yet: another tab or window has the diary open. Close it, and the deletion will finish.';
 
 export function DeleteAllSheet() {
 	const { failure, writeAndLeave } = useSheetWrite(closeSheet);
 	const status = useBackupStatus();
 	const [typed, setTyped] = useState('');
 	const [attempt, setAttempt] = useState(0);
+	const [isBlocked, setIsBlocked] = useState(false);
 	const isConfirmed = typed.trim() === WORD;
 
 	function erase() {
 		setAttempt(attempt + 1);
-		if (isConfirmed) writeAndLeave(eraseEverything);
+		if (isConfirmed) writeAndLeave(() => eraseEverything(() => setIsBlocked(true)));
 	}
 
 	return (
@@ -46,7 +49,7 @@ export function DeleteAllSheet() {
 				/>
 			</FormScroll>
 			<SheetFooter>
-				<ErrorText>{failure}</ErrorText>
+				<ErrorText>{failure ?? (isBlocked && BLOCKED)}</ErrorText>
 				<Button label="Delete everything" variant="destructive" onPress={erase} />
 			</SheetFooter>
 		</Sheet>
