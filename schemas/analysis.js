@@ -18,5 +18,5 @@ export const analysisSchema = z.object({
 	observations: z.array(observationSchema),
 	errorMessage: z.string().nullable(),
 	// True when no language model took part.
-	plainWording: z.boolean().optional(),
+	plainWording: z.preprocess((value) => value ?? undefined, z.boolean().optional()).optional(),
 });

@@ -10,13 +10,15 @@ const addressOf = ({ table, suffix }) => [KIND_OF_TABLE[table], suffix];
 const keyOf = (bucket) => bucketKey(...addressOf(bucket));
 const isDamaged = ({ damaged }) => damaged.length > 0;
 
-/** `{ damagedDays, hasDamagedAnalyses }` for the result of `checkAllBuckets`. */
+/** `{ damagedDays, hasDamagedSteps, hasDamagedAnalyses }` for the result of `checkAllBuckets`. */
 export function locateDamage(allBuckets) {
-	const buckets = allBuckets.filter(isDamaged);
-	const ranges = buckets.map(keyOf).map(daysUnder).filter(Boolean);
+	const damagedIn = (table) =>
+		allBuckets.filter((bucket) => bucket.table === table && isDamaged(bucket));
+	const ranges = damagedIn('entries').map(keyOf).map(daysUnder).filter(Boolean);
 	return {
 		damagedDays: unique(ranges.flatMap((range) => dayRange(...range))).sort(),
-		hasDamagedAnalyses: buckets.some(({ table }) => table === 'analyses'),
+		hasDamagedSteps: damagedIn('dailySteps').length > 0,
+		hasDamagedAnalyses: damagedIn('analyses').length > 0,
 	};
 }
 

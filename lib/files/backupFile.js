@@ -48,7 +48,9 @@ const NOT_A_BACKUP = 'This file is not a Symptom Trigger Log backup.';
 
 function parseJson(text) {
 	if (text === '') throw refusal('This file is empty.');
-	if (text.includes('\0')) throw refusal(`This file is not UTF-8 text. ${AS_SAVED}`);
+	// UTF-16 with no byte-order mark. Zeros further on are what a power cut leaves in a file.
+	if (['{\0', '\0{'].includes(text.slice(0, 2)))
+		throw refusal(`This file is not UTF-8 text. ${AS_SAVED}`);
 	if (!text.startsWith('{'))
 		throw refusal(
 			`${NOT_A_BACKUP} A backup is JSON, and starts with "{". For a CSV, use Import CSV.`,

@@ -17,10 +17,11 @@ export const describeStoppedBackups = ({ folder }) =>
 	`Daily backups have stopped working. The folder “${folder.name}” may be gone or full.`;
 
 /** Where damage lies, as in "Sat 2 Jan and past analyses". Empty when there is none. */
-export function listDamage({ damagedDays, hasDamagedAnalyses }, today) {
+export function listDamage({ damagedDays, hasDamagedSteps, hasDamagedAnalyses }, today) {
 	const parts = [
 		...damagedDays.slice(0, NAMED_DAYS).map((day) => formatDate(day, today)),
 		damagedDays.length > NAMED_DAYS && countOf(damagedDays.length - NAMED_DAYS, 'more day'),
+		hasDamagedSteps && 'step counts',
 		hasDamagedAnalyses && 'past analyses',
 	];
 	return listOf(parts.filter(Boolean));

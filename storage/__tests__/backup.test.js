@@ -207,6 +207,11 @@ test('a file with one invalid row changes nothing', async () => {
 	expect(await dumpStore()).toEqual({});
 });
 
+test('a damaged step count is named as that, and not as a month of days', async () => {
+	await putRaw({ 'steps:2026-11': '[{"date":' });
+	expect(await buildBackup()).toMatchObject({ damagedDays: [], hasDamagedSteps: true });
+});
+
 describe('a damaged day', () => {
 	test.each([
 		['unreadable text', '[{"id":'],

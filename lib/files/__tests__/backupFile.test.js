@@ -47,6 +47,8 @@ test.each([
 	['from another app', changed({ app: 'other' }), /not a Symptom Trigger Log backup/],
 	['cut off', TEXT.slice(0, -20), /cut off/],
 	['UTF-16', Buffer.from(`\ufeff${TEXT}`, 'utf16le'), /not UTF-8/],
+	['UTF-16 with no mark', Buffer.from('{"app":1}', 'utf16le'), /not UTF-8/],
+	['zeros from half-way', TEXT.slice(0, 40).padEnd(400, '\0'), /cut off or damaged/],
 	['Latin-1', Buffer.from(TEXT, 'latin1'), /not UTF-8/],
 	['newer', changed({ version: 2 }), /newer version/],
 	['without a version', changed({ version: undefined }), /version/],
@@ -91,6 +93,21 @@ test.each([
 	[{ ...TEA, note: 'x'.repeat(1001) }, '"note": it must be text of at most 1000 characters.'],
 ])('refusal %# speaks of the file', async (row, words) => {
 	await expect(read(changed({ entries: [TEA, row] }))).rejects.toThrow(words);
+});
+
+test('null in a key that may be left out is read as left out', async () => {
+	const analysis = {
+		id: TEA.id,
+		createdAt: TEA.createdAt,
+		rangeStart: STEPS.date,
+		rangeEnd: STEPS.date,
+		entryCount: 2,
+		status: 'done',
+		observations: [],
+		errorMessage: null,
+	};
+	const { analyses } = await read(changed({ analyses: [{ ...analysis, plainWording: null }] }));
+	expect(analyses).toEqual([analysis]);
 });
 
 test('two step counts for one date are refused', async () => {
