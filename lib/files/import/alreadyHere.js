@@ -27,44 +27,56 @@ function isNoteExtended(a, b) {
 	return one.includes(other) || other.includes(one);
 }
 
-const exactKey = (entry) =>
-	`${entry.occurredAt.slice(0, 16)}|${entry.category}|${entry.name}|${entry.amount}|${entry.intensity}|${entry.durationMin}|${entry.bodyArea}|${entry.note}`;
+const isIdentical = (a, b) =>
+	a.name === b.name && a.note === b.note && a.category === b.category && isSameEvent(a, b);
+
+const fullKey = (entry) =>
+	`${entry.occurredAt}|${entry.category}|${entry.name}|${entry.amount}|${entry.intensity}|${entry.durationMin}|${entry.bodyArea}|${entry.note}`;
 
 // A file of nothing but one minute must not take quadratic time.
 const MOST_COMPARED = 100;
 
-/** Pairs each stored entry with at most one from the file, so that two equal rows stay two. */
-function pairedWithStored(entries, stored) {
-	const unpaired = groupBy(stored, exactKey);
-	const paired = new Set(entries.filter((entry) => unpaired.get(exactKey(entry))?.pop()));
+// The closest likeness comes first. A full key is slow to make, so it is only for crowded instants.
+const PAIRINGS = [
+	[({ occurredAt }) => occurredAt, isIdentical],
+	[fullKey, isIdentical],
+	[minuteOf, (a, b) => isSameEvent(a, b) && isNoteExtended(a, b)],
+];
 
-	const byMinute = groupBy([...unpaired.values()].flat(), minuteOf);
-	for (const entry of entries) {
-		const rivals = (!paired.has(entry) && byMinute.get(minuteOf(entry))) || [];
-		const index = rivals
-			.slice(0, MOST_COMPARED)
-			.findIndex((own) => isSameEvent(own, entry) && isNoteExtended(own, entry));
-		if (index < 0) continue;
-		rivals.splice(index, 1);
-		paired.add(entry);
+/** Takes out of `rivals` one that `matches` an entry, and says whether there was one. */
+function takeMatch(rivals = [], entry, matches) {
+	for (let at = 0; at < Math.min(rivals.length, MOST_COMPARED); at++) {
+		if (!matches(rivals[at], entry)) continue;
+		rivals.splice(at, 1);
+		return true;
 	}
-	return paired;
+	return false;
 }
 
-/** Sleeps that lie mostly inside a stored one: the same night, typed by hand or from another app. */
-function sleepsCovered(entries, stored) {
+/** Pairs each stored entry with at most one from the file, so that two equal rows stay two. */
+function unpaired(entries, stored) {
+	for (const [keyOf, matches] of PAIRINGS) {
+		if (entries.length === 0 || stored.length === 0) break;
+		const groups = groupBy(stored, keyOf);
+		entries = entries.filter((entry) => !takeMatch(groups.get(keyOf(entry)), entry, matches));
+		stored = [...groups.values()].flat();
+	}
+	return entries;
+}
+
+/** A sleep that lies mostly inside a stored one is the same night, typed or from another app. */
+function withoutCoveredSleeps(entries, stored) {
 	const dayNumber = ({ end }) => Math.floor(end / DAY);
 	const storedByDay = groupBy(stored.filter(isSleep).map(spanOf), dayNumber);
-	return entries.filter(isSleep).filter((sleep) => {
-		const span = spanOf(sleep);
+	return entries.filter((entry) => {
+		if (!isSleep(entry)) return true;
+		const span = spanOf(entry);
 		const covers = ({ start, end }) =>
 			Math.min(end, span.end) - Math.max(start, span.start) > (span.end - span.start) / 2;
-		return [-1, 0, 1].some((shift) => storedByDay.get(dayNumber(span) + shift)?.some(covers));
+		return ![-1, 0, 1].some((shift) => storedByDay.get(dayNumber(span) + shift)?.some(covers));
 	});
 }
 
-/** @returns {Set} Those of `entries` that are among the `stored` ones. */
-export const alreadyHere = (entries, stored) =>
-	new Set(
-		stored.length ? [...pairedWithStored(entries, stored), ...sleepsCovered(entries, stored)] : [],
-	);
+/** @returns {Set} Those of `entries` that are not among the `stored` ones. */
+export const notYetHere = (entries, stored) =>
+	new Set(withoutCoveredSleeps(unpaired(entries, stored), stored));

@@ -4,7 +4,7 @@ import { dayOf } from '../../days.js';
 import { daysFrom } from '../../diary/day.js';
 import { isFineDayMark } from '../../diary/symptoms.js';
 import { yieldToScreen } from '../../slices.js';
-import { alreadyHere } from './alreadyHere.js';
+import { notYetHere } from './alreadyHere.js';
 import { readSheet } from './readSheet.js';
 import { symptomDays } from './wholeDays.js';
 
@@ -37,7 +37,7 @@ function rangeOf(entries, days) {
 
 /** @returns {Additions} */
 function additionsOf(readings, fileEntries, diary) {
-	const here = alreadyHere(fileEntries, diary.entries);
+	const missing = notYetHere(fileEntries, diary.entries);
 	const countedDays = new Set(diary.dailySteps.map(({ date }) => date));
 	const stored = readings.some(({ fineMark }) => fineMark) ? diary.entries : [];
 	const [ratedDays, fineDays] = [stored, stored.filter(isFineDayMark)].map(symptomDays);
@@ -56,11 +56,11 @@ function additionsOf(readings, fileEntries, diary) {
 		}
 		// "No symptoms" is not said twice, nor of a day on which the diary has one.
 		const markedDay = fineMark && dayOf(fineMark.occurredAt);
-		if (fineDays.has(markedDay)) here.add(fineMark);
-		const isUntrue = ratedDays.has(markedDay) && !here.has(fineMark);
+		if (fineDays.has(markedDay)) missing.delete(fineMark);
+		const isUntrue = ratedDays.has(markedDay) && missing.has(fineMark);
 		const own = isUntrue ? entries.filter((entry) => entry !== fineMark) : entries;
 
-		const fresh = own.filter((entry) => !here.has(entry));
+		const fresh = own.filter((entry) => missing.has(entry));
 		const hasFreshSteps = steps !== undefined && !countedDays.has(day);
 		for (const entry of fresh) additions.entries.push(entry);
 		additions.hasLongAttack ||= fresh.some(
@@ -68,7 +68,7 @@ function additionsOf(readings, fileEntries, diary) {
 		);
 		if (hasFreshSteps) additions.steps.push({ date: day, count: steps });
 
-		if (fresh.length || hasFreshSteps || (partOf && !here.has(partOf))) additions.rows.added++;
+		if (fresh.length || hasFreshSteps || (partOf && missing.has(partOf))) additions.rows.added++;
 		else if (own.length || steps !== undefined || partOf) additions.rows.here++;
 		else additions.rows.empty++;
 	}

@@ -16,6 +16,12 @@ test('equal rows are separate doses, and a later export adds only its further on
 	expect(additions.rows).toEqual({ added: 1, here: 2, empty: 0 });
 });
 
+test('hundreds of rows in one minute are known again in any order', async () => {
+	const rows = Array.from({ length: 400 }, (_, at) => `2026-03-14,8:00,Aspirin,${at + 1} mg,`);
+	const diary = await diaryAfter(doses(...rows));
+	expect(await resultOf(doses(...rows.reverse()), {}, diary)).toEqual([]);
+});
+
 test.each([
 	['2026-03-14,8:00,ASPIRIN,300mg,with food', 0],
 	['2026-03-14,8:00,Aspirin,300 mg,', 0],
