@@ -1,5 +1,7 @@
+import { useFocusEffect } from 'expo-router';
 import { View } from 'react-native';
 import { chooseCsv, runImport } from '@/actions/csvImport';
+import { holdRestart } from '@/actions/restart';
 import { ErrorText } from '@/components/ui/Announcement';
 import { Button } from '@/components/ui/Button';
 import { FormScroll } from '@/components/ui/FormScroll';
@@ -55,6 +57,7 @@ function Footer({ additions }) {
 
 export function Preview({ file, plan }) {
 	const { appName, dateQuestion, additions } = plan;
+	useFocusEffect(holdRestart);
 	return (
 		<>
 			<FormScroll>
