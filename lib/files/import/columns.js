@@ -3,6 +3,7 @@ import { LIMITS } from '../../../constants/limits.js';
 import { capitalised } from '../../words.js';
 import {
 	decimalIn,
+	isAbsent,
 	isBlank,
 	isNo,
 	isNone,
@@ -13,7 +14,7 @@ import {
 	wordsOf,
 } from './cells.js';
 import { onOneLine } from './excerpt.js';
-import { firstMatch, HEADINGS, NAME_WORDS, TIME_UNITS } from './vocabulary.js';
+import { CATEGORY_WORDS, firstMatch, HEADINGS, NAME_WORDS, TIME_UNITS } from './vocabulary.js';
 
 /**
  * @typedef {object} Column
@@ -22,7 +23,7 @@ import { firstMatch, HEADINGS, NAME_WORDS, TIME_UNITS } from './vocabulary.js';
  * @property {number} index
  * @property {string} label Its heading, or "Column 3"
  * @property {string} name The label without its unit or scale
- * @property {string} words `wordsOf` its name, or empty with no heading
+ * @property {string} words `wordsOf` its name without the 2 of "Dose 2", or empty with no heading
  * @property {string} [unit] From a heading such as "Ibuprofen (mg)"
  * @property {string} [timeUnit]
  * @property {number} [top] From a heading such as "Pain (0-5)"
@@ -92,18 +93,22 @@ function describeColumn({ headings, rows }, table, index) {
 	const timeUnit = firstMatch(TIME_UNITS, wordsOf(heading)) ?? sleepUnitOf(heading, samples);
 	const hasUnit = unit || (bracketed && firstMatch(TIME_UNITS, wordsOf(bracketed)));
 	const name = label.replace(hasUnit ? UNIT : SCALE, '').replace(QUESTION, '');
+	const words = heading && wordsOf(name).replace(/([a-z]) ?\d$/, '$1');
+	// Under "Medication", a "no" fits among names as well as among ticks.
+	const mayListNames = firstMatch(CATEGORY_WORDS, words);
+	const telling = mayListNames ? samples.filter((text) => !isAbsent(text)) : samples;
 	return {
 		id: `${table}:${index}`,
 		table,
 		index,
 		label,
 		name: subjectOf(name) || label,
-		words: heading && wordsOf(name),
+		words,
 		unit,
 		timeUnit,
 		top: top && Number(top),
 		samples,
-		holdsValues: samples.length === 0 || mostly({ samples }, isValue),
+		holdsValues: telling.length === 0 || mostly({ samples: telling }, isValue),
 	};
 }
 

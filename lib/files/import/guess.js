@@ -18,9 +18,9 @@ import {
 const LONGEST_TYPICAL_NAME = 30;
 const FEWEST_TYPICAL_STEPS = 1500;
 
-const isYearless = (text) => !isNumber(text) && momentIn(`${text} 2000`)?.date;
+const isYearless = (text) => !isNumber(text) && !timeCell(text) && momentIn(`${text} 2000`)?.date;
 const isWording = (text) =>
-	!isValue(text) && !momentIn(text) && !isYearless(text) && !weekdayNumber(wordsOf(text));
+	!isValue(text) && !timeCell(text) && !isYearless(text) && !weekdayNumber(wordsOf(text));
 
 function momentRole(column) {
 	const { words } = column;
@@ -52,6 +52,9 @@ function roleByHeading(column) {
 	}
 	if (is('category') && mostly(column, (text) => categoryOf(text))) return 'category';
 	if (is('severity')) return 'severity';
+	if (is('circumstance') && mostly(column, (text) => isMark(text) || /^[01]$/.test(text)))
+		return 'activity';
+	if (is('taken') && mostly(column, isMark)) return 'taken';
 	if (is('duration') || is('timeUnit')) return timeUnit === 'h' ? 'hours' : 'duration';
 	if (is('name') && !holdsValues) return 'name';
 	if (category === 'food' && mostly(column, (text) => MEAL_NAME.test(wordsOf(text)))) {
@@ -84,7 +87,11 @@ function guessMomentsByValue({ has, free, give, holderOf }) {
 	const holding = (test) => free((column) => mostly(column, test));
 	const hasSplitDate = has('year') && has('month') && has('day');
 	if (!hasSplitDate) give(holding((text) => momentIn(text)?.date)[0], 'date');
-	const isClock = (text) => momentIn(text) && !momentIn(text).date;
+	// With no colon, 10.30 could be a rating and 2h30 a length, but 09.15 and 14h30 are times.
+	const isClock = (text) =>
+		(momentIn(text) || /^(0\d[.h]|\d\dh\d|kl)/i.test(text)) &&
+		timeCell(text) &&
+		!timeCell(text).date;
 	const isUnknown = ({ words }) => !HEADINGS.when.test(words) && !HEADINGS.sleep.test(words);
 	give(holding(isClock).find(isUnknown), 'time');
 	const isStamp = ({ words }) => words === 'timestamp' || HEADINGS.time.test(words);
@@ -94,6 +101,13 @@ function guessMomentsByValue({ has, free, give, holderOf }) {
 	const isWhole = has('date') && !mostly(holderOf('date'), isYearless);
 	const repeats = isWhole ? ['year', 'month', 'day'] : has('date') ? ['month', 'day'] : [];
 	for (const role of repeats) give(holderOf(role), 'unused');
+}
+
+/** A second severity needs a symptom of its own before it, or it is some other score. */
+function dropSpareSeverities(columns, { give }) {
+	const rated = columns.filter(({ role }) => role === 'symptom' || role === 'severity');
+	const spare = rated.filter(({ role }, at) => role === 'severity' && rated[at - 1]?.role === role);
+	for (const column of spare) give(column, 'unused');
 }
 
 function guessContentByValue(columns, { has, free, give, holderOf }) {
@@ -109,7 +123,8 @@ function guessContentByValue(columns, { has, free, give, holderOf }) {
 		mostly(tick, isMark) &&
 		mostly(rating, isRating) &&
 		!others.some((other) => mostly(other, isRating));
-	if (ratesTick && ['pain', tick.words].includes(wordsOf(rating.name))) give(rating, 'severity');
+	if (ratesTick && !has('severity') && ['pain', tick.words].includes(wordsOf(rating.name)))
+		give(rating, 'severity');
 	for (const column of free(({ words }) => HEADINGS.description.test(words))) {
 		give(column, has('category') && !has('name') ? 'name' : 'note');
 	}
@@ -133,7 +148,7 @@ function guessContentByValue(columns, { has, free, give, holderOf }) {
 		give(holding((text) => isLength(text) && !isNumber(text))[0], 'duration');
 	}
 	if (has('name') || columns.some(({ role, holdsValues }) => role === 'symptom' && !holdsValues)) {
-		if (!has('value')) give(ratings[0], 'severity');
+		if (!has('value', 'severity')) give(ratings[0], 'severity');
 	} else if (!has('severity', 'value')) {
 		for (const column of ratings) {
 			give(column, column.words || ratings.length > 1 ? 'symptom' : 'severity');
@@ -141,7 +156,7 @@ function guessContentByValue(columns, { has, free, give, holderOf }) {
 	}
 
 	const value = holderOf('value');
-	if (value && !has('name', 'category')) {
+	if (value && !has('name', 'category', 'severity')) {
 		const isSteps = mostly(value, (text) => wholeNumberIn(text) >= FEWEST_TYPICAL_STEPS);
 		give(value, isSteps ? 'steps' : 'severity');
 	}
@@ -189,9 +204,11 @@ export function withGuessedRoles(described) {
 	const isPlainer = ({ words }) => HEADINGS.day.test(words) || CATEGORY_WORDS.symptom.test(words);
 	for (const column of unique([...columns.filter(isPlainer), ...columns])) {
 		cast.give(column, momentRole(column) ?? roleByHeading(column));
+		if (!column.role && CATEGORY_WORDS.symptom.test(column.words)) cast.give(column, 'symptom');
 	}
 	guessMomentsByValue(cast);
 	guessSleepSpan(columns, cast);
+	dropSpareSeverities(columns, cast);
 	guessContentByValue(columns, cast);
 	if (cast.has('bedtime') && cast.has('wake')) cast.give(cast.holderOf('sleepLength'), 'unused');
 	return columns.map((column) => ({

@@ -2,6 +2,7 @@
 import { hasField } from '../../../constants/categories.js';
 import { DiaryError } from '../../errors.js';
 import {
+	activityIn,
 	decimalIn,
 	isAbsent,
 	isNo,
@@ -41,6 +42,7 @@ export const DETAILS = [
 ];
 
 const MOST_ITEMS = 500;
+const FELT_FINE = /^(?:(?:all|felt|feeling) )?(?:fine|good|ok|okay)(?: day)?$/;
 const DENIAL = /^(?:no|keine?|aucune?|pas de|sin|nessuna?|geen) (.+)$/;
 
 function aboutName(written) {
@@ -50,20 +52,23 @@ function aboutName(written) {
 	return {
 		name,
 		isDenial:
-			isNo(name) || Boolean(denied && (categoryOf(denied) || NAME_WORDS.symptom.test(denied))),
+			isAbsent(name) ||
+			FELT_FINE.test(words) ||
+			Boolean(denied && (categoryOf(denied) || NAME_WORDS.symptom.test(denied))),
 		likelyCategory: firstMatch(NAME_WORDS, words),
-		medicine: medicineIn(name),
+		medication: medicineIn(name),
+		activity: activityIn(name),
 	};
 }
 
-/** With a dose in a cell of its own, a strength in a medicine's name is part of the name. */
+/** With a dose in a cell of its own, a strength or a length in a name is part of the name. */
 function namedItem(category, about, hasOwnDose) {
-	const { name, amount } = category === 'medication' && !hasOwnDose ? about.medicine : about;
-	return { category, name, amount, isDenial: about.isDenial };
+	const { name, amount, duration } = (!hasOwnDose && about[category]) || about;
+	return { category, name, amount, duration, isDenial: about.isDenial };
 }
 
 function listedItems(
-	{ column, text, names, note },
+	{ column, text, names, ...details },
 	record,
 	{ remembered, tickColumns, severityIndex },
 ) {
@@ -85,16 +90,28 @@ function listedItems(
 			value,
 			unit,
 			top,
+			...details,
 			awaitsRating: isYes(value) && column.index < severityIndex,
 		};
 	}
 	return (names ?? namesIn(text)).map((written) =>
-		Object.assign(namedItem(category, remembered(aboutName, written), record.amount), { note }),
+		Object.assign(
+			namedItem(category, remembered(aboutName, written), details.amount ?? record.amount),
+			details,
+		),
 	);
 }
 
+/** Where one name is expected, "Headache, nausea" is two, but "Pain, lower back" is not. */
+function namesInOne(text) {
+	const names = namesIn(text);
+	return names.slice(1).some((name) => firstMatch(NAME_WORDS, wordsOf(name))) ? names : [text];
+}
+
 function namedSubjects(record, { app, remembered, usualCategory }) {
-	const { name, names = name ? [name] : [], value, unit } = record;
+	const { name, value, unit } = record;
+	const isOneName = app.name || record.amount || value;
+	const names = record.names ?? (isOneName ? [name] : remembered(namesInOne, name));
 	return names.map((written) => {
 		const about = app.isExact ? { name: written } : remembered(aboutName, written);
 		const category =
@@ -105,7 +122,8 @@ function namedSubjects(record, { app, remembered, usualCategory }) {
 }
 
 /** What a row with no name of its own is about: the symptoms that it lists, or one unnamed. */
-function impliedSubjects(record, present, { app, defaultName, isListOfAttacks }) {
+function impliedSubjects(record, present, context) {
+	const { app, defaultName, isListOfAttacks, listsFurtherSymptoms } = context;
 	const { category = 'symptom', value } = record;
 	const lacksName = NAMED_CATEGORIES.includes(category) && category !== 'symptom';
 	if (lacksName && present.length === 0) throw new DiaryError('It has no name');
@@ -113,7 +131,9 @@ function impliedSubjects(record, present, { app, defaultName, isListOfAttacks })
 
 	const symptoms = app.defaultName ? [] : present.filter((item) => item.category === 'symptom');
 	const ticked = symptoms.find(({ awaitsRating }) => awaitsRating);
-	const listed = ticked ? [ticked] : symptoms.filter((item) => !item.value);
+	const listed = ticked
+		? [ticked]
+		: symptoms.filter((item) => !item.value && !listsFurtherSymptoms);
 	if (listed.length) return listed;
 	const hasLoneDuration =
 		record.duration && !present.some((item) => hasField(item.category, 'durationMin'));
@@ -144,14 +164,17 @@ function receiversOf({ detail, field }, subjects, present) {
 export function itemsOf(record, context) {
 	const listed = record.lists.flatMap((list) => listedItems(list, record, context));
 	const present = listed.filter(({ isDenial, value }) => !isDenial && !(value && isAbsent(value)));
-	const subjects =
-		record.name || record.names
-			? namedSubjects(record, context)
-			: impliedSubjects(record, present, context);
+	const named = (record.name || record.names) && namedSubjects(record, context);
+	// "None" beside a rating of 3 is not a day with no symptoms.
+	const isBelied = named?.[0]?.isDenial && record.severity && !isAbsent(record.severity);
+	const subjects = named && !isBelied ? named : impliedSubjects(record, present, context);
 	if (subjects.length + present.length > MOST_ITEMS) {
 		throw new DiaryError(`It names more than ${MOST_ITEMS} things`);
 	}
 	for (const item of subjects) item.isSubject = true;
+	if (record.taken && isNo(record.taken)) {
+		for (const item of [...subjects, ...listed]) item.isDenial ||= item.category === 'medication';
+	}
 
 	const leftOver = [];
 	for (const each of DETAILS) {

@@ -1,10 +1,11 @@
 // Reads dates and times as spreadsheets and other apps write them.
 import { isExists } from 'date-fns/isExists';
-import { DAY, MINUTE } from '../../../constants/time.js';
+import { DAY, HOUR, MINUTE } from '../../../constants/time.js';
 import { atClock, clockOfMinute, utcDayOf } from '../../days.js';
 import { foldText } from '../../text.js';
 import { plainly } from '../../typed.js';
 import { monthNumber } from './calendarWords.js';
+import { unhedged } from './cells.js';
 
 /**
  * What one cell says about when. Either half may be missing.
@@ -13,9 +14,10 @@ import { monthNumber } from './calendarWords.js';
  *   where that order gives none. They differ only for a date such as 1/2/26.
  * @property {number} [time] Milliseconds after midnight
  * @property {number} [offset] From UTC, in milliseconds
+ * @property {boolean} [isRough] Whether its time stands for a part of the day
  */
 
-const LONGEST_MOMENT = 64;
+const LONGEST_MOMENT = 80;
 const SECOND = 1000;
 const LAST_SHORT_YEAR = 68;
 const SPREADSHEET_EPOCH = Date.UTC(1899, 11, 30);
@@ -32,7 +34,7 @@ const WORD = String.raw`([^\d\s.,/-]+)`;
 const GAP = String.raw`(?:[\s.,/-]+(?:de |of )?)?`;
 const DAY_NUMBER = String.raw`(\d\d?)(?:st|nd|rd|th|er)?`;
 const YEAR = String.raw`'?(\d{4}|\d\d)\.?`;
-const YEAR_FIRST = /^(\d{4})[-/.年] ?(\d\d?)[-/.月] ?(\d\d?)[.日]?$/;
+const YEAR_FIRST = /^(\d{4})[-/.] ?(\d\d?)[-/.] ?(\d\d?)\.?$/;
 const EITHER_ORDER = new RegExp(String.raw`^(\d\d?)[-/. ] ?(\d\d?)[-/. ] ?${YEAR}$`);
 const NAMED_SECOND = new RegExp(`^${DAY_NUMBER}${GAP}${WORD}${GAP}${YEAR}$`);
 const NAMED_FIRST = new RegExp(String.raw`^${WORD}${GAP}${DAY_NUMBER}[\s.,/-]+${YEAR}$`);
@@ -73,12 +75,29 @@ function timeIn([, hours, minutes = 0, seconds, half, zone, sign, zoneHours = 0,
 	return { time, offset: (sign === '-' ? -1 : 1) * (zoneHours * 60 + +zoneMinutes) * MINUTE };
 }
 
-const tidied = (text) =>
-	text.length > LONGEST_MOMENT
-		? ''
-		: foldText(plainly(text))
-				.replace(/\s+/g, ' ')
-				.replace(/ ?(uhr|hrs)$/, '');
+// Each turns one way of writing a moment into a plainer one.
+const RESPELLINGS = [
+	[/(\d) ?[年년] ?(\d+) ?[月월] ?(\d+) ?[日일]/, '$1-$2-$3 '],
+	[
+		/(\d) ?[時时点시] ?(?:(\d\d?) ?[分분])?$/,
+		(_, hour, minutes = '') => `${hour}:${minutes.padStart(2, '0')}`,
+	],
+	[/(?:午前|上午|오전) ?([\d:]+)/, ' $1 am'],
+	[/(?:午後|下午|오후) ?([\d:]+)/, ' $1 pm'],
+	[/\(((?:GMT|UTC)[^()]*)\)$/, '$1'],
+	// A zone's name is no offset: CST and IST each stand for three.
+	[/(:\d\d.*?) \(?(?!GMT)[A-Z]{2,3}T\)?$/, '$1'],
+	[/(Z|[+-]\d\d:?\d\d) ?[([][^()[\]]+[)\]]$/, '$1'],
+	[/^kl\.? ?| ?(uhr|uur|hrs)$/i, ''],
+];
+
+function tidied(text) {
+	if (text.length > LONGEST_MOMENT) return '';
+	const respelt = /^[\d/:. -]*$/.test(text)
+		? text
+		: RESPELLINGS.reduce((plain, [from, to]) => plain.replace(from, to), unhedged(text));
+	return foldText(plainly(respelt)).replace(/\s+/g, ' ').trim();
+}
 
 /** @returns {?Moment} For text that can only be a date or a time. */
 export function momentIn(text) {
@@ -97,6 +116,9 @@ const momentAt = (instant, offset) => ({
 	offset,
 });
 
+/** A spreadsheet counts in days, with the time as their fraction. */
+const lengthOfDays = (text) => Math.round((text.replace(',', '.') * DAY) / SECOND) * SECOND;
+
 /**
  * For a cell that is meant to be a date, so that a bare number can be 20260203, a spreadsheet's
  * serial number or a Unix time.
@@ -108,18 +130,17 @@ export function dateCell(text) {
 	if (/^1\d{9}(\d{3})?$/.test(text)) return momentAt(+text.padEnd(13, '0'), 0);
 	if (!/^[2-6]\d{4}([.,]\d+)?$/.test(text)) return momentIn(text);
 
-	const seconds = Math.round((text.replace(',', '.') * DAY) / SECOND);
-	const moment = momentAt(SPREADSHEET_EPOCH + seconds * SECOND);
+	const moment = momentAt(SPREADSHEET_EPOCH + lengthOfDays(text));
 	return moment.time ? moment : { date: moment.date };
 }
 
 // Each is the middle of its quarter of the day.
 const PARTS_OF_DAY = [
-	[/^(pre|overnight)$/, '3'],
-	[/^(am|morning)$/, '9'],
-	[/^(noon|midday)$/, '12'],
-	[/^(mid|afternoon)$/, '15'],
-	[/^(pm|evening|night)$/, '21'],
+	[/^(pre|overnight)$/, 3],
+	[/^(am|morning|morgens|vormittags?|matin|(por la )?manana|mattina|manha|ochtend)$/, 9],
+	[/^(noon|midday|mittags?|midi|mediodia)$/, 12],
+	[/^(mid|afternoon|nachmittags?|apres-midi|(por la )?tarde|pomeriggio|middag)$/, 15],
+	[/^(pm|evening|night|abends?|soir|(por la )?noche|sera|noite|avond)$/, 21],
 ];
 
 /**
@@ -132,8 +153,11 @@ export function timeCell(text) {
 	const plain = tidied(text);
 	if (plain === 'all day') return {};
 	const hour = PARTS_OF_DAY.find(([words]) => words.test(plain))?.[1];
-	const clock = TIME_WITHOUT_COLON.exec(hour ?? plain);
-	return clock && timeIn(clock);
+	if (hour) return { time: hour * HOUR, isRough: true };
+	const clock = TIME_WITHOUT_COLON.exec(plain);
+	return (
+		(clock && timeIn(clock)) ?? (/^0[.,]\d+$/.test(text) ? { time: lengthOfDays(text) } : null)
+	);
 }
 
 /** The instant of a moment's time on a day. With no offset, it is on the device's clock. */

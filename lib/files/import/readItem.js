@@ -2,7 +2,7 @@
 import { hasField } from '../../../constants/categories.js';
 import { LIMITS } from '../../../constants/limits.js';
 import { LONGEST_EPISODE_DAYS } from '../../diary/episodes.js';
-import { isAbsent, isNo, isYes, minutesIn, refuse, withUnit } from './cells.js';
+import { isAbsent, isNo, isYes, minutesIn, ratingIn, refuse, withUnit } from './cells.js';
 import { DETAILS } from './items.js';
 import { readRating } from './scales.js';
 
@@ -56,7 +56,9 @@ export function readItem(item, occurredAt, context) {
 		if (item[detail]) notes.push(text);
 		else item[detail] = text;
 	}
-	notes.push(...takeMisfits(item), item.note);
+	notes.push(...takeMisfits(item));
+	const isRough = item.severity && context.remembered(ratingIn, item.severity)?.isRough;
+	notes.push(isRough && `Severity: ${item.severity}`, item.note);
 	if (category === 'note') return { category, occurredAt, notes: [name, ...notes] };
 
 	const [intensity, durationMin] = [intensityOf(item, context), minutesOf(item)];

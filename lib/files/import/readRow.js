@@ -2,7 +2,6 @@
 import { LIMITS } from '../../../constants/limits.js';
 import { MINUTE } from '../../../constants/time.js';
 import { toIso } from '../../days.js';
-import { isTooFarAhead } from '../../diary/entries.js';
 import { DiaryError } from '../../errors.js';
 import { formatCount } from '../../words.js';
 import { refuse, wholeNumberIn } from './cells.js';
@@ -11,7 +10,7 @@ import { itemsOf } from './items.js';
 import { readItem } from './readItem.js';
 import { NAMED_CATEGORIES } from './roles.js';
 import { readRating } from './scales.js';
-import { minutesToEnd, readSleepSpan } from './times.js';
+import { minutesToEnd, readSleepSpan, refuseFuture } from './times.js';
 import { categoryOf } from './vocabulary.js';
 
 /**
@@ -99,15 +98,6 @@ function readItems(record, start, context) {
 	return read;
 }
 
-function refuseFuture(start, latest, { now, today }) {
-	if (!isTooFarAhead(latest, now)) return;
-	throw new DiaryError(
-		start.day === today && latest === start.instant && !start.isTimed
-			? 'It has no time, so it goes to noon today. Import it again after then'
-			: 'It is in the future',
-	);
-}
-
 /** @returns {Reading} */
 export function readRow(written, start, context) {
 	const record = underCategory(written, context);
@@ -128,19 +118,14 @@ export function readRow(written, start, context) {
 	}
 
 	const entries = [];
-	if (isFine || start.day > context.today) refuseFuture(start, start.instant, context);
+	const steps = readSteps(record, context);
+	const loneQuality = sleep ? null : readQuality(record, context);
+	if (isFine || steps !== undefined || loneQuality) refuseFuture(start.instant, start, context);
 	for (const values of made) {
 		// The later pieces of a long attack are entries too.
 		const reach = values.durationMin > LIMITS.durationMin ? values.durationMin * MINUTE : 0;
-		refuseFuture(start, values.occurredAt + reach, context);
+		refuseFuture(values.occurredAt + reach, start, context);
 		entries.push(...fittedEntries(values));
 	}
-	return {
-		day: start.day,
-		instant: start.instant,
-		entries,
-		steps: readSteps(record, context),
-		isFine,
-		loneQuality: sleep ? null : readQuality(record, context),
-	};
+	return { day: start.day, instant: start.instant, entries, steps, isFine, loneQuality };
 }

@@ -83,9 +83,10 @@ function applying(choices, app, columns) {
 }
 
 /** Makes the function that reads a table's rows, in order. */
-function rowReader(columns, shared) {
+function rowReader(table, shared) {
+	const { columns } = table;
 	if (columns.every(({ role }) => role === 'unused')) return (source) => ({ source, entries: [] });
-	const context = { ...shared, ...tableFacts(columns), previousInstant: undefined };
+	const context = { ...shared, ...tableFacts(table), previousInstant: undefined };
 	const recordOf = recordReader(columns, shared.app);
 
 	return (source) => {
@@ -124,7 +125,7 @@ export async function readSheet({ app, tables: found }, choices, now, onProgress
 	const readings = [];
 	const rowCount = sum(tables.map(({ rows }) => rows.length));
 	for (const table of tables) {
-		const read = rowReader(table.columns, { ...applied, app, order, now, today: dayOf(now) });
+		const read = rowReader(table, { ...applied, app, order, now, today: dayOf(now) });
 		await inSlices(table.rows, ROWS_PER_SLICE, (rows) => {
 			readings.push(...rows.map(read));
 			onProgress?.(readings.length / rowCount);

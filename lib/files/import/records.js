@@ -1,15 +1,16 @@
 // Sorts each row's cells by their columns' roles, still as text.
 import { capitalised } from '../../words.js';
 import { monthNumber } from './calendarWords.js';
-import { isBlank, isNone, wholeNumberIn, withUnit, wordsOf } from './cells.js';
+import { decimalIn, isAbsent, isBlank, isNone, wholeNumberIn, withUnit, wordsOf } from './cells.js';
 import { dateCell, timeCell } from './moments.js';
-import { NAMED_CATEGORIES } from './roles.js';
+import { NAMED_CATEGORIES, PAIRED_ROLES } from './roles.js';
 import { TOTALS } from './vocabulary.js';
 
 /**
  * A row's text under the name of each role that only one column has, such as `date` and `severity`.
  * @typedef {object} Record
- * @property {{ column: import('./columns.js').Column, text: string }[]} lists Cells that make entries
+ * @property {{ column: import('./columns.js').Column, text: string }[]} lists Cells that make entries.
+ *   Each may have a `severity` and an `amount` of its own.
  * @property {string[]} notes
  * @property {string[]} [names] In place of `name`, where an app gives several
  * @property {string} [ignored] The name of a measurement that the diary has no place for
@@ -35,16 +36,44 @@ const cleaned = (text) =>
 const isTimeInWords = (role, text) =>
 	(role === 'time' || role === 'end') && !/\d/.test(text) && !timeCell(text);
 
+const withHeading = ({ label }, text) => `${capitalised(label.toLowerCase())}: ${text}`;
+
+/** Each column of "Symptom 1, Severity 1, Symptom 2, Severity 2" with the `owner` that it describes. */
+function withOwners(columns) {
+	const listBefore = (column) =>
+		columns.findLast(({ role, index }) => index < column.index && NAMED_CATEGORIES.includes(role));
+	return columns.map((column) => {
+		const owner = PAIRED_ROLES.includes(column.role) && listBefore(column);
+		const hasRival =
+			owner && columns.some((other) => other.role === column.role && listBefore(other) !== owner);
+		return hasRival ? { ...column, owner } : column;
+	});
+}
+
+function placePaired(record, column, written) {
+	const { role, owner } = column;
+	const text = withUnit(written, role === 'amount' && column.unit);
+	const holder = owner ? record.lists.find((list) => list.column === owner) : record;
+	if (holder && holder[role] === undefined) holder[role] = text;
+	else if (holder && role === 'amount') {
+		// A strength beside a number of tablets.
+		const size = (part) => decimalIn(part) ?? Number.MAX_VALUE;
+		const parts = [holder.amount, text].sort((a, b) => size(a) - size(b));
+		holder.amount = parts[0] === '1' ? parts[1] : parts.join(' x ');
+	} else if (!isAbsent(written)) record.notes.push(withHeading(column, written));
+}
+
 function place(record, column, text) {
 	const { role, timeUnit } = column;
 	if (NAMED_CATEGORIES.includes(role)) record.lists.push({ column, text });
 	else if (role === 'note') record.notes.push(text);
 	else if (role === 'remark' || isTimeInWords(role, text))
-		record.notes.push(`${capitalised(column.label.toLowerCase())}: ${text}`);
+		record.notes.push(withHeading(column, text));
+	else if (PAIRED_ROLES.includes(role)) placePaired(record, column, text);
 	else if (role === 'duration') record.duration = withUnit(text, timeUnit !== 'h' && timeUnit);
 	else if (role === 'hours') record.duration = withUnit(text, 'h');
 	else if (role === 'sleepLength') record.sleepLength = withUnit(text, timeUnit);
-	else record[role] = withUnit(text, role === 'amount' && column.unit);
+	else record[role] = text;
 }
 
 function wholeDate({ date, year, month, day }) {
@@ -63,7 +92,7 @@ function wholeDate({ date, year, month, day }) {
 export function recordReader(columns, app) {
 	const dateColumns = columns.filter(({ role }) => DATE_PARTS.includes(role));
 	// Free text goes last in a note, after the lines with headings.
-	const others = columns
+	const others = withOwners(columns)
 		.filter(({ role }) => role !== 'unused' && !DATE_PARTS.includes(role))
 		.sort((a, b) => (a.role === 'note') - (b.role === 'note'));
 	const fillsDown = !app.name || app.isExact;

@@ -1,13 +1,18 @@
 // What reading a row needs to know about its table as a whole.
 import { LIMITS } from '../../../constants/limits.js';
-import { decimalIn } from './cells.js';
+import { decimalIn, isAbsent, isBlank, wordsOf } from './cells.js';
+import { mostly } from './columns.js';
 import { dateCell } from './moments.js';
 import { ROLE_GROUPS } from './roles.js';
+import { HEADINGS, PAIN_WORDS } from './vocabulary.js';
 
 const PERCENT = 100;
 // Up to this share of ratings above a scale's top are slips, and their rows are left out.
 const STRAY_SHARE = 1 / 3;
 const FEWEST_TICKS = 4;
+// Up to this share of rated rows may lack their symptom by oversight.
+const FORGOTTEN_SHARE = 1 / 6;
+const ON_A_CLOCK_FACE = /^([1-9]|1[0-2])([:.]\d\d){0,2}$/;
 const WITHOUT_SUBJECT = [...Object.keys(ROLE_GROUPS.When), 'unused', 'note', 'remark'];
 const ABOUT_AN_ATTACK = ['end', 'endDate', 'duration', 'hours', 'bodyArea'];
 
@@ -47,21 +52,47 @@ function tickColumns(columns) {
 	];
 }
 
-export function tableFacts(columns) {
+/** Whether times are written like "11:30 to 7:00" throughout: never past 12, and with no am or pm. */
+const lackHalfOfDay = (columns) =>
+	columns.every(({ samples }) =>
+		samples.every((text) => ON_A_CLOCK_FACE.test(text) || !/\d/.test(text)),
+	);
+
+/** Whether a list such as "nausea, aura" is what came with an attack, and not what a row rates. */
+function listsFurtherSymptoms(columns, rows) {
+	const lists = withRoles(columns, 'symptom').filter(({ holdsValues }) => !holdsValues);
+	const [severity] = withRoles(columns, 'severity');
+	if (lists.length !== 1 || !severity) return false;
+	const [list] = lists;
+	if (HEADINGS.furtherSymptoms.test(list.words)) return true;
+	if (mostly(list, (text) => PAIN_WORDS.test(wordsOf(text)))) return false;
+
+	const fills = ({ cells }, { index }) => !isBlank(cells[index]) && !isAbsent(cells[index]);
+	const rated = rows.filter((row) => fills(row, severity));
+	const unnamed = rated.filter((row) => !fills(row, list));
+	return PAIN_WORDS.test(severity.words) || unnamed.length > rated.length * FORGOTTEN_SHARE;
+}
+
+export function tableFacts({ columns, rows }) {
 	const has = (...roles) => withRoles(columns, ...roles).length > 0;
 	const hasOnly = (...roles) => withRoles(columns, ...roles).length === columns.length;
-	const isDose = withRoles(columns, 'amount').some(({ words }) => words.startsWith('dos'));
+	const isDose =
+		has('taken') || withRoles(columns, 'amount').some(({ words }) => words.startsWith('dos'));
 	const isBareMidnight = (moment) => !moment?.time && moment?.offset === undefined;
 	return {
 		// Each row of such a table is an attack, even one with nothing but its date.
 		isListOfAttacks:
 			hasOnly(...Object.keys(ROLE_GROUPS.When)) ||
 			(has(...ABOUT_AN_ATTACK) && hasOnly(...ABOUT_AN_ATTACK, ...WITHOUT_SUBJECT)),
+		listsFurtherSymptoms: listsFurtherSymptoms(columns, rows),
 		// A spreadsheet adds 00:00 to dates that have no time.
 		midnightIsBlank: withRoles(columns, 'date')[0]?.samples.map(dateCell).every(isBareMidnight),
+		nightsLackPm: has('bedtime') && lackHalfOfDay(withRoles(columns, 'bedtime', 'wake')),
+		endsLackPm: has('time') && lackHalfOfDay(withRoles(columns, 'time', 'end')),
 		qualityTop: likelyQualityTop(withRoles(columns, 'sleepQuality')),
 		severityIndex: withRoles(columns, 'severity')[0]?.index,
 		tickColumns: tickColumns(columns),
-		usualCategory: has('amount') && !has('severity') ? (isDose ? 'medication' : 'food') : 'symptom',
+		usualCategory:
+			has('amount', 'taken') && !has('severity') ? (isDose ? 'medication' : 'food') : 'symptom',
 	};
 }

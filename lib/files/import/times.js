@@ -2,6 +2,7 @@
 import { LIMITS } from '../../../constants/limits.js';
 import { DAY, EARLIEST_DAY, HOUR, MINUTE } from '../../../constants/time.js';
 import { atClock, clockOf, dayOf, dayStart, shiftDay, wallTime } from '../../days.js';
+import { isTooFarAhead } from '../../diary/entries.js';
 import { minutesSince } from '../../diary/episodes.js';
 import { DiaryError } from '../../errors.js';
 import { minutesIn, refuse, withUnit } from './cells.js';
@@ -25,7 +26,8 @@ function readMoment(text, context, read = timeCell) {
 	if (day === null) refuse(text, 'has its day and month the other way round from the rest');
 	// A spreadsheet may write a bare time on its day zero.
 	const isBareTime = read === timeCell && day <= EARLIEST_DAY;
-	return { day: isBareTime ? undefined : day, time: moment.time, offset: moment.offset };
+	const { time, offset, isRough } = moment;
+	return { day: isBareTime ? undefined : day, time, offset, isRough };
 }
 
 function readDated(text, context, read) {
@@ -41,7 +43,8 @@ function nextShowing(moment, start) {
 }
 
 /**
- * When a row took place: its `day`, its `instant`, and whether it is `isTimed` or went to noon.
+ * When a row took place: its `day`, its `instant`, and whether it is `isTimed` or went to noon. A
+ * part of the day `isRough`.
  */
 export function readStart(record, context) {
 	const dated = readDated(record.date, context, dateCell);
@@ -53,7 +56,17 @@ export function readStart(record, context) {
 	const isLaterStamp = timed.day && timed.day !== day;
 	const hasOwnTime = dated.time !== undefined && !(context.midnightIsBlank && dated.time === 0);
 	const clock = timed.time !== undefined && !isLaterStamp ? timed : hasOwnTime && dated;
-	return { day, instant: rowInstant(day, clock || NOON, context), isTimed: Boolean(clock) };
+	const instant = rowInstant(day, clock || NOON, context);
+	return { day, instant, isTimed: Boolean(clock), isRough: clock.isRough };
+}
+
+/** Noon, or 21:00 for "evening", is our choice of time, so today's row is not refused for it. */
+export function refuseFuture(instant, start, { now, today }) {
+	if (!isTooFarAhead(instant, now)) return;
+	const isOurChoice =
+		instant === instantOn(today, NOON) ||
+		(start.isRough && start.day === today && instant === start.instant);
+	if (!isOurChoice) throw new DiaryError('It is in the future');
 }
 
 function rowInstant(day, clock, { app, remembered, previousInstant }) {
@@ -84,9 +97,10 @@ export function minutesToEnd(record, start, context) {
 	const clock = [timed, dated].find(({ time }) => time !== undefined);
 	if (!(clock && start.isTimed) && (day ?? start.day) === start.day) return undefined;
 
+	const isAfternoon = context.endsLackPm && !day && instantOn(start.day, clock) < start.instant;
 	const end = day
 		? instantOn(day, (start.isTimed && clock) || NOON)
-		: nextShowing(clock, start.instant);
+		: nextShowing(isAfternoon ? { time: clock.time + NOON.time } : clock, start.instant);
 	if (end < start.instant) throw new DiaryError('It ends before it starts');
 	return minutesSince(start.instant, end) || undefined;
 }
@@ -111,6 +125,9 @@ function spanBetween(bed, wake, wakeDay) {
 
 function spanOf(record, start, context) {
 	const [bed, wake] = [record.bedtime, record.wake].map((text) => readDated(text, context));
+	if (context.nightsLackPm && bed.time >= SMALL_HOURS) {
+		bed.time = (bed.time + NOON.time) % DAY;
+	}
 	const [hasBed, hasWake] = [bed.time !== undefined, wake.time !== undefined];
 	const isUndated = !bed.day && !wake.day && !context.app.isExact && !record.isDatedByBedtime;
 	const isNightAfter = isUndated

@@ -4,22 +4,32 @@ import { wordsOf } from './cells.js';
 const oneOf = (...lines) => new RegExp(`^(${lines.join('|')})$`);
 const holding = (...lines) => new RegExp(`(^| )(${lines.join('|')})( |$)`);
 
+const FURTHER_SYMPTOMS =
+	'(other|associated|accompanying) symptoms?|begleitsymptome|autres symptomes|otros sintomas';
+const PAINS =
+	'\\w*(aches?|pains?|schmerz(en|starke)?|weh|pijn)|migraines?|migrane|migrana|douleurs?|dolore?|dor';
+
+export const PAIN_WORDS = holding(PAINS);
+
 /** The words for each category itself, as a heading over names or in a category column. */
 export const CATEGORY_WORDS = {
 	symptom: oneOf(
-		'((other|associated) )?symptoms?|symptom pain|complaints?',
+		'symptoms?|symptom pain|complaints?',
+		FURTHER_SYMPTOMS,
 		'beschwerden?|symptomes?|symptomen|sintom[aio]s?|klachten?',
 	),
 	food: oneOf(
 		'foods?( eaten| items?| name| diary)?|meals?|(what .*)?(ate|eat|eaten)|diet|nutrition',
 		'breakfast|lunch|dinner|supper|snacks?|essen|mahlzeit(en)?|repas|aliment(o?s?)|comidas?|cibo|eten',
+		'fruhstuck|(mittag|abend)essen|(petit )?dejeuner|diner|desayuno|almuerzo|cena|colazione|pranzo',
+		'cafe da manha|almoco|jantar|ontbijt|avondeten',
 	),
 	drink: oneOf(
 		'(what .*)?(drinks?|drank)|beverages?|getranke?|boissons?|bebidas?|bevand[ae]|drinken',
 	),
 	medication: oneOf(
 		'(medications?|medicines?|meds?|drugs?|pills?|supplements?|painkillers?)( taken| used| name)?',
-		'medikamente?|medicament(o?s?)|medicacion|farmac[oi]|medicatie|medicijn(en)?',
+		'medikamente?|medicament(o?s?)|medicacion|medicacao|remedios?|farmac[oi]|medicatie|medicijn(en)?',
 	),
 	activity: oneOf(
 		'activity|activities|exercises?|workouts?|sports?',
@@ -28,7 +38,8 @@ export const CATEGORY_WORDS = {
 	sleep: oneOf('sleep|nap|schlaf|sommeil|sueno|sonno|slaap|sono'),
 	note: oneOf(
 		'(\\w+ )?(notes?|comments?)|remarks?|journal|diary|memo',
-		'notiz(en)?|bemerkung(en)?|kommentare?|remarques?|commentaires?|notas?|comentarios?|opmerking(en)?',
+		'notiz(en)?|bemerkung(en)?|kommentare?|remarques?|commentaires?|notas?|comentarios?',
+		'observaciones|observacoes|opmerking(en)?|notities?',
 	),
 	steps: oneOf('(\\w+ )?steps( \\w+)?|step count|pas|schritte|pasos|passi|stappen|passos'),
 };
@@ -37,15 +48,16 @@ export const CATEGORY_WORDS = {
 export const NAME_WORDS = {
 	medication: holding(
 		'\\w*(profen|triptan|gepant|azole)|paracetamol|acetaminophen|aspirin|naproxen|tylenol|advil',
-		'excedrin|codeine|vitamin|magnesium|meds?|medications?|medicines?|tablets?|pills?|mg|mcg',
+		'excedrin|codeine|vitamin|magnesium|meds?|medications?|medicines?|tablets?|pills?|\\d*(mg|mcg)',
 	),
 	symptom: holding(
-		'\\w*(aches?|pains?|schmerz(en)?|weh|pijn)|migraines?|migrane|migrana|nausea|nausees?|ubelkeit',
+		PAINS,
 		'fatigue|tiredness|dizzy|dizziness|vertigo|bloat(ing|ed)?|cramps?|fog|anxiety|aura|rash|itch(ing)?',
-		'reflux|heartburn|diarrho?ea|constipation|vomiting|tinnitus|stiffness|cough|douleurs?|dolore?',
+		'reflux|heartburn|diarrho?ea|constipation|vomiting|tinnitus|stiffness|cough|nausea|nausees?|ubelkeit',
 	),
 	drink: holding(
-		'coffee|tea|water|wine|beer|alcohol|caffeine|soda|cola|juice|kaffee|cafe|wasser|wein|bier',
+		'coffee|tea|water|wine|beer|alcohol|caffeine|soda|cola|juice',
+		'kaffee|caff?e|koffie|wasser|eau|agua|acqua|wein|vin|vinh?o|wijn|bier|al[ck]oh?ol',
 	),
 	activity: holding(
 		'exercise|workout|walk(ing)?|run(ning)?|yoga|gym|swim(ming)?|cycling|meditation',
@@ -68,11 +80,11 @@ const END = 'end(ed)?|stop(ped)?|finish(ed)?|until|recovered|resolved|ende|endze
 export const HEADINGS = {
 	when: holding(
 		'date|day|time|datetime|timestamp|when|start(ed)?|began|onset|logged|created|occurred|year|month',
-		'datum|tag|(uhr|start)?zeit|beginn|jahr|jour|heure|debut|annee|fecha|dia|hora|inicio|data|ora|inizio|tijd',
+		'datum|tag|(uhr|start)?zeit|beginn|jahr|jour|heure|debut|annee|fecha|dia|hora(rio)?|inicio|data|ora|inizio|tijd',
 	),
 	time: oneOf(
 		'((start|onset|local|event|entry|meal) )?time( of day| started| taken)?|when|start(ed)?|began|onset',
-		'(uhr|start)?zeit|beginn|heure( de debut)?|debut|hora( de inicio)?|inicio|ora|inizio|tijd',
+		'(uhr|start)?zeit|beginn|heure( de debut)?|debut|hora(rio)?( de inicio)?|inicio|ora|inizio|tijd',
 	),
 
 	question: /^(how|did|do|have|had|any|rate|was|were) /,
@@ -83,18 +95,27 @@ export const HEADINGS = {
 	end: holding(END),
 	bedtime: oneOf(
 		'bed ?time( start)?|(went |time )?to bed|bed|sleep (start|onset|time)|(fell )?asleep( at)?|lights out',
+		'(ins|zu) bett|schlafenszeit|eingeschlafen|(heure d[eu] )?coucher|hora de (acostarse|dormir)|bedtijd',
 	),
-	wake: oneOf('(wake|woke|got|get) ?(up)?( time| at)?|(bedtime|sleep) end'),
+	wake: oneOf(
+		'(wake|woke|got|get) ?(up)?( time| at)?|(bedtime|sleep) end',
+		'aufgestanden|aufgewacht|(heure d[eu] )?(lever|reveil)|hora de (levantarse|despertar|acordar)|opgestaan',
+	),
 	sleep: holding('a?sleep|slept|bed|schlaf\\w*|sommeil|sueno|dormid[oa]s?|sonno|slaap'),
 	sleepLength: oneOf(
 		'(total )?((hours|hrs|minutes|time) (of )?)?(a?sleep|slept|in bed)( hours| hrs| h| minutes| min| dur(ation)?| length| time)?',
-		'schlaf(dauer)?|sommeil|sueno|sonno|slaap',
+		'how (many hours|long|much) .*(sleep|slept).*',
+		'schlaf(dauer)?|((heures|horas) de |ore di |uren )?(sommeil|sueno|sonn?o|slaap)',
 	),
-	sleepQuality: oneOf('(sleep )?quality( of sleep)?|sleep (score|rating)|schlafqualitat'),
+	sleepQuality: oneOf(
+		'(sleep )?quality( of sleep)?|sleep (score|rating)|how (well )?did you sleep.*',
+		'schlafqualitat|slaapkwaliteit|(qualite|calidad|qualita|qualidade) \\w+ (sommeil|sueno|sonn?o)',
+	),
 	name: oneOf(
 		'(symptom |item |event )?name|symptom|complaint|condition|item|event|what|type',
-		'beschwerde|nom|symptome|nombre|sintom[ao]|nome|klacht',
+		'beschwerde|nom|nombre|sintom[ao]|nome|klacht',
 	),
+	furtherSymptoms: oneOf(FURTHER_SYMPTOMS),
 	description: oneOf('description|details?|text|entry|beschreibung|descripcion'),
 	category: oneOf('(entry |event )?(category|type|kind)|kategorie|art|categorie|categoria|tipo'),
 	severity: oneOf(
@@ -104,6 +125,11 @@ export const HEADINGS = {
 	value: oneOf('value|rating amount|wert|valeur|valore?'),
 	duration: holding('duration|lasted|length|how long|dauer|duree|duracion|duracao|durata|duur'),
 	amount: oneOf('(amount|dose|dosage|quantity|qty|portion)( \\w+)?|menge|dosis|quantite|cantidad'),
+	// Ticked day by day, these are activities, as they are when logged by hand.
+	circumstance: oneOf(
+		'(on )?periode?|menstrua\\w+|menses|regl(a|es)|ongesteld|travel(led)?|late night|(skipped|missed) meals?',
+	),
+	taken: oneOf('taken|took it|(dose )?status|(ein)?genommen|pris|tomad[oa]'),
 	unit: oneOf('units?|einheit|unite|unidad'),
 	bodyArea: oneOf(
 		'(body |pain )?(area|location|site|side|part|region)|where( .*)?',
@@ -112,11 +138,13 @@ export const HEADINGS = {
 	// Triggers that a person guessed exist only on bad days, so as entries they would fake a pattern.
 	remark: holding(
 		'triggers?|causes?|mood|stress|energy|feelings?|relief|ausloser|stimmung|declencheurs?|humeur',
+		'desencadenantes?|estres(se)?|animo|h?umore?|stemming|energi[ae]',
 	),
 	measurement: holding(
 		'id|index|no|nr|number|count|row ?(names?)?|unnamed|week(day)?|day|cycle|age|total|average|mood',
 		'energy|happiness|quality|score|sleep|temp(erature)?|weather|humidity|pressure|rain|wind|uv|weight',
-		'hours?|distance|km|miles|bristol|stool|effect(iveness)?|relief',
+		'hours?|distance|km|miles|bristol|stool|effect(iveness)?|relief|time',
+		'temperatu+ra?|wetter|meteo|clima|weer|gewicht|poids|peso|zyklus\\w*|ciclo',
 	),
 };
 

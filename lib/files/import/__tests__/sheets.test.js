@@ -27,6 +27,17 @@ describe('a row for each event', () => {
 	});
 
 	test.each([
+		['Stärke,Symptome', ['Pain | 7/10', 'Aura', 'Pain | 5/10'], ''],
+		['Pain level,Symptoms', ['Pain | 7/10', 'Aura', 'Pain | 5/10', 'Nausea'], 'Nausea'],
+		['Level,Other symptoms', ['Pain | 7/10', 'Aura', 'Pain | 5/10', 'Earache'], 'Earache'],
+		['Pain level,Symptoms', ['Aura | 7/10', 'Headache | 5/10'], 'Headache'],
+		['Level,Symptoms', ['Aura | 7/10', 'Nausea | 5/10'], 'Nausea'],
+	])('under %s, the ratings go to %j', async (headings, expected, second) => {
+		const lines = await resultOf(`Date,${headings}\n2026-03-14,7,Aura\n2026-03-15,5,${second}`);
+		expect(lines.map((line) => line.split('symptom | ')[1])).toEqual(expected);
+	});
+
+	test.each([
 		['Date\n2026-03-14', ['12:00 symptom | Pain']],
 		['2026-03-14,9:30,Cramp,4', ['09:30 symptom | Cramp | 4/10']],
 		['Date,Start,End,Level\n2026-03-14,22:30,1:00,4', ['22:30 symptom | Pain | 4/10 | 150 min']],
@@ -66,6 +77,45 @@ describe('a row for each event', () => {
 			'Date,Medication,Dose\n2026-03-14,"Zomig, Advil",5 mg',
 			['12:00 medication | Zomig', '12:00 medication | Advil', '12:00 note | Amount: 5 mg'],
 		],
+		['Date,Pain\n2026-03-14,5-7', ['12:00 symptom | Pain | 6/10 | Severity: 5-7']],
+		['Date,Pain\n2026-03-14,~4', ['12:00 symptom | Pain | 4/10 | Severity: ~4']],
+		[
+			'Date,Symptom,Level\n2026-03-14,"Gout, Cramp",4',
+			['12:00 symptom | Gout | 4/10', '12:00 symptom | Cramp | 4/10'],
+		],
+		['Date,Name,Amount\n2026-03-14,"Rice, boiled",90 g', ['12:00 food | Rice, boiled | 90 g']],
+		['Date,Symptom\n2026-03-14,Felt fine', ['12:00 symptom | No symptoms | 0/10']],
+		[
+			'Date,Meds\n2026-03-14,"2 Advil, Zomig x2, 5 HTP"',
+			['12:00 medication | Advil | 2', '12:00 medication | Zomig | 2', '12:00 medication | 5 HTP'],
+		],
+		['Date,Exercise\n2026-03-14,Run 30 min', ['12:00 activity | Run | 30 min']],
+		['Dzień,Godzina,Objaw\n2026-03-14,09.30,Ból', ['09:30 symptom | Ból']],
+		['Date,Start,End\n2026-03-14,10:30,2:00', ['10:30 symptom | Pain | 210 min']],
+		[
+			'Date,Medication,Dose (mg),Qty\n2026-03-14,Advil,200,2\n,Zomig,5,1',
+			['12:00 medication | Advil | 2 x 200 mg', '12:00 medication | Zomig | 5 mg'],
+		],
+		['Date,Name,Status\n2026-03-14,Inderal,Missed\n,Topamax,Taken', ['12:00 medication | Topamax']],
+		[
+			'Date,Inderal 40 mg,Magnesium\n2026-03-14,taken,forgot',
+			['12:00 medication | Inderal | 40 mg'],
+		],
+		[
+			'Date,Symptom 1,Severity 1,Symptom 2,Severity 2\n2026-03-14,Gout,5,Cramp,2',
+			['12:00 symptom | Gout | 5/10', '12:00 symptom | Cramp | 2/10'],
+		],
+		[
+			'Date,Med,Dose,Med,Dose\n2026-03-14,Advil,200 mg,Zomig,5 mg',
+			['12:00 medication | Advil | 200 mg', '12:00 medication | Zomig | 5 mg'],
+		],
+		[
+			'Date,Symptom,Level\n2026-03-14,"Pain, lower back",4',
+			['12:00 symptom | Pain, lower back | 4/10'],
+		],
+		['Date,Symptom,Level\n2026-03-14,OK,2', ['12:00 symptom | Pain | 2/10']],
+		['Date,Symptom,Level,Score\n2026-03-14,Gout,4,85', ['12:00 symptom | Gout | 4/10']],
+		['Date,Gout,Period\n2026-03-14,,yes', ['12:00 activity | Period']],
 		['Timestamp,Date,Level\n2026-03-15 08:12:44,2026-03-14,4', ['12:00 symptom | Pain | 4/10']],
 	])('%j', async (file, expected) => {
 		expect(await resultOf(file)).toEqual(expected.map((line) => `2026-03-14 ${line}`));
@@ -98,6 +148,26 @@ describe('a row for each day', () => {
 		]);
 	});
 
+	test('a column that mostly says no still names its medicines', async () => {
+		const file = 'Date,Medication\n2026-03-13,no\n2026-03-14,0\n2026-03-15,Zomig';
+		expect(await resultOf(file)).toEqual(['2026-03-15 12:00 medication | Zomig']);
+	});
+
+	test('a measurement is not a symptom, and does not spoil a day with none', async () => {
+		const file = 'Datum,Hoofdpijn,Screen time,Temperatuur\n2026-03-14,0,5,8';
+		expect(await resultOf(file)).toEqual(['2026-03-14 12:00 symptom | No symptoms | 0/10']);
+	});
+
+	test("today's row comes in before noon, and dates filled in ahead have nothing to record", async () => {
+		const file =
+			'Date,Time,Pain,Hours slept\n2027-01-06,,4,7\n2027-01-06,evening,2,\n2027-01-07,,,';
+		expect(await resultOf(file)).toEqual([
+			'2027-01-06 12:00 symptom | Pain | 4/10',
+			'2027-01-06 12:00 sleep | 7 h',
+			'2027-01-06 21:00 symptom | Pain | 2/10',
+		]);
+	});
+
 	test('columns of nothing but 0 and 1 are ticks', async () => {
 		const file = 'Date,Migraine,Nausea\n2026-03-14,1,0\n2026-03-15,0,0';
 		expect(await resultOf(file)).toEqual([
@@ -125,9 +195,14 @@ describe('a row for each day', () => {
 		['Time asleep', '402', '2026-03-29 12:00 sleep | 6.7 h'],
 		['Sleep (min)', '390', '2026-03-29 12:00 sleep | 6.5 h'],
 		['Sleep quality (1-10)', '4', '2026-03-29 12:00 note | Sleep quality: 2 of 5'],
+		['Bedtime,Wake time', '11:00,7:00', '2026-03-29 07:00 sleep | 7 h'],
+		['Bedtime,Wake time', '10:00,10:30', '2026-03-29 10:30 sleep | 11.5 h'],
+		['Bedtime,Wake time', '12:30,8:00', '2026-03-29 08:00 sleep | 6.5 h'],
+		['Bedtime,Wake time', '8:00,15:00', '2026-03-29 15:00 sleep | 7 h'],
+		['Coucher,Lever', '23h,7h30', '2026-03-29 07:30 sleep | 7.5 h'],
 		[
 			'Bedtime,Wake time',
-			'11:00,7:00',
+			'11:00 am,7:00 am',
 			'line 2: Its sleep would last over 16 hours. Write its times with am and pm',
 		],
 	])('the night of a clock change, as %s: %s', async (headings, cells, expected) => {
@@ -200,7 +275,7 @@ test.each([
 	['2026-03-15,9:00,4,,200001', '“200001” is not a step count from 0 to 200,000'],
 	['2027-01-06,11:01,4,,', 'It is in the future'],
 	['2027-01-07,,,,100', 'It is in the future'],
-	['2027-01-06,,4,,', 'It has no time, so it goes to noon today. Import it again after then'],
+	['2027-01-07,,4,,', 'It is in the future'],
 	[',Total,8,,', '“Total” is not a date'],
 ])('the row %j is left out, and the others are not', async (row, reason) => {
 	const good = '2026-03-14,9:00,4,30,100';
