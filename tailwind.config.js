@@ -17,12 +17,16 @@ export default {
 		// Text is in rem and follows the user's text size. Spacing stays put, as it does on a phone.
 		spacing: Object.fromEntries(STEPS.map((step) => [step, `${step * 4}px`])),
 		extend: {
-			colors: Object.fromEntries(
-				Object.keys(THEME_COLORS.dark).map((name) => [
-					name,
-					`rgb(var(--color-${name}) / <alpha-value>)`,
-				]),
-			),
+			colors: {
+				...Object.fromEntries(
+					Object.keys(THEME_COLORS.dark).map((name) => [
+						name,
+						`rgb(var(--color-${name}) / <alpha-value>)`,
+					]),
+				),
+				// Tailwind's base styles give this colour to a field that shows its placeholder.
+				gray: { 400: 'rgb(var(--color-muted))' },
+			},
 			borderRadius: { card: '10px' },
 			fontFamily: { regular: FONTS.regular, strong: FONTS.strong },
 		},
