@@ -143,6 +143,13 @@ describe.each(['killed', 'full'])('%s', (fault) => {
 	});
 });
 
+test('a save that filled the disk is there after a relaunch on that full disk', async () => {
+	failAfter(1, 'full');
+	await move();
+	restartStore();
+	expect(await dumpStore()).toEqual(AFTER);
+});
+
 describe('when both copies are harmed', () => {
 	test('a changed value with nothing to replace it is kept, and marked', async () => {
 		loseMain();
@@ -232,7 +239,17 @@ describe('erasing', () => {
 		failAfter(count, 'killed');
 		await Promise.allSettled([store.replaceAll({ settings: '[]' })]);
 		await relaunch();
-		await expectInEachCopy(count > 1 ? { settings: '[]' } : BEFORE);
+		await expectInEachCopy(count > 3 ? { settings: '[]' } : BEFORE);
+	});
+
+	test.each([1, 2, 3])('killed after %i writes revives nothing from a rollback', async (count) => {
+		const earlier = snapshotFiles();
+		await move();
+		await relaunch(() => MISHAPS['the main copy is rolled back']({ earlier }));
+		failAfter(count, 'killed');
+		await Promise.allSettled([store.replaceAll({ settings: '[]' })]);
+		await relaunch();
+		await expectInEachCopy(AFTER);
 	});
 });
 

@@ -173,14 +173,15 @@ export async function replaceAll(values) {
 	const counted = { ...values, [WRITE_COUNT]: count };
 	standing = null;
 	takeRepairs();
-	await second.erase();
-	await second.write({ ...counted, [LAST_ERASE]: count }).catch(() => {});
+	// The main copy goes first, so that a kill never leaves an outdated one as the only copy.
 	main.erase();
 	try {
 		main.write(counted);
 	} catch {
-		// The second copy has the values, unless there was no room for them either.
+		// The second copy gets the values, unless there is no room for them either.
 	}
+	await second.erase();
+	await second.write({ ...counted, [LAST_ERASE]: count }).catch(() => {});
 }
 
 /**

@@ -25,10 +25,10 @@ const AMONG_KEYS = 'key IN (SELECT value FROM json_each(?))';
 const DAMAGE =
 	/malformed|not a database|unsupported file format|readonly|no such (table|column)|has no column/;
 
-async function open() {
+async function open(lockingMode) {
 	const database = await openDatabaseAsync(NAME, {}, FOLDER);
 	try {
-		await database.execAsync(SETUP);
+		await database.execAsync(`PRAGMA locking_mode = ${lockingMode};${SETUP}`);
 		return database;
 	} catch (error) {
 		await database.closeAsync();
@@ -37,7 +37,9 @@ async function open() {
 }
 
 let connection = null;
-const connected = async () => (connection ??= await open());
+// Normal locking needs a shared-memory file, for which a full disk has no room. Exclusive locking
+// needs none, but would shut out the next connection if a reload left this one open.
+const connected = async () => (connection ??= await open('NORMAL').catch(() => open('EXCLUSIVE')));
 
 const select = async (query, ...lists) =>
 	(await connected()).getAllAsync(

@@ -1,7 +1,7 @@
 // expo-sqlite 57 over real SQLite, with its files in memory. It shares the disk, and that disk's
 // faults, with the MMKV fake.
 import { readFileSync } from 'node:fs';
-import { checkAlive, hasRoom } from './mmkv';
+import { checkAlive, disk, hasRoom } from './mmkv';
 
 // Kept on the global object so that it outlives `jest.resetModules()`, as a file outlives the app.
 export const sqlite = (globalThis.fakeSqlite ??= {
@@ -37,7 +37,11 @@ export async function openDatabaseAsync(name, _options, folder) {
 		return sqlite.files.get(path);
 	}
 	return {
-		execAsync: async (source) => void file().exec(source),
+		async execAsync(source) {
+			const needsSharedMemory = !source.includes('locking_mode = EXCLUSIVE');
+			if (needsSharedMemory && disk.writesUntilFull <= 0) throw new Error('disk I/O error');
+			file().exec(source);
+		},
 		getAllAsync: async (source, values) => query(file(), source, values),
 		async runAsync(source, values) {
 			checkAlive();
