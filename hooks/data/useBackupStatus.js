@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useToday } from '@/hooks/useClock';
-import { isOfferDue, lastAnsweredAt } from '@/lib/files/backupSchedule';
+import { isOfferDue, lastAnsweredAt, unlessAhead } from '@/lib/files/backupSchedule';
 import { countEntriesSince } from '@/storage/backupStatus';
 import { isBucketOf } from '@/storage/buckets';
 import { ENTRIES } from '@/storage/entries';
@@ -13,9 +13,10 @@ const OFFER_DELAY_MS = 1000;
 /** `lastBackupAt`, and once they are counted the `{ count, hasDamage }` of the entries since. */
 export function useBackupStatus() {
 	const { lastBackupAt } = useSettings().data;
+	const since = unlessAhead(lastBackupAt, useToday());
 	const { data } = useQuery({
-		queryKey: ['entries since backup', lastBackupAt],
-		queryFn: ({ signal }) => countEntriesSince(lastBackupAt, { signal }),
+		queryKey: ['entries since backup', since],
+		queryFn: ({ signal }) => countEntriesSince(since, { signal }),
 		meta: { dependsOn: isBucketOf(ENTRIES) },
 		// Counting walks the whole diary, so a save on another screen must not start it.
 		subscribed: useIsFocused(),
@@ -31,7 +32,8 @@ async function checkOffer(answeredAt, signal) {
 /** Whether to offer a backup. It is worked out after launch and on a new day, never after a save. */
 export function useIsBackupOfferDue() {
 	const settings = useSettings().data;
-	const answeredAt = lastAnsweredAt(settings);
+	const today = useToday();
+	const answeredAt = lastAnsweredAt(settings, today);
 	const [hasSettled, setHasSettled] = useState(false);
 	useEffect(() => {
 		const timer = setTimeout(() => setHasSettled(true), OFFER_DELAY_MS);
@@ -39,7 +41,7 @@ export function useIsBackupOfferDue() {
 	}, []);
 
 	const { data } = useQuery({
-		queryKey: ['backup offer', answeredAt, useToday()],
+		queryKey: ['backup offer', answeredAt, today],
 		queryFn: ({ signal }) => checkOffer(answeredAt, signal),
 		enabled: hasSettled && settings.dailyBackup === null,
 		subscribed: useIsFocused(),

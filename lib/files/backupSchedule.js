@@ -1,12 +1,19 @@
 // When a backup is due, and which of the daily ones are worth keeping.
 import { DAY } from '../../constants/time.js';
+import { dayOf } from '../days.js';
 
 const OFFER_AFTER = { days: 30, entries: 200 };
 const LATEST_KEPT = 7;
 
+/** A time that a wrong clock put in the future would make every entry seem backed up. */
+export const unlessAhead = (time, today) => (time && dayOf(time) <= today ? time : null);
+
 /** When the user last saved a backup or put one off, or null if never. */
-export const lastAnsweredAt = ({ lastBackupAt, backupPutOffAt }) =>
-	[lastBackupAt, backupPutOffAt].filter(Boolean).sort().at(-1) ?? null;
+export const lastAnsweredAt = ({ lastBackupAt, backupPutOffAt }, today) =>
+	[lastBackupAt, backupPutOffAt]
+		.filter((time) => unlessAhead(time, today))
+		.sort()
+		.at(-1) ?? null;
 
 /** Whether to offer a backup, given the `count` of entries saved since `answeredAt`. */
 export function isOfferDue({ count, firstSavedAt }, answeredAt, now) {

@@ -24,10 +24,11 @@ test.each([
 	[THIRTY_DAYS_AGO, null, THIRTY_DAYS_AGO],
 	[THIRTY_DAYS_AGO, A_MINUTE_LATER, A_MINUTE_LATER],
 	[A_MINUTE_LATER, THIRTY_DAYS_AGO, A_MINUTE_LATER],
+	['2031-01-01T12:00:00.000Z', THIRTY_DAYS_AGO, THIRTY_DAYS_AGO],
 ])(
 	'after a backup at %s and putting off at %s, counting starts at %s',
 	(lastBackupAt, backupPutOffAt, start) => {
-		expect(lastAnsweredAt({ lastBackupAt, backupPutOffAt })).toBe(start);
+		expect(lastAnsweredAt({ lastBackupAt, backupPutOffAt }, '2027-01-31')).toBe(start);
 	},
 );
 
