@@ -4,8 +4,9 @@ import { groupBy, unique } from '../collections.js';
 import { dayOf, minuteOfDay } from '../days.js';
 import { isMedicine, medicineKinds } from '../diary/medicines.js';
 import { itemKey, nameKey } from '../diary/names.js';
-import { isInDoubtAtAnyHour, isSlotInDoubt, tabletsLeft } from './doubts.js';
-import { asDose, nearestFirst, routineOf, STOPPED_AFTER } from './slots.js';
+import { isInDoubtAtAnyHour, isSlotInDoubt, tabletsLeft, usualOf } from './doubts.js';
+import { daysSince, daysTaken, isRestDay, paceOf } from './pace.js';
+import { asDose, nearestFirst, routineOf, slotStillInForce, STOPPED_AFTER } from './slots.js';
 import { happenedBy, usesByItem } from './uses.js';
 
 /**
@@ -17,7 +18,7 @@ import { happenedBy, usesByItem } from './uses.js';
  * @property {import('../diary/entries.js').Entry[]} next What is left to take
  * @property {boolean} isInDoubt Whether `next` is only a guess
  * @property {import('./slots.js').Dose[]} choices Its recent doses, the slot's own first
- * @property {boolean} isExpected Whether it is daily and has not been stopped
+ * @property {boolean} isExpected Whether it is daily, not stopped, and taken on this weekday
  * @property {boolean} isDue Whether it is coming due by elapsed time, which holds in any time zone
  */
 
@@ -30,8 +31,6 @@ const TAKEN_FOR = { sameDay: 18 * HOUR, pastMidnight: 8 * HOUR };
 const DUE_AFTER = 16 * HOUR;
 const MOST_CHOICES = 4;
 
-const dayCount = (doses) => unique(doses.map(({ time }) => dayOf(time))).length;
-
 const isTidy = ({ slots, extras }) =>
 	extras.length === 0 &&
 	slots.every(
@@ -43,7 +42,7 @@ const isTidy = ({ slots, extras }) =>
 function trustedRoutine(doses, movedAt) {
 	const recent = doses.filter(({ time }) => doses.at(-1).time - time < ROUTINE_SPAN);
 	const local = recent.filter(({ time }) => time >= movedAt);
-	const days = dayCount(local);
+	const days = daysTaken(local).length;
 	if (days < FEWEST_ROUTINE_DAYS) return NO_ROUTINE;
 	const routine = routineOf(local);
 	const isSettling = local.length < recent.length && days < DAYS_TO_SETTLE;
@@ -59,8 +58,11 @@ export function learnMedicines(history, now, { corrections, movedAt = -Infinity 
 	const kinds = medicineKinds(past, corrections);
 	const medicines = [...usesByItem(past.filter(isMedicine))].map(([key, uses]) => {
 		const doses = uses.map(asDose);
-		const isDaily = kinds.get(nameKey(uses[0].entries[0].name)) === 'daily';
-		return [key, { doses, isDaily, ...(isDaily ? trustedRoutine(doses, movedAt) : NO_ROUTINE) }];
+		const pace = paceOf(doses, kinds.get(nameKey(uses[0].entries[0].name)));
+		return [
+			key,
+			{ doses, ...pace, ...(pace.isDaily ? trustedRoutine(doses, movedAt) : NO_ROUTINE) },
+		];
 	});
 	return new Map(medicines);
 }
@@ -71,8 +73,8 @@ export function arrivalIn(zone, doseZone, now) {
 	return doseZone?.since ? Date.parse(doseZone.since) : undefined;
 }
 
-function countsAsTaken({ time }, isDaily, now) {
-	if (!isDaily) return now - time < JUST_LOGGED;
+function countsAsTaken({ time }, { isDaily, schedule }, now) {
+	if (!isDaily) return now - time < JUST_LOGGED || daysSince(time, now) < schedule?.shortest;
 	return now - time < (dayOf(time) === dayOf(now) ? TAKEN_FOR.sameDay : TAKEN_FOR.pastMidnight);
 }
 
@@ -84,32 +86,39 @@ function recentChoices(own, all) {
 		.slice(0, MOST_CHOICES);
 }
 
+function whatIsNext(doses, taken, isGuess) {
+	const latest = doses.at(-1);
+	const usual = usualOf(doses);
+	const lacking = isGuess ? [] : tabletsLeft(usual, latest);
+	// A tablet that was left out last time may have been forgotten, or stopped.
+	if (!taken) return { next: latest.entries, isInDoubt: isGuess || lacking.length > 0 };
+	// What was taken may have been an extra, with the usual dose still to come.
+	const wasUnusual = lacking.length === 0 && latest.key !== usual.key;
+	return { next: lacking, isInDoubt: isGuess || wasUnusual };
+}
+
 /** @returns {Standing} */
 export function standingOf(medicine, now) {
-	const { isDaily, extras } = medicine;
+	const { isDaily, schedule, extras } = medicine;
 	const moment = { time: now, minute: minuteOfDay(now) };
-	const isTaken = (doses) => countsAsTaken(doses.at(-1), isDaily, now);
+	const isTaken = (doses) => countsAsTaken(doses.at(-1), medicine, now);
 	const slots = medicine.slots.map((slot) => ({ ...slot, isTaken: isTaken(slot.doses) }));
-	const [slot] = nearestFirst(slots, moment.minute);
+	const inForce = slotStillInForce(slots, now);
+	const slot = inForce ?? nearestFirst(slots, moment.minute)[0];
 	const { doses } = slot ?? medicine;
-	const taken = isTaken(doses) ? doses.at(-1) : null;
+	const taken = inForce || isTaken(doses) ? doses.at(-1) : null;
 	const last = medicine.doses.at(-1);
-	const isExpected = isDaily && now - last.time < STOPPED_AFTER;
-	// Only a dose that was the same twice running can be known to be incomplete.
-	const usual = doses.at(-2)?.key === doses.at(-3)?.key ? doses.at(-2) : null;
-	const next = taken ? tabletsLeft(usual ?? taken, taken) : doses.at(-1).entries;
-	// What was taken may have been an extra, with the usual dose still to come.
-	const wasUnusual = Boolean(usual) && next.length === 0 && taken.key !== usual.key;
+	const isExpected = isDaily && now - last.time < STOPPED_AFTER && !isRestDay(medicine.days, now);
+	const isKeptUp = isExpected || daysSince(last.time, now) <= schedule?.longest;
 	const isGuess = slot ? isSlotInDoubt(slot, { slots, extras }, moment) : isInDoubtAtAnyHour(doses);
 	return {
 		last,
 		doses,
 		taken,
-		next,
-		isInDoubt: isGuess || wasUnusual,
+		...whatIsNext(doses, taken, isGuess),
 		choices: recentChoices(doses, medicine.doses),
 		isExpected,
-		isDue: isExpected && !taken && now - last.time >= DUE_AFTER,
+		isDue: isKeptUp && !taken && now - last.time >= DUE_AFTER,
 	};
 }
 

@@ -1,7 +1,8 @@
 // When a slot's latest dose may not be the next one. The chip then asks instead of guessing.
-import { DAY, HOUR, MINUTE } from '../../constants/time.js';
+import { HOUR } from '../../constants/time.js';
 import { minutesApart } from '../days.js';
 import { doseKey } from '../diary/medicines.js';
+import { minutesFrom, REACH_MINUTES } from './slots.js';
 
 // Enough to see a weekly pattern twice.
 const JUDGED_DOSES = 16;
@@ -32,13 +33,19 @@ function keepsChanging(doses) {
 	return (changes.at(-1) && changes.at(-2)) || (returns.length >= 2 && !hasSettled);
 }
 
-/** A tablet on top of the usual ones is as likely a one-off, or a slip, as a new dose. */
-const wasToppedUp = (doses) =>
-	doses.length > 1 && tabletsLeft(doses.at(-1), doses.at(-2)).length > 0;
+/** A tablet on top of the usual ones, or an amount left blank, is as likely a slip as a new dose. */
+function mayHaveSlipped(doses) {
+	const [previous, latest = previous] = doses.slice(-2);
+	return tabletsLeft(latest, previous).length > 0 || (latest.key === '' && previous.key !== '');
+}
 
-const isUnsteady = (doses) => keepsChanging(doses) || wasToppedUp(doses);
+/** The dose before the latest, if it was the same twice running, or else the latest. */
+export const usualOf = (doses) =>
+	doses.length > 2 && doses.at(-2).key === doses.at(-3).key ? doses.at(-2) : doses.at(-1);
 
-/** For a medicine with no slots, whose doses may yet depend on the time of day. */
+const isUnsteady = (doses) => keepsChanging(doses) || mayHaveSlipped(doses);
+
+/** For a medicine with no slots, whose doses may yet depend on the time of day or on the need. */
 export function isInDoubtAtAnyHour(doses) {
 	const latest = doses.slice(-SETTLED_AFTER_DOSES);
 	const differsWithinADay = latest
@@ -47,11 +54,8 @@ export function isInDoubtAtAnyHour(doses) {
 			(dose, index) =>
 				dose.key !== latest[index].key && dose.time - latest[index].time < WITHIN_A_DAY,
 		);
-	return differsWithinADay || isUnsteady(doses);
+	return differsWithinADay || usualOf(doses).key !== doses.at(-1).key || isUnsteady(doses);
 }
-
-const minutesAfter = (slot, moment) =>
-	(moment.minute - slot.minute + DAY / MINUTE) % (DAY / MINUTE);
 
 /** For the slot of a routine that is nearest to the moment `{ time, minute }`. */
 export function isSlotInDoubt(slot, { slots, extras }, moment) {
@@ -61,9 +65,9 @@ export function isSlotInDoubt(slot, { slots, extras }, moment) {
 	const distance = (item) => minutesApart(item.minute, moment.minute);
 	const isFar = distance(slot) >= FAR_MINUTES;
 	const isAsNear = (item) => distance(item) < distance(slot) + CLEARLY_NEARER_MINUTES;
+	const lateness = (item) => minutesFrom(item.minute, moment.minute);
 	const mayBeLateFor = (other) =>
-		distance(slot) > ON_TIME_MINUTES &&
-		minutesAfter(other, moment) <= Math.min(FAR_MINUTES, minutesAfter(slot, moment));
+		distance(slot) > ON_TIME_MINUTES && lateness(other) <= Math.min(REACH_MINUTES, lateness(slot));
 	const wasMissed = moment.time - latest.time > MISSED_AFTER;
 
 	const mayBeAnotherSlot = others.some(

@@ -45,7 +45,8 @@ function statusOf(standings, offer, when) {
 	if (offer.isTaken) return `Taken ${latest(taken)}`;
 	if (taken.length > 0) {
 		const entries = taken.flatMap((dose) => dose.entries);
-		const part = standings.length > 1 ? listOf(namesOf(entries)) : doseText(entries);
+		const tablets = `${entries.length} of ${entries.length + offer.entries.length}`;
+		const part = standings.length > 1 ? listOf(namesOf(entries)) : tablets;
 		return `${part} taken ${latest(taken)}`;
 	}
 	if (standings.every(({ isExpected }) => isExpected)) return 'Not yet taken';

@@ -1,5 +1,5 @@
 // A daily medicine's routine, as slots: the times of day at which it is taken.
-import { DAY } from '../../constants/time.js';
+import { DAY, MINUTE } from '../../constants/time.js';
 import { groupBy, sum } from '../collections.js';
 import { dayOf, minutesApart } from '../days.js';
 import { doseKey } from '../diary/medicines.js';
@@ -17,15 +17,20 @@ export const STOPPED_AFTER = 3 * DAY;
 const SPREAD_MINUTES = 60;
 const HALF_LIFE_DAYS = 5;
 // Further than this from its usual time, a different dose is an extra one and not a change.
-const REACH_MINUTES = 270;
+export const REACH_MINUTES = 270;
 // How much further away a slot may be, and still claim a dose, if that dose is its own.
 const PULL_OF_OWN_DOSE = 4;
+// How much of the wait for the next slot passes before that slot opens.
+const SHARE_OF_WAIT = 2 / 3;
 
 /** @returns {Dose} */
 export const asDose = (use) => ({ ...use, key: doseKey(use.entries) });
 
 export const nearestFirst = (items, minute) =>
 	rankedBy(items, (item) => -minutesApart(item.minute, minute));
+
+/** How long the clock takes from one minute of the day to another. */
+export const minutesFrom = (first, second) => (second - first + DAY / MINUTE) % (DAY / MINUTE);
 
 const roundOf = (slot, dose) => Math.round((dose.time - slot.time) / DAY);
 
@@ -83,6 +88,15 @@ function place(dose, slots) {
 	return [];
 }
 
+/** Two doses running at a quite different hour move a slot there, as when shifts change. */
+function following(slot) {
+	const [previous, latest = previous] = slot.doses.slice(-2);
+	const hasMoved =
+		minutesApart(latest.minute, slot.minute) > REACH_MINUTES &&
+		minutesApart(latest.minute, previous.minute) <= SPREAD_MINUTES;
+	return hasMoved ? { ...slot, minute: latest.minute, time: latest.time } : slot;
+}
+
 /**
  * Sorts one medicine's doses, oldest first, into the slots that are still kept and the `extras`.
  * @returns {{ slots: Slot[], extras: Dose[] }}
@@ -96,5 +110,18 @@ export function routineOf(doses) {
 	const extras = doses.flatMap((dose) => place(dose, all));
 	const isKept = (slot) => doses.at(-1).time - slot.doses.at(-1)?.time < STOPPED_AFTER;
 	const givenUp = all.filter((slot) => !isKept(slot)).flatMap((slot) => slot.doses);
-	return { slots: all.filter(isKept), extras: [...givenUp, ...extras] };
+	return { slots: all.filter(isKept).map(following), extras: [...givenUp, ...extras] };
+}
+
+/** The slot that was filled last, for as long as it is too soon for the next dose. */
+export function slotStillInForce(slots, now) {
+	const [filled] = rankedBy(slots, ({ doses }) => doses.at(-1).time);
+	const dose = filled?.doses.at(-1);
+	if (!dose || now < dose.time) return undefined;
+	const waits = slots.map((slot) => {
+		const minutes = minutesFrom(dose.minute, slot.minute);
+		const wasTakenEarly = slot === filled && minutes <= REACH_MINUTES;
+		return minutes * MINUTE + (wasTakenEarly ? DAY : 0);
+	});
+	return now - dose.time < SHARE_OF_WAIT * Math.min(...waits) ? filled : undefined;
 }

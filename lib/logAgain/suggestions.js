@@ -64,7 +64,7 @@ function habitItem([key, uses], { weightOf, now }) {
 }
 
 function medicineItem([key, medicine], { weightOf, now, leftOutSince, earlierAttacks }) {
-	const { last, doses, taken, next, isInDoubt, isDue } = standingOf(medicine, now);
+	const { last, doses, taken, next, isInDoubt, isExpected, isDue } = standingOf(medicine, now);
 	const isStopped = medicine.isDaily && last.time < leftOutSince;
 	const wasRelief = ({ time }) =>
 		!medicine.isDaily &&
@@ -79,7 +79,9 @@ function medicineItem([key, medicine], { weightOf, now, leftOutSince, earlierAtt
 		score: weight * (next.length === 0 || isStopped ? DEMOTION : DOSE_WEIGHT),
 		keepsPlace: isDue,
 		sittings: taken ? doses.slice(0, -1) : doses,
-		company: isInDoubt ? key : `medicine ${medicine.isDaily}`,
+		company: isInDoubt
+			? key
+			: `medicine ${medicine.isDaily} ${isExpected} ${medicine.schedule?.shortest}`,
 	};
 }
 

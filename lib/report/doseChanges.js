@@ -3,7 +3,7 @@
 import { LATEST_DAY } from '../../constants/time.js';
 import { groupBy } from '../collections.js';
 import { shiftDay } from '../days.js';
-import { nameKey } from '../diary/names.js';
+import { amountKey } from '../diary/amounts.js';
 
 /**
  * A day's doses of one medicine.
@@ -23,7 +23,7 @@ const DAYS_WITHOUT_IF_STOPPED = 7;
 const DAYS_TO_SETTLE = 7;
 
 const regimenOf = (doses) =>
-	[...groupBy(doses, ({ amount }) => nameKey(amount))].map(([key, own]) => ({
+	[...groupBy(doses, ({ amount }) => amountKey(amount))].map(([key, own]) => ({
 		key,
 		amount: own[0].amount,
 		times: own.length,
@@ -67,22 +67,24 @@ function regimensOf(course) {
 /**
  * `taken` holds `{ day, place, doses }` for each day with a dose, where `place` is its index among
  * the `loggedDayCount` logged days. A medicine that was there when the diary began has no start.
+ * `longestGap` is the most days that its schedule puts between two doses.
  * @returns {{ from: string, to: string, regimen: ?Regimen, changes: DoseChange[] }[]} Each unbroken
  *   course, with the regimen that it began on
  */
-export function coursesOf(taken, loggedDayCount) {
+export function coursesOf(taken, loggedDayCount, longestGap = 1) {
+	const daysIfStopped = Math.max(DAYS_WITHOUT_IF_STOPPED, 2 * longestGap);
 	const courses = [];
 	taken.forEach((dayTaken, index) => {
 		const missed = index === 0 ? Infinity : dayTaken.place - taken[index - 1].place - 1;
-		if (missed >= DAYS_WITHOUT_IF_STOPPED) courses.push([]);
+		if (missed >= daysIfStopped) courses.push([]);
 		courses.at(-1).push(dayTaken);
 	});
 
 	return courses.map((course) => {
 		const [first, last] = [course[0], course.at(-1)];
 		const [{ regimen = null } = {}, ...laterRegimens] = regimensOf(course);
-		const hasStart = first.place >= DAYS_WITHOUT_BEFORE_A_START;
-		const hasStopped = loggedDayCount - 1 - last.place >= DAYS_WITHOUT_IF_STOPPED;
+		const hasStart = first.place >= Math.max(DAYS_WITHOUT_BEFORE_A_START, longestGap);
+		const hasStopped = loggedDayCount - 1 - last.place >= daysIfStopped;
 		const changes = [
 			hasStart && { type: 'started', day: first.day, regimen },
 			...laterRegimens.map((held) => ({ type: 'changed', ...held })),

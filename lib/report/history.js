@@ -34,9 +34,9 @@ export function historyRange(from, today) {
 /** The kinds of the medicines that pass `isWanted`, judged on these logged days. */
 function kindsOn(days, isWanted, corrections) {
 	// Any one entry shows that a day was logged, and ten years of them all would take a while.
-	const evidence = days.flatMap(({ entries, doses }) => {
-		const wanted = doses.filter(({ key }) => isWanted(key)).map(({ entry }) => entry);
-		return wanted.length ? wanted : entries.slice(0, 1);
+	const evidence = days.flatMap(({ entries, symptoms, doses }) => {
+		const telling = [...symptoms, ...doses.filter(({ key }) => isWanted(key))];
+		return telling.length ? telling.map(({ entry }) => entry) : entries.slice(0, 1);
 	});
 	return [...medicineKinds(evidence, corrections)].filter(([key]) => isWanted(key));
 }

@@ -1,6 +1,8 @@
 import { groupBy } from '../collections.js';
 import { shiftDay } from '../days.js';
-import { latestByText, nameKey } from '../diary/names.js';
+import { amountKey } from '../diary/amounts.js';
+import { latestByText } from '../diary/names.js';
+import { daysOf, latestSchedule, scheduleOf } from '../diary/schedules.js';
 import { whatFollowed } from './afterDose.js';
 import { DAYS_COMPARED } from './beforeAfter.js';
 import { chosen } from './dayFacts.js';
@@ -19,6 +21,7 @@ import { earlier, lastWholeMonths, later, within } from './ranges.js';
  *   by what followed them
  * @property {import('./doseChanges.js').DoseChange[]} [changes] Daily: up to the scope's end
  * @property {?import('./doseChanges.js').Regimen} [regimen] Daily: the last that held
+ * @property {import('../diary/schedules.js').Schedule} [schedule] Daily: if it is really rarer
  * @property {number} [daysDue] Daily: the scope's logged days within its courses
  */
 
@@ -60,13 +63,16 @@ function amountsBeside(regimen, taken) {
 	const amounts = taken
 		.slice(-LATEST_DAYS)
 		.flatMap(({ doses }) => doses.flatMap(({ amount }) => amount ?? []));
-	return [...groupBy(amounts, nameKey)]
+	return [...groupBy(amounts, amountKey)]
 		.filter(([key, own]) => own.length > 1 && !regimen?.some((dose) => dose.key === key))
 		.map(([, own]) => own.at(-1));
 }
 
 function dailyFacts(everyDayTaken, history, scope) {
-	const courses = coursesOf(everyDayTaken, history.days.length).filter(
+	const days = daysOf(everyDayTaken.flatMap(({ doses }) => doses));
+	const schedule = latestSchedule(days);
+	const longestGap = (scheduleOf(days) ?? schedule)?.longest;
+	const courses = coursesOf(everyDayTaken, history.days.length, longestGap).filter(
 		({ from }) => from <= scope.to,
 	);
 	const changes = courses.flatMap((course) => course.changes).filter(({ day }) => day <= scope.to);
@@ -83,6 +89,7 @@ function dailyFacts(everyDayTaken, history, scope) {
 		// The oldest days were read only to be the "before" of later changes.
 		changes: within(changes, { ...scope, from: shiftDay(history.from, DAYS_COMPARED) }),
 		regimen,
+		schedule,
 		amounts: amountsBeside(regimen, within(everyDayTaken, { from: day, to: scope.to })),
 		daysDue: due.length,
 	};

@@ -106,7 +106,9 @@ const changesToTell = ({ changes }, scope) => [
 ];
 
 export const dailySection = (medicines, scope) => ({
-	title: 'Daily medicines',
+	title: medicines.some(({ schedule }) => schedule)
+		? 'Daily and other regular medicines'
+		: 'Daily medicines',
 	columns: ['Medicine', 'Taken on', 'Changes'].map(text),
 	rows: medicines.map((medicine) => [
 		[isolated(medicine.name), words.doseText(medicine)],

@@ -97,9 +97,10 @@ const regimenText = (regimen) =>
 
 const MOST_AMOUNTS_NAMED = 3;
 
-export function doseText({ regimen, amounts, changes }) {
+export function doseText({ regimen, amounts, changes, schedule }) {
 	const others = amounts.slice(0, MOST_AMOUNTS_NAMED).map(isolated).join(' or ');
-	const dose = [regimenText(regimen), others].filter(Boolean).join(', some days ');
+	const strengths = [regimenText(regimen), others].filter(Boolean).join(', some days ');
+	const dose = [strengths, schedule && `logged ${schedule.name}`].filter(Boolean).join(', ');
 	return changes?.at(-1)?.type === 'stopped' ? `${dose} (stopped)`.trim() : dose;
 }
 

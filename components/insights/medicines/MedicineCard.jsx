@@ -19,8 +19,8 @@ import {
 import { Comparison } from './Comparison';
 import { DaysEachMonth } from './DaysEachMonth';
 
-const KINDS = [
-	{ kind: 'daily', label: 'Daily' },
+const kindsFor = ({ schedule }) => [
+	{ kind: 'daily', label: schedule ? 'Regular' : 'Daily' },
 	{ kind: 'asNeeded', label: 'As needed' },
 ];
 const CHANGES_AT_ONCE = 3;
@@ -61,6 +61,7 @@ function AsNeeded({ medicine: { taken, followed }, history }) {
 /** One medicine through the whole diary. Its kind sits on top, so a correction moves nothing above. */
 export function MedicineCard({ medicine, history, keys }) {
 	const corrections = useSettings().data.medicineKinds;
+	const kinds = kindsFor(medicine);
 	const Story = medicine.kind === 'daily' ? Daily : AsNeeded;
 	return (
 		<Card className="gap-2 p-3">
@@ -71,8 +72,8 @@ export function MedicineCard({ medicine, history, keys }) {
 				</View>
 				<Segments
 					label={`How ${isolated(medicine.name)} is taken`}
-					options={KINDS}
-					value={KINDS.find(({ kind }) => kind === medicine.kind)}
+					options={kinds}
+					value={kinds.find(({ kind }) => kind === medicine.kind)}
 					className="w-[9.5rem] max-w-full bg-page"
 					onChange={({ kind }) => correctMedicineKind(corrections, medicine.key, kind)}
 				/>

@@ -9,6 +9,9 @@ const take = (day, clock, amount, name = 'M') => once(day, clock, 'medication', 
 const week = (clock, amount, name) => LAST_WEEK.map((day) => take(day, clock, amount, name));
 const untilYesterday = (clock, amounts) =>
 	amounts.map((amount, index) => take(shiftDay(TODAY, index - amounts.length), clock, `${amount}`));
+const ago = (days, clock, amount, name) =>
+	days.map((back) => take(shiftDay(TODAY, -back), clock, amount, name));
+const THREE_WEEKS = Array.from({ length: 20 }, (_, index) => index + 1);
 const butYesterday = (entries) => entries.slice(0, -1);
 
 const insulin = () => [week('19:00', '4'), week('22:00', '20')];
@@ -50,7 +53,7 @@ cases('a chip repeats the nearest slot', [
 	['a changed dose, taken late', () => [butYesterday(week('08:00', '20')), take(YESTERDAY, '12:00', '10')], '08:00', 'M 10. Not yet taken'],
 	['a change to the other slot', () => [week('08:00', '3'), untilYesterday('20:00', [9, 9, 9, 9, 6])], '08:00', 'M 3. Not yet taken'],
 	['one odd day, since corrected', () => [untilYesterday('08:00', [5, 5, 5, 9, 5, 5])], '08:00', 'M 5. Not yet taken'],
-	['one dose typed two ways', () => [untilYesterday('08:00', ['5mg', '5 mg', '5mg', '5 MG', '5 mg'])], '08:00', 'M 5 mg. Not yet taken'],
+	['one dose typed in many ways', () => [untilYesterday('08:00', ['5mg', '5,0 mg', '5000 mcg', '5 MG', '5 mg'])], '08:00', 'M 5 mg. Not yet taken'],
 	['an alternation that has ended', () => [untilYesterday('08:00', [5, 7, 5, 7, ...Array(8).fill(5)])], '08:00', 'M 5. Not yet taken'],
 ]);
 
@@ -62,7 +65,20 @@ cases("its status is that slot's", [
 	['once a day, late at night', () => [week('08:00', '5'), take(TODAY, '08:00', '5')], '23:30', 'Asks: M 5. Taken 08:00'],
 	['just past midnight', () => [week('23:42', '5')], '00:12', 'Asks: M 5. Taken yesterday 23:42'],
 	['one of a set taken early', () => [...three(), take(TODAY, '05:30', '1', 'A')], '08:00', 'B 1 and C 1. A taken 05:30'],
-	['one of two tablets taken early', () => [...tablets(), take(TODAY, '05:30', '100')], '07:00', 'M 25. 100 taken 05:30'],
+	['one of two tablets taken early', () => [...tablets(), take(TODAY, '05:30', '100')], '07:00', 'M 25. 1 of 2 taken 05:30'],
+	['one of two equal tablets taken', () => [week('07:00', '5'), week('07:01', '5'), take(TODAY, '07:00', '5')], '09:00', 'M 5. 1 of 2 taken 07:00'],
+	['soon after a very late dose', () => [week('08:00', '5'), week('20:00', '5'), take(TODAY, '13:30', '5')], '14:45', 'Asks: M 5. Taken 13:30'],
+	['the evening after a very late dose', () => [week('08:00', '5'), week('20:00', '5'), take(TODAY, '13:30', '5')], '19:00', 'M 5. Not yet taken'],
+	['hours before the evening dose', () => [...twice(), take(TODAY, '08:00', '500')], '14:30', 'Asks: M 500. Taken 08:00'],
+	['a bedtime dose, on waking', () => [week('22:00', '5')], '07:00', 'Asks: M 5. Taken yesterday 22:00'],
+	['an evening dose, in the small hours', () => [week('18:00', '5')], '02:30', 'Asks: M 5. Taken yesterday 18:00'],
+	['at the old hour, after a change of shift', () => [ago(THREE_WEEKS.slice(2), '06:00', '5'), ago([2, 1], '18:00', '5')], '06:00', 'Asks: M 5. Taken yesterday 18:00'],
+	['a new medicine, later on its second day', () => [ago([1, 0], '08:00', '5')], '12:00', 'Asks: M 5. Taken 08:00'],
+	['a new medicine, on its third morning', () => [ago([2, 1], '08:00', '5')], '08:00', 'M 5. Last taken yesterday 08:00'],
+	['weekly, the day after', () => [ago([15, 8, 1], '08:00', '15')], '08:00', 'Asks: M 15. Taken yesterday 08:00'],
+	['weekly, on its day', () => [ago([21, 14, 7], '08:00', '15')], '08:00', 'M 15. Last taken Fri 8 Jan'],
+	['a patch, a day early', () => [ago([11, 8, 5, 2], '08:00', '25')], '08:00', 'Asks: M 25. Taken Wed 13 Jan'],
+	['daily at first and now on alternate days', () => [ago([...THREE_WEEKS.slice(6), 5, 3, 1], '08:00', '5')], '08:00', 'Asks: M 5. Taken yesterday 08:00'],
 	['tablets taken apart yesterday', () => [week('07:00', '100'), butYesterday(week('07:00', '25')), take(YESTERDAY, '09:00', '25')], '07:00', 'M 100 and M 25. Not yet taken'],
 	['as needed', () => [take('2027-01-02', '14:00', '400'), take('2027-01-11', '09:00', '400')], '12:00', 'M 400. Last taken Mon 11 Jan'],
 	['as needed, hours ago', () => [take(TODAY, '08:00', '400')], '12:00', 'M 400. Last taken 08:00'],
@@ -76,6 +92,10 @@ cases('it asks instead of guessing', [
 	['another dose once a week', () => [untilYesterday('18:00', [5, 7, 5, 5, 5, 5, 5, 5, 7, 5, 5, 5, 5, 5, 5])], '18:00', 'Asks: M 5 or 7. Not yet taken'],
 	['a step down every day', () => [untilYesterday('08:00', [60, 50, 40, 30, 20])], '08:00', 'Asks: M 20 or 30 or 40 or 50. Not yet taken'],
 	['early for one slot and late for another', insulin, '21:20', 'Asks: M 4 or 20. Not yet taken'],
+	['a breakfast so late that lunch is nearer', () => [week('07:30', '4'), week('12:30', '6')], '11:00', 'Asks: M 4 or 6. Not yet taken'],
+	['a tablet left out yesterday', () => [week('07:00', '100'), butYesterday(week('07:00', '25'))], '07:00', 'Asks: M 100 or 100 + 25. Not yet taken'],
+	['an amount left blank yesterday', () => [butYesterday(week('08:00', '5')), take(YESTERDAY, '08:00', null)], '08:00', 'Asks: M 5. Not yet taken'],
+	['as needed, after an unusual dose', () => [ago([30, 25, 12], '14:00', '400'), ago([3], '14:00', '800')], '14:00', 'Asks: M 400 or 800. Last taken Tue 12 Jan'],
 	['an unusual dose in the night', () => [week('08:00', '500'), take(TODAY, '04:00', '1000')], '08:00', 'Asks: M 1000. Taken 04:00'],
 	['halfway between two slots', insulin, '20:35', 'Asks: M 4 or 20. Not yet taken'],
 	['a second dose straight after the first', () => [week('08:00', '500'), take(YESTERDAY, '08:30', '850')], '08:00', 'Asks: M 500 or 850. Not yet taken'],
@@ -92,13 +112,17 @@ cases('a set', [
 	['holds no food', () => [week('08:00', '5'), daily('08:00', 'food', 'Toast')], '08:00', 'M 5. Not yet taken', 'Toast'],
 	['drops a medicine as soon as it is left out', () => [week('08:00', '1', 'A'), butYesterday(week('08:00', '5'))], '08:00', 'A 1. Not yet taken', 'M 5. Not yet taken'],
 	['holds no dose that is in doubt', () => [week('08:00', '1', 'A'), untilYesterday('08:00', [5, 7, 5, 7, 5])], '08:00', 'A 1. Not yet taken', 'Asks: M 5 or 7. Not yet taken'],
+	['leaves out a medicine on its weekday off', () => [ago(THREE_WEEKS, '08:00', '1', 'A'), ago(THREE_WEEKS.filter((back) => back % 7), '08:00', '5')], '08:00', 'A 1. Not yet taken', 'M 5. Last taken yesterday 08:00'],
+	['holds no two schedules', () => [ago([35, 28, 21, 14, 7], '08:00', '1', 'A'), ago([35, 21, 7], '08:00', '40')], '08:00', 'A 1. Last taken Fri 8 Jan', 'Asks: M 40. Taken Fri 8 Jan'],
 	['has the doses of its own time of day', () => [...twice(), week('20:00', '1', 'A')], '20:00', 'M 1000 and A 1. Not yet taken'],
 ]);
 
 test("the person's word on daily or as needed decides the status", () => {
 	const saying = (kind, entries) => facesAt('08:00', entries, { corrections: { m: kind } });
 	expect(saying('asNeeded', week('08:00', '5'))).toEqual(['M 5. Last taken yesterday 08:00']);
-	expect(saying('daily', [take(YESTERDAY, '08:00', '5')])).toEqual(['M 5. Not yet taken']);
+	expect(saying('daily', ago([3, 2, 1], '08:00', '5'))).toEqual(['M 5. Not yet taken']);
+	// It may be weekly.
+	expect(saying('daily', ago([1], '08:00', '5'))).toEqual(['M 5. Last taken yesterday 08:00']);
 });
 
 test('after a flight, the old clock times decide no dose', () => {
@@ -135,6 +159,7 @@ test("an editor is lent the slot's dose, and none that is a guess or two tablets
 		null,
 		'20',
 	]);
+	expect(lent('08:00', [...twice(), take(TODAY, '20:00', '1000')])).toBe('500');
 	expect([lent('07:00', tablets()), lent('07:00', [])]).toEqual([null, 'own']);
 });
 

@@ -14,7 +14,7 @@ describe('a daily medicine', () => {
 	const DOSES = {
 		'.': [],
 		a: ['10 mg'],
-		A: ['10mg'],
+		A: ['0.01g'],
 		b: ['20 mg'],
 		c: ['30 mg'],
 		2: ['10 mg', '10 mg'],
@@ -43,6 +43,11 @@ describe('a daily medicine', () => {
 		['is mistyped once and logged twice once', 'aaaaabaaaa2aaaa2', []],
 		['alternates between two doses', 'ababababababababab', []],
 		['loses its evening dose now and then', '++++aaa+++b++aa', []],
+		[
+			'is weekly, with one dose late and one missed',
+			'.....a......a.......a.....a......a.............a......a.......',
+			[],
+		],
 		['starts', '...aaaaaaa', ['Started 10 mg on 4 Mar 2026']],
 		['starts in the evening', '...a222222', ['Started 10 mg twice a day on 4 Mar 2026']],
 		['starts with no dose typed', '...??????', ['Started on 4 Mar 2026']],
@@ -65,6 +70,10 @@ describe('a daily medicine', () => {
 
 	test('names a second strength that keeps coming round', () => {
 		expect(doseText(medicineOf('aaaaabbaaaaabbaaaaabb'))).toBe('10 mg, some days 20 mg');
+	});
+
+	test('says so when it is weekly', () => {
+		expect(doseText(medicineOf('a......'.repeat(5)))).toBe('10 mg, logged weekly');
 	});
 
 	test('counts its days among those logged while it was being taken', () => {
@@ -135,6 +144,14 @@ describe('daily or as needed', () => {
 		const medicineDays = (corrections) =>
 			countDays(historyFrom(doses, { corrections }), EVERYTHING).medicineDays;
 		expect([medicineDays({}), medicineDays({ ibuprofen: 'asNeeded' })]).toEqual([0, 25]);
+	});
+
+	test('a weekly dose counts among the medicine days only if it follows an attack', () => {
+		const days = [0, 7, 14, 21].map((count) => shiftDay('2026-03-01', count));
+		const doses = days.map((day) => doseAt(`${day}T08:00`, 'Pill'));
+		const attacks = days.map((day) => symptomAt(`${day}T07:00`, 7));
+		const medicineDays = (entries) => countDays(historyFrom(entries), EVERYTHING).medicineDays;
+		expect([medicineDays(doses), medicineDays([...attacks, ...doses])]).toEqual([0, 4]);
 	});
 
 	test('is the same for a year as for the whole diary', () => {
