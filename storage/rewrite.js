@@ -1,10 +1,8 @@
 import { unique } from '@/lib/collections';
 import { DiaryError } from '@/lib/errors';
-import { inSlices } from '@/lib/slices';
 import { editTexts, readTexts } from './buckets';
 import { onStoreChange } from './changes';
-
-const KEYS_PER_SLICE = 128;
+import { walk } from './scan';
 
 /**
  * Rewrites any number of keys, all or none, and lets the screen draw meanwhile. The new texts are
@@ -19,12 +17,12 @@ export async function rewriteKeys(listKeys, prepare, { conflict, generation }) {
 	const stopWatching = onStoreChange((keys) => touched.push(keys));
 	const prepared = new Map();
 	try {
-		await inSlices(await listKeys(), KEYS_PER_SLICE, async (keys) => {
+		for await (const { slice: keys } of walk(await listKeys())) {
 			(await readTexts(keys)).forEach((text, index) => {
 				const change = prepare(keys[index], text);
 				if (change) prepared.set(keys[index], { text, change });
 			});
-		});
+		}
 	} finally {
 		stopWatching();
 	}
