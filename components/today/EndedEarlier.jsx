@@ -41,12 +41,7 @@ export function EndedEarlier({ episode, onCancel }) {
 					)}
 				</View>
 				<SmallButton label="Cancel" onPress={onCancel} />
-				<SmallButton
-					isMain
-					label="Save end"
-
-					onPress={() => problem || endEpisode(episode, end)}
-				/>
+				<SmallButton isMain label="Save end" onPress={() => problem || endEpisode(episode, end)} />
 			</View>
 		</Question>
 	);

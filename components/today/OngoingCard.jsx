@@ -5,6 +5,7 @@ import { dismissEpisode } from '@/actions/ongoing';
 import { SeverityBadge } from '@/components/diary/SeverityBadge';
 import { IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { useNow, useUses24Hours } from '@/hooks/useClock';
@@ -43,7 +44,7 @@ export function OngoingCard({ episode, isAlone }) {
 					{...opening('intensity')}
 				>
 					{intensity !== null && <SeverityBadge intensity={intensity} />}
-					<View className="shrink grow basis-[8rem]">
+					<View className="shrink grow basis-[7rem]">
 						<Text variant="strong" className={isAlone && 'min-[360px]:text-lg'}>
 							{soFarText(episode, now)}
 						</Text>
@@ -51,6 +52,7 @@ export function OngoingCard({ episode, isAlone }) {
 							<Text variant="caption">{`Since ${whenText(episode.start, now, uses24Hours)}`}</Text>
 						)}
 					</View>
+					{!showsAll && <Icon name="chevron-down" tint="muted" size={12} />}
 				</Tappable>
 				{showsAll ? (
 					<IconButton

@@ -23,3 +23,6 @@ export const amountKey = (amount) =>
 		.replace(THOUSANDS_COMMA, '$1$2$3')
 		.replace(QUANTITY, plainQuantity)
 		.replace(/[\s.]/g, '');
+
+/** The first quantity in an amount, to set it against others of its kind. It is 0 if there is none. */
+export const sizeOf = (amount) => parseFloat(amountKey(amount).split('(')[1]) || 0;

@@ -6,7 +6,14 @@ import { isMedicine, medicineKinds } from '../diary/medicines.js';
 import { itemKey, nameKey } from '../diary/names.js';
 import { isInDoubtAtAnyHour, isSlotInDoubt, tabletsLeft, usualOf } from './doubts.js';
 import { daysSince, daysTaken, isRestDay, paceOf } from './pace.js';
-import { asDose, nearestFirst, routineOf, slotStillInForce, STOPPED_AFTER } from './slots.js';
+import {
+	asDose,
+	isOccasional,
+	nearestFirst,
+	routineOf,
+	slotStillInForce,
+	STOPPED_AFTER,
+} from './slots.js';
 import { happenedBy, usesByItem } from './uses.js';
 
 /**
@@ -18,7 +25,7 @@ import { happenedBy, usesByItem } from './uses.js';
  * @property {import('../diary/entries.js').Entry[]} next What is left to take
  * @property {boolean} isInDoubt Whether `next` is only a guess
  * @property {import('./slots.js').Dose[]} choices Its recent doses, the slot's own first
- * @property {boolean} isExpected Whether it is daily, not stopped, and taken on this weekday
+ * @property {boolean} isExpected Whether it is daily, not stopped, and usual on this weekday and in this slot
  * @property {boolean} isDue Whether it is coming due by elapsed time, which holds in any time zone
  */
 
@@ -108,8 +115,8 @@ export function standingOf(medicine, now) {
 	const { doses } = slot ?? medicine;
 	const taken = inForce || isTaken(doses) ? doses.at(-1) : null;
 	const last = medicine.doses.at(-1);
-	const isExpected = isDaily && now - last.time < STOPPED_AFTER && !isRestDay(medicine.days, now);
-	const isKeptUp = isExpected || daysSince(last.time, now) <= schedule?.longest;
+	const isOnCourse = isDaily && now - last.time < STOPPED_AFTER && !isRestDay(medicine.days, now);
+	const isKeptUp = isOnCourse || daysSince(last.time, now) <= schedule?.longest;
 	const isGuess = slot ? isSlotInDoubt(slot, { slots, extras }, moment) : isInDoubtAtAnyHour(doses);
 	return {
 		last,
@@ -117,7 +124,7 @@ export function standingOf(medicine, now) {
 		taken,
 		...whatIsNext(doses, taken, isGuess),
 		choices: recentChoices(doses, medicine.doses),
-		isExpected,
+		isExpected: isOnCourse && !(slot && isOccasional(slot, slots)),
 		isDue: isKeptUp && !taken && now - last.time >= DUE_AFTER,
 	};
 }
@@ -146,6 +153,13 @@ export function usualDoseAt(medicines, entry, instant) {
 	const { doses, taken, next, isInDoubt } = standingOf(medicines.get(itemKey(entry)), instant);
 	const tablets = taken && next.length > 0 ? next : doses.at(-1).entries;
 	return isInDoubt || tablets.length > 1 ? null : tablets[0].amount;
+}
+
+/** The tablets that would make `entry`, if it were repeated now, a second dose. */
+export function alreadyTaken(medicines, entry, now) {
+	const medicine = isMedicine(entry) && medicines.get(itemKey(entry));
+	const offer = medicine && offerOf([standingOf(medicine, now)]);
+	return offer?.isTaken ? offer.entries : [];
 }
 
 /** The latest entry of each medicine among `entries` that `logged` holds within an hour of now. */

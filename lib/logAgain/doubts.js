@@ -2,7 +2,7 @@
 import { HOUR } from '../../constants/time.js';
 import { minutesApart } from '../days.js';
 import { doseKey } from '../diary/medicines.js';
-import { minutesFrom, REACH_MINUTES } from './slots.js';
+import { minutesFrom, REACH_MINUTES, strengthOf } from './slots.js';
 
 // Enough to see a weekly pattern twice.
 const JUDGED_DOSES = 16;
@@ -33,17 +33,19 @@ function keepsChanging(doses) {
 	return (changes.at(-1) && changes.at(-2)) || (returns.length >= 2 && !hasSettled);
 }
 
-/** A tablet on top of the usual ones, or an amount left blank, is as likely a slip as a new dose. */
-function mayHaveSlipped(doses) {
+/** More than last time, or an amount left blank, is as likely a one-off as a new dose. */
+function mayBeAOneOff(doses) {
 	const [previous, latest = previous] = doses.slice(-2);
-	return tabletsLeft(latest, previous).length > 0 || (latest.key === '' && previous.key !== '');
+	const isMore =
+		strengthOf(latest) > strengthOf(previous) || tabletsLeft(latest, previous).length > 0;
+	return isMore || (latest.key === '' && previous.key !== '');
 }
 
 /** The dose before the latest, if it was the same twice running, or else the latest. */
 export const usualOf = (doses) =>
 	doses.length > 2 && doses.at(-2).key === doses.at(-3).key ? doses.at(-2) : doses.at(-1);
 
-const isUnsteady = (doses) => keepsChanging(doses) || mayHaveSlipped(doses);
+const isUnsteady = (doses) => keepsChanging(doses) || mayBeAOneOff(doses);
 
 /** For a medicine with no slots, whose doses may yet depend on the time of day or on the need. */
 export function isInDoubtAtAnyHour(doses) {
@@ -86,6 +88,16 @@ export function isSlotInDoubt(slot, { slots, extras }, moment) {
 	const mayHoldAnotherSlotsDose =
 		slot.doses.slice(-3).some(differs) &&
 		others.some((other) => !other.doses.slice(-2).every(differs));
+	const mayChangeWithAnother = others.some(({ doses }) => {
+		const [before, changed = before] = doses.slice(-2);
+		return changed.time > latest.time && differs(changed) && !differs(before);
+	});
 
-	return mayBeAnotherSlot || mayBeAnExtra || mayHoldAnotherSlotsDose || isUnsteady(slot.doses);
+	return (
+		mayBeAnotherSlot ||
+		mayChangeWithAnother ||
+		mayBeAnExtra ||
+		mayHoldAnotherSlotsDose ||
+		isUnsteady(slot.doses)
+	);
 }

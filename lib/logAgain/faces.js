@@ -5,6 +5,7 @@ import { itemKey, repeatOf } from '../diary/names.js';
 import { formatDate, formatTime } from '../format.js';
 import { listOf } from '../words.js';
 import { offerOf, standingOf } from './doses.js';
+import { strengthOf } from './slots.js';
 
 /**
  * What a Chip says and does at one moment.
@@ -62,8 +63,6 @@ export function plainFaceOf(chip) {
 			: { title: namesOf(entries).join(', '), detail: entries[1] ? '' : amountText(entries[0]) };
 	return { ...lines, spoken: listOf(entries.map(withAmount)), entries: chip.entries };
 }
-
-const strengthOf = (dose) => parseFloat(dose.entries[0].amount) || 0;
 
 /** @returns {Face} */
 export function faceOf(chip, medicines, now, uses24Hours) {

@@ -2,6 +2,7 @@
 import { DAY, MINUTE } from '../../constants/time.js';
 import { groupBy, sum } from '../collections.js';
 import { dayOf, minutesApart } from '../days.js';
+import { sizeOf } from '../diary/amounts.js';
 import { doseKey } from '../diary/medicines.js';
 import { closeness, freshness, rankedBy } from './uses.js';
 
@@ -25,6 +26,8 @@ const SHARE_OF_WAIT = 2 / 3;
 
 /** @returns {Dose} */
 export const asDose = (use) => ({ ...use, key: doseKey(use.entries) });
+
+export const strengthOf = (dose) => sum(dose.entries.map(({ amount }) => sizeOf(amount ?? '')));
 
 export const nearestFirst = (items, minute) =>
 	rankedBy(items, (item) => -minutesApart(item.minute, minute));
@@ -111,6 +114,13 @@ export function routineOf(doses) {
 	const isKept = (slot) => doses.at(-1).time - slot.doses.at(-1)?.time < STOPPED_AFTER;
 	const givenUp = all.filter((slot) => !isKept(slot)).flatMap((slot) => slot.doses);
 	return { slots: all.filter(isKept).map(following), extras: [...givenUp, ...extras] };
+}
+
+/** Whether a slot is filled far less often than the others, as by a top-up when it is needed. */
+export function isOccasional(slot, slots) {
+	const since = slot.doses.at(-1).time - 7 * DAY;
+	const lately = ({ doses }) => doses.filter(({ time }) => time > since).length;
+	return lately(slot) < Math.max(...slots.map(lately)) / 2;
 }
 
 /** The slot that was filled last, for as long as it is too soon for the next dose. */

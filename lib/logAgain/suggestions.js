@@ -105,8 +105,9 @@ function goTogether(a, b) {
 	const gap = (one, other) => Math.abs(one.time - other.time);
 	const shared = ours.filter((one) => theirs.some((other) => gap(one, other) <= SITTING));
 	if (shared.length < FEWEST_SHARED_SITTINGS) return false;
-	// A medicine that was left out last time may have been stopped.
-	return a.kind !== 'medicine' || gap(ours.at(-1), theirs.at(-1)) < SAME_ROUND;
+	// A medicine that was lately left out may have been stopped, or cut to alternate days.
+	const wereBothTaken = (back) => gap(ours.at(back), theirs.at(back)) < SAME_ROUND;
+	return a.kind !== 'medicine' || [-1, -2].every(wereBothTaken);
 }
 
 function inSets(items) {

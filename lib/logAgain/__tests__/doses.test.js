@@ -2,7 +2,7 @@ import { at } from '@/testing/drafts';
 import { chipsAt, daily, LAST_WEEK, once, TODAY, YESTERDAY } from '@/testing/habits';
 import { setZone } from '@/testing/zone';
 import { dayRange, shiftDay } from '../../days';
-import { arrivalIn, justLogged, standingOf, usualDoseAt } from '../doses';
+import { alreadyTaken, arrivalIn, justLogged, standingOf, usualDoseAt } from '../doses';
 import { faceOf } from '../faces';
 
 const take = (day, clock, amount, name = 'M') => once(day, clock, 'medication', name, { amount });
@@ -50,6 +50,7 @@ cases('a chip repeats the nearest slot', [
 	['after a dose so late that it was nearer the next slot', () => [...insulin(), take(TODAY, '21:00', '4')], '22:05', 'M 20. Not yet taken'],
 	['a slot on either side of midnight', () => [butYesterday(week('23:50', '5')), take(TODAY, '00:20', '5')], '23:45', 'M 5. Not yet taken'],
 	['a changed dose', () => [untilYesterday('08:00', [20, 20, 20, 20, 10])], '08:00', 'M 10. Not yet taken'],
+	['a raised dose, once it has been repeated', () => [untilYesterday('08:00', [10, 10, 10, 20, 20])], '08:00', 'M 20. Not yet taken'],
 	['a changed dose, taken late', () => [butYesterday(week('08:00', '20')), take(YESTERDAY, '12:00', '10')], '08:00', 'M 10. Not yet taken'],
 	['a change to the other slot', () => [week('08:00', '3'), untilYesterday('20:00', [9, 9, 9, 9, 6])], '08:00', 'M 3. Not yet taken'],
 	['one odd day, since corrected', () => [untilYesterday('08:00', [5, 5, 5, 9, 5, 5])], '08:00', 'M 5. Not yet taken'],
@@ -93,6 +94,8 @@ cases('it asks instead of guessing', [
 	['a step down every day', () => [untilYesterday('08:00', [60, 50, 40, 30, 20])], '08:00', 'Asks: M 20 or 30 or 40 or 50. Not yet taken'],
 	['early for one slot and late for another', insulin, '21:20', 'Asks: M 4 or 20. Not yet taken'],
 	['a breakfast so late that lunch is nearer', () => [week('07:30', '4'), week('12:30', '6')], '11:00', 'Asks: M 4 or 6. Not yet taken'],
+	['twice a day, after the morning dose was raised', () => [week('08:00', '25'), week('20:00', '25'), take(TODAY, '08:00', '50')], '20:00', 'Asks: M 25 or 50. Not yet taken'],
+	['a double dose yesterday', () => [untilYesterday('08:00', [...Array(6).fill('500 mg'), '1 g'])], '08:00', 'Asks: M 500 mg or 1 g. Not yet taken'],
 	['a tablet left out yesterday', () => [week('07:00', '100'), butYesterday(week('07:00', '25'))], '07:00', 'Asks: M 100 or 100 + 25. Not yet taken'],
 	['an amount left blank yesterday', () => [butYesterday(week('08:00', '5')), take(YESTERDAY, '08:00', null)], '08:00', 'Asks: M 5. Not yet taken'],
 	['as needed, after an unusual dose', () => [ago([30, 25, 12], '14:00', '400'), ago([3], '14:00', '800')], '14:00', 'Asks: M 400 or 800. Last taken Tue 12 Jan'],
@@ -100,7 +103,7 @@ cases('it asks instead of guessing', [
 	['halfway between two slots', insulin, '20:35', 'Asks: M 4 or 20. Not yet taken'],
 	['a second dose straight after the first', () => [week('08:00', '500'), take(YESTERDAY, '08:30', '850')], '08:00', 'Asks: M 500 or 850. Not yet taken'],
 	['another dose on a day when the usual one was missed', () => [butYesterday(week('08:00', '500')), take(YESTERDAY, '20:00', '850')], '08:00', 'Asks: M 500 or 850. Not yet taken'],
-	['a dose that was logged twice', () => [week('08:00', '5'), take(YESTERDAY, '08:00', '5')], '08:00', 'Asks: M 5 + 5 or 5. Not yet taken'],
+	['a dose that was logged twice', () => [week('08:00', '5'), take(YESTERDAY, '08:00', '5')], '08:00', 'Asks: M 5 or 5 + 5. Not yet taken'],
 	['the second day of two doses a day', () => [take(YESTERDAY, '08:00', '5'), take(YESTERDAY, '20:00', '10')], '08:00', 'Asks: M 5 or 10. Last taken yesterday 20:00'],
 	['at the hour of a slot that was given up', () => [week('08:00', '5'), week('20:00', '10').slice(0, 3)], '20:00', 'Asks: M 5 or 10. Not yet taken'],
 ]);
@@ -113,6 +116,7 @@ cases('a set', [
 	['drops a medicine as soon as it is left out', () => [week('08:00', '1', 'A'), butYesterday(week('08:00', '5'))], '08:00', 'A 1. Not yet taken', 'M 5. Not yet taken'],
 	['holds no dose that is in doubt', () => [week('08:00', '1', 'A'), untilYesterday('08:00', [5, 7, 5, 7, 5])], '08:00', 'A 1. Not yet taken', 'Asks: M 5 or 7. Not yet taken'],
 	['leaves out a medicine on its weekday off', () => [ago(THREE_WEEKS, '08:00', '1', 'A'), ago(THREE_WEEKS.filter((back) => back % 7), '08:00', '5')], '08:00', 'A 1. Not yet taken', 'M 5. Last taken yesterday 08:00'],
+	['does not take it back after one day', () => [week('08:00', '1', 'A'), ago([7, 6, 5, 4, 3, 1], '08:00', '5')], '08:00', 'A 1. Not yet taken', 'M 5. Not yet taken'],
 	['holds no two schedules', () => [ago([35, 28, 21, 14, 7], '08:00', '1', 'A'), ago([35, 21, 7], '08:00', '40')], '08:00', 'A 1. Last taken Fri 8 Jan', 'Asks: M 40. Taken Fri 8 Jan'],
 	['has the doses of its own time of day', () => [...twice(), week('20:00', '1', 'A')], '20:00', 'M 1000 and A 1. Not yet taken'],
 ]);
@@ -161,6 +165,13 @@ test("an editor is lent the slot's dose, and none that is a guess or two tablets
 	]);
 	expect(lent('08:00', [...twice(), take(TODAY, '20:00', '1000')])).toBe('500');
 	expect([lent('07:00', tablets()), lent('07:00', [])]).toEqual([null, 'own']);
+});
+
+test('repeating an old entry is a second dose for as long as its chip says taken', () => {
+	const weekly = ago([15, 8, 1], '08:00', '15');
+	const { medicines } = chipsAt('08:00', weekly);
+	const takenOn = (day) => alreadyTaken(medicines, weekly[0], at(`${day}T08:00`));
+	expect([TODAY, shiftDay(TODAY, 6)].map(takenOn)).toEqual([[weekly[2]], []]);
 });
 
 test('a dose is just logged for an hour, whatever its strength or spelling', () => {
