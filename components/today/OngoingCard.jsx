@@ -45,7 +45,10 @@ export function OngoingCard({ episode, isAlone }) {
 				>
 					{intensity !== null && <SeverityBadge intensity={intensity} />}
 					<View className="shrink grow basis-[7rem]">
-						<Text variant="strong" className={isAlone && 'min-[360px]:text-lg'}>
+						<Text
+							variant="strong"
+							className={isAlone ? 'min-[360px]:text-lg' : 'text-sm min-[360px]:text-base'}
+						>
 							{soFarText(episode, now)}
 						</Text>
 						{showsAll && (
