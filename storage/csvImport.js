@@ -6,25 +6,21 @@ import { openSheet } from '@/lib/files/import/sheet';
 import { inSlices } from '@/lib/slices';
 import { dailyStepsSchema } from '@/schemas/dailySteps';
 import { entrySchema } from '@/schemas/entry';
-import { editsUntilErased, listBucketKeys, readBuckets, suffixesIn } from './buckets';
+import { editsUntilErased, listSuffixes } from './buckets';
 import { ENTRIES } from './entries';
 import { newId } from './ids';
+import { walkBuckets } from './scan';
 import { DAILY_STEPS } from './steps';
 
-const BUCKETS_PER_READ = 400;
 const ROWS_PER_WRITE = 2000;
 const SHARE_SPENT_READING = 0.2;
 const ERASED = 'All data has been deleted since this import began.';
 
 async function readRows(kind, first, last) {
-	const suffixes = suffixesIn(await listBucketKeys(), kind);
-	const slices = [];
-	await inSlices(
-		suffixes.filter((suffix) => suffix >= first && suffix <= last),
-		BUCKETS_PER_READ,
-		async (slice) => slices.push(await readBuckets(slice.map((suffix) => [kind, suffix]))),
-	);
-	return slices.flat().flatMap(({ rows }) => rows);
+	const suffixes = (await listSuffixes(kind)).filter((suffix) => suffix >= first && suffix <= last);
+	const buckets = [];
+	for await (const { rows } of walkBuckets(kind, suffixes)) buckets.push(rows);
+	return buckets.flat();
 }
 
 // The margin takes in other zones' days, and sleeps and attacks that reach into the range.
