@@ -12,6 +12,8 @@ import { DAILY_STEPS } from './steps';
 // How many days either side of a range are read, in turn, until its episodes are whole.
 const MARGINS = [1, 4, LONGEST_EPISODE_DAYS + 1];
 
+const isMonth = (month) => isDay(`${month}-01`);
+
 const widened = ([from, to], margin) => [shiftDay(from, -margin), shiftDay(to, margin)];
 
 /** The first and last local day on which a stored key's rows can be dated, or null for other keys. */
@@ -20,7 +22,7 @@ export function daysUnder(key) {
 	if (isDay(utcDay)) return [dayOf(Date.parse(utcDay)), dayOf(Date.parse(utcDay) + DAY - 1)];
 
 	const [month] = suffixesIn([key], DAILY_STEPS);
-	return isDay(`${month}-01`) ? [`${month}-01`, monthEnd(month)] : null;
+	return isMonth(month) ? [`${month}-01`, monthEnd(month)] : null;
 }
 
 /** Whether a write to a key can change a range of days, if only by the far end of an episode. */
@@ -31,9 +33,13 @@ export function canChangeDays(key, from, to) {
 	return first <= to && last >= from;
 }
 
+// A key that is itself damaged belongs to no day. Settings still finds it.
 const listStored = async () => {
 	const keys = await listBucketKeys();
-	return { utcDays: suffixesIn(keys, ENTRIES), months: suffixesIn(keys, DAILY_STEPS) };
+	return {
+		utcDays: suffixesIn(keys, ENTRIES).filter(isDay),
+		months: suffixesIn(keys, DAILY_STEPS).filter(isMonth),
+	};
 };
 
 const utcBounds = (from, to) => [utcDayOf(dayStart(from)), utcDayOf(dayStart(shiftDay(to, 1)) - 1)];

@@ -2,7 +2,7 @@ import { sleepHours } from '@/lib/diary/sleep';
 import { fieldsAt, sleepFields, stored } from '@/testing/entries';
 import { deleteEntry, emptyStore, putRaw, saveEntries } from '@/testing/storedDiary';
 import { setZone } from '@/testing/zone';
-import { readDays } from '../days';
+import { readDays, walkDays } from '../days';
 import { findEntry, readLatestEntries } from '../entries';
 import { eraseDiary } from '../erase';
 import * as store from '../store';
@@ -134,6 +134,14 @@ describe('a store that is not as we left it', () => {
 		expect(await readDays('2027-01-05', '2027-01-05')).toMatchObject([
 			{ damaged: true, entries: [sound] },
 		]);
+	});
+
+	test('a damaged key does not stop a walk over the days around it', async () => {
+		await putRaw({ 'entries:2027-01-0x': '[', 'steps:2027-0': '[' });
+		const { entry } = await saveOne(coffee('2027-01-05T08:00'));
+		const met = [];
+		for await (const { days } of walkDays()) met.push(...days);
+		expect(met).toMatchObject([{ entries: [entry] }]);
 	});
 
 	test('fields from another version are carried over', async () => {
