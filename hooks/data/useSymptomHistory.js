@@ -12,6 +12,13 @@ import { useSettings } from './useSettings';
 // Drawing every slice's progress would take longer than reading it.
 const inTenths = (share) => Math.floor(share * 10) / 10;
 
+export const historyQuery = (range, onProgress = () => {}) => ({
+	queryKey: ['history', range],
+	queryFn: ({ signal }) => readFacts(range, onProgress, signal),
+	structuralSharing: false,
+	meta: { dependsOn: (key) => canChangeDays(key, range.from, range.to) },
+});
+
 /**
  * The `history` behind figures that start at `from`. Until that `isCovered`, it is the last one
  * read, if any. A covered screen reads nothing, so that it never slows a save.
@@ -21,12 +28,9 @@ export function useSymptomHistory(from) {
 	const { medicineKinds } = useSettings().data;
 	const [progress, setProgress] = useState(0);
 	const query = useQuery({
-		queryKey: ['history', range],
-		queryFn: ({ signal }) => readFacts(range, (done) => setProgress(inTenths(done)), signal),
+		...historyQuery(range, (done) => setProgress(inTenths(done))),
 		enabled: useIsFocused(),
 		placeholderData: keepPreviousData,
-		structuralSharing: false,
-		meta: { dependsOn: (key) => canChangeDays(key, range.from, range.to) },
 	});
 	const read = query.data;
 	const history = useMemo(() => read && historyOf(read, medicineKinds), [read, medicineKinds]);
