@@ -12,13 +12,9 @@ import {
 	SOON_HOURS,
 	TOGETHER_MINUTES,
 } from './thresholds.js';
+import { windowsBefore } from './windows.js';
 
 const SOON = SOON_HOURS * 60;
-const NEARBY_DAYS = 28;
-const WEEKEND_SCORE = 1.5;
-
-// What is taken this soon after an onset is often a remedy, so the episode counts as under way.
-const SHORTEST_EPISODE = 2 * 60;
 
 /** The likelihood-ratio score of `hits` among events with these chances, all raised by like odds. */
 function scoreOf(hits, chances) {
@@ -34,18 +30,12 @@ function scoreOf(hits, chances) {
 	return Math.sqrt(2 * Math.max(0, gain));
 }
 
-/** Whether onsets lean to weekends, or away from them, enough for it to matter. */
-function heedsWeekends(onsets, knownDays, days) {
-	const share = knownDays.filter(({ isWeekend }) => isWeekend).length / knownDays.length;
-	const excess = onsets.filter(({ day }) => days[day].isWeekend).length - share * onsets.length;
-	return Math.abs(excess) > WEEKEND_SCORE * Math.sqrt(onsets.length * share * (1 - share));
-}
-
 /**
- * Looks between `soonest` and `latest` minutes before each onset.
+ * Looks between `hours.soonest` and `hours.latest` minutes before each onset.
  * @returns {Generator<void, ?import('./questions.js').Comparison>}
  */
-export function* byHour({ days, takings }, outcome, { soonest, latest }) {
+export function* byHour(diary, outcome, hours) {
+	const { days, takings } = diary;
 	const { onsets } = outcome;
 	const isKnown = days.map(
 		(day, index) => day.isKept && isAttended(day) && outcome.intensities[index] !== null,
@@ -56,82 +46,17 @@ export function* byHour({ days, takings }, outcome, { soonest, latest }) {
 	if (timed.length < MIN_DAYS || (isDailyRating && outcome.byDay.size > days.length / 2))
 		return null;
 
-	const [onsetTimes, takingTimes] = [onsets, takings].map((rows) => rows.map(({ at }) => at));
-	const onsetBefore = (time) => onsets[countBelow(onsetTimes, time) - 1];
-	const overAt = (onset) => (onset ? Math.max(onset.end, onset.at + SHORTEST_EPISODE) : -Infinity);
-
-	const knownDays = days.filter((_, day) => isKnown[day]);
-	const isSplit = heedsWeekends(timed, knownDays, days);
-
-	const written = days.map((day) => day.takings.filter(({ isRemedy }) => !isRemedy).length);
-
-	// A window is the hours before an onset, or the same hours of a nearby day.
-	const windows = [];
-	const windowsOf = takings.map(() => []);
-	const cases = [];
-	for (const onset of timed) {
-		const previous = onsetBefore(onset.at);
-		const closes = onset.at - soonest;
-		const opens = Math.max(onset.at - latest, overAt(previous));
-		if (opens >= closes || !isKnown[Math.floor(opens / DAY_MINUTES)]) continue;
-
-		const found = { index: cases.length, day: onset.day, at: onset.at, size: 0, written: 0 };
-		for (let day = onset.day - NEARBY_DAYS; day <= onset.day + NEARBY_DAYS; day++) {
-			if (!isKnown[day] || (isSplit && days[day].isWeekend !== days[onset.day].isWeekend)) continue;
-			const shift = (day - onset.day) * DAY_MINUTES;
-			const before = onsetBefore(onset.at + shift);
-			const isAlike =
-				isKnown[Math.floor((opens + shift) / DAY_MINUTES)] &&
-				overAt(before) <= opens + shift &&
-				(before?.day === day) === (previous?.day === onset.day);
-			if (!isAlike) continue;
-
-			for (
-				let at = countBelow(takingTimes, opens + shift);
-				takingTimes[at] < closes + shift;
-				at++
-			) {
-				if (!takings[at].isUntimed && !takings[at].isRemedy) windowsOf[at].push(windows.length);
-			}
-			windows.push({ of: found, isOwn: shift === 0 });
-			found.size++;
-			found.written += written[day];
-		}
-		cases.push(found);
-		yield;
-	}
-
-	const lastSeenBy = new Int32Array(windows.length);
-	let readings = 0;
-
-	/**
-	 * For each onset, whether a factor came before it (`hits`) and how likely that was (`chances`).
-	 * With `countsRepeats`, how many of its takings did and how many were to be expected.
-	 */
-	function read(factor, countsRepeats = false) {
-		const [hits, chances] = [new Float64Array(cases.length), new Float64Array(cases.length)];
-		readings++;
-		for (const { index } of factor.takings) {
-			const own = windowsOf[index];
-			for (let at = 0; at < own.length; at++) {
-				if (!countsRepeats && lastSeenBy[own[at]] === readings) continue;
-				lastSeenBy[own[at]] = readings;
-				const { of, isOwn } = windows[own[at]];
-				chances[of.index] += 1 / of.size;
-				if (isOwn) hits[of.index]++;
-			}
-		}
-		return { hits, chances };
-	}
+	const knownDays = isKnown.filter(Boolean).length;
+	const { cases, read } = yield* windowsBefore(diary, { onsets, timed, isKnown }, hours);
 	const inAll = read({ takings }, true);
 	const onTheDay = {
-		hits: cases.map(({ day }) => written[day]),
-		chances: cases.map((each) => each.written / each.size),
+		hits: cases.map(({ written }) => written),
+		chances: cases.map(({ usuallyWritten }) => usuallyWritten),
 	};
 
 	function glance(factor) {
 		const present = factor.days.filter((day) => isKnown[day]).length;
-		if (Math.min(present, knownDays.length - present) < MIN_DAYS) return null;
+		if (Math.min(present, knownDays - present) < MIN_DAYS) return null;
 		const { hits, chances } = read(factor);
 		let [excess, variance] = [0, 0];
 		for (let index = 0; index < cases.length; index++) {
@@ -179,7 +104,8 @@ export function* byHour({ days, takings }, outcome, { soonest, latest }) {
 	}
 
 	function tally(factor) {
-		const isFree = (at) => !(onsetBefore(at + 1)?.end >= at);
+		const onsetTimes = onsets.map(({ at }) => at);
+		const isFree = (at) => !(onsets[countBelow(onsetTimes, at + 1) - 1]?.end >= at);
 		function onsetAfter(at) {
 			const next = onsets[countBelow(onsetTimes, at + TOGETHER_MINUTES + 1)];
 			return next?.at <= at + SOON ? next : null;
