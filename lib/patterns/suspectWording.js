@@ -41,7 +41,7 @@ const LACKS = {
 		`It came in one stretch, or always beside something else. A few weeks with ${suspect} on some days and not on others would settle it.`,
 };
 
-function noLink({ suspect, symptom, sides, delays, measure, hidden }) {
+function noLink({ suspect, symptom, sides, delays, measure, hidden, beside }) {
 	const when = listOf(
 		Object.keys(DELAYS).flatMap((key) => (delays.includes(key) ? DELAYS[key] : [])),
 	);
@@ -49,7 +49,8 @@ function noLink({ suspect, symptom, sides, delays, measure, hidden }) {
 		measure === 'onset'
 			? `${countOf(Math.ceil(hidden * 10), 'extra time')} in 10`
 			: `${formatTenths(Math.ceil(hidden * 10) / 10)} points`;
-	return `Over ${sides[0]} days with ${suspect} and ${sides[1]} without, it made no clear difference to ${symptom} ${when}. A link of up to ${size} could still be hidden.`;
+	const allowing = beside.length > 0 ? `, after allowing for ${listOf(beside.map(isolated))}` : '';
+	return `Over ${sides[0]} days with ${suspect} and ${sides[1]} without, it made no clear difference to ${symptom} ${when}${allowing}. A link of up to ${size} could still be hidden.`;
 }
 
 /**

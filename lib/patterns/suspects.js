@@ -18,6 +18,7 @@ import { MIN_DAYS, SETTLED_DAYS } from './thresholds.js';
  * @property {string[]} [delays] With `noLink`, those that were tested
  * @property {number} [hidden] With `noLink`, the largest effect that the diary leaves room for
  * @property {'onset'|'intensity'} [measure] What `hidden` is measured in
+ * @property {string[]} [beside] With `noLink`, the linked factors that were allowed for
  * @property {[number, number]} [sides] With `noLink`, the days with it and without
  */
 
@@ -54,7 +55,7 @@ const daysToGrow = (days, ratio) => Math.max(7, Math.ceil(days * (ratio ** 2 - 1
 
 function doubtAbout({ fit }, knownDays) {
 	if (fit.isWeekendBound) return unsure('weekdays');
-	if (fit.mayBeRemedy) return unsure('times');
+	if (fit.isUnordered) return unsure('times');
 	return unsure('length', Math.max(SETTLED_DAYS - knownDays, daysToGrow(knownDays, 1.2)));
 }
 
@@ -123,6 +124,7 @@ function judge({ diary, questions, links }, outcome, { factors, sides }) {
 		hidden,
 		measure,
 		sides,
+		beside: sure.map((link) => findingOf(link).factor),
 	};
 }
 

@@ -50,7 +50,9 @@ function SuspectCheck({ study, symptom }) {
 	const [text, setText] = useState('');
 	const typed = nameKey(text);
 	const matching = study.suspects.filter(({ key }) => key.includes(typed));
-	const offered = matching.filter(({ key }) => key !== typed);
+	// "Walking" may be logged as "Walk", and "tea or coffee" is two suspects.
+	const within = study.suspects.filter(({ key }) => ` ${typed}`.includes(` ${key}`));
+	const offered = [...matching, ...within].filter(({ key }) => key !== typed);
 	const found = useSuspectAnswers(study, text, symptom?.key);
 	// Half of a known name is not yet an unknown one.
 	const answers = found.filter(({ lack }) => lack !== 'entries' || matching.length === 0);

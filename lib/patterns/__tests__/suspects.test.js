@@ -19,7 +19,7 @@ test.each([
 	[
 		'tea',
 		[
-			/No link seen.* that day, the next day and two days later\. A link of up to \d extra times? in 10/,
+			/No link seen.* that day, the next day and two days later, after allowing for garlic\. A link of up to \d extra times? in 10/,
 		],
 	],
 	['sleep', [/^Short sleep and bloating: No link seen/, /^Poor sleep and bloating: No link seen/]],
