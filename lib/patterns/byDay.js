@@ -90,7 +90,9 @@ export function byDay(diary, outcome, { lag, source }) {
 	// Something done because of an attack can happen to recur monthly. Its own days then prove nothing.
 	function answeredDays({ kind, takings }) {
 		if (kind !== 'cycle') return [];
-		const answers = takings.filter(({ day, clock }) => clock >= outcome.startOn(day)?.clock);
+		const answers = takings.filter(
+			({ day, clock, isUntimed }) => (isUntimed ? Infinity : clock) >= outcome.startOn(day)?.clock,
+		);
 		return answers.length > takings.length / 2
 			? [columnOf(rowsOf(takings.map(({ day }) => day)))]
 			: [];

@@ -77,7 +77,6 @@ function controlsFor({ days, burdens }, outcome, rows, lag) {
  * @property {number} [error] The standard error of `effect`
  * @property {boolean} [isWeekendBound] Whether the factor could not be told from the weekend
  * @property {boolean} [isUnordered] Whether it is unknown which came first
- * @property {boolean} [mayBeRemedy] Whether even the times as written do not put the factor first
  */
 
 /** The model of an outcome on the days in `rows`, for factors that lie `lag` days before them. */

@@ -11,6 +11,7 @@ import { isFineDayMark, isSymptom } from '../diary/symptoms.js';
 import { markKeptDays } from './keptDays.js';
 import { lastLoggedYear, LONGEST_BREAK } from './span.js';
 import { DAY_MINUTES } from './thresholds.js';
+import { markUntimed, NOON } from './untimed.js';
 
 /**
  * One food, drink or activity entry.
@@ -43,9 +44,6 @@ import { DAY_MINUTES } from './thresholds.js';
 // Never medicines: they are taken because of symptoms, so they would always look like triggers.
 const TAKEN = ['food', 'drink', 'activity'];
 
-// Where an imported row has no time, it is stored at exactly this one.
-const NOON = 12 * 60;
-
 const LONGEST_WAKING = 3 * HOUR;
 const ROWS_PER_STEP = 250;
 
@@ -57,7 +55,8 @@ const clockIn = (time) =>
 
 function placed(entry, day) {
 	const clock = clockIn(entry.occurredAt);
-	return { entry, day, clock, at: day * DAY_MINUTES + clock, isUntimed: clock === NOON };
+	const at = day * DAY_MINUTES + clock;
+	return { entry, index: 0, day, clock, at, isUntimed: false, isRemedy: false, terms: null };
 }
 
 const inOrder = (a, b) =>
@@ -152,14 +151,17 @@ export function* layOut(items, dailySteps) {
 		yield;
 	}
 
+	const takings = days.flatMap((day) => day.takings);
+	takings.forEach((taking, index) => (taking.index = index));
+	markUntimed([...takings, ...symptomRows]);
+	yield;
+
 	const symptoms = [];
 	for (const [key, rows] of groupBy(symptomRows, (row) => row.key)) {
 		if (!isFineDayMark(rows[0].entry)) symptoms.push(symptomFrom(key, rows, days));
 		yield;
 	}
 	markKeptDays(days);
-	const takings = days.flatMap((day) => day.takings);
-	takings.forEach((taking, index) => (taking.index = index));
 	symptoms.sort((a, b) => b.byDay.size - a.byDay.size);
 	return { days, takings, symptoms, medicines: [...medicines] };
 }

@@ -62,10 +62,10 @@ function* testAll(questions, factors) {
 /** The most that can be said for a link, however strong. */
 function ceilingOf({ factor, fit, tally }) {
 	const sides = [tally.exposed.count, tally.unexposed.count];
-	// What is logged in one go with a symptom is as likely to be an answer to it.
-	if (fit.isWeekendBound || fit.mayBeRemedy || factor.kind === 'tag') return 'low';
+	// What is not known to have come before a symptom is as likely to be an answer to it.
+	if (fit.isWeekendBound || fit.isUnordered || factor.kind === 'tag') return 'low';
 	if (sides[0] + sides[1] < SETTLED_DAYS - 1) return 'low';
-	return fit.isUnordered || Math.min(...sides) < DAYS_FOR_HIGH ? 'medium' : 'high';
+	return Math.min(...sides) < DAYS_FOR_HIGH ? 'medium' : 'high';
 }
 
 function confidenceOf(link) {

@@ -21,6 +21,7 @@ import { DAY_MINUTES, MIN_DAYS, SETTLED_DAYS } from './thresholds.js';
  */
 
 const DAILY_SHARE = 0.85;
+const CLEAR_MAJORITY = 0.55;
 const UNRATED = 5;
 // A rating this close to the day's worst is taken as the start of the same flare.
 const FLARE_POINTS = 2;
@@ -48,7 +49,7 @@ function outcomeOf(symptom, days) {
 	const isDaily =
 		byDay.size >= Math.min(SETTLED_DAYS, days.length / 2) &&
 		byDay.size >= DAILY_SHARE * stretch.filter(isAttended).length &&
-		byDay.size > stretch.filter(({ isLogged }) => isLogged).length / 2;
+		byDay.size > CLEAR_MAJORITY * stretch.filter(({ isLogged }) => isLogged).length;
 
 	const isSilenceFree = !isDaily || leavesOutFaint(ratings);
 	const intensities = days.map((day, index) => {

@@ -25,7 +25,6 @@ export const IN_ANY_ORDER = {
 const isTogether = (taking, start) => Math.abs(taking.clock - start.clock) <= TOGETHER_MINUTES;
 const isUnordered = (taking, start) =>
 	taking.isUntimed || start.isUntimed || isTogether(taking, start);
-const isNoEarlier = (taking, start) => taking.clock >= start.clock - TOGETHER_MINUTES;
 
 /** @returns {?import('./questions.js').Comparison} */
 export function sameDay(diary, outcome, { countsFrom, admitsUntimed }) {
@@ -133,8 +132,7 @@ export function sameDay(diary, outcome, { countsFrom, admitsUntimed }) {
 		},
 		fit(factor, links) {
 			const result = fit(factor, links);
-			if (!result || !admitsUntimed) return result;
-			return { ...result, isUnordered: true, mayBeRemedy: shareWhere(factor, isNoEarlier) > 0.05 };
+			return result && { ...result, isUnordered: admitsUntimed };
 		},
 	};
 }

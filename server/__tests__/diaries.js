@@ -13,7 +13,7 @@ export function item(day, clock, category, values, offset = '+01:00') {
 export const pain = (day, intensity, clock = '15:00') =>
 	item(day, clock, 'symptom', { name: 'Pain', intensity });
 
-export const food = (day, name, clock = '12:00') => item(day, clock, 'food', { name });
+export const food = (day, name, clock = '12:30') => item(day, clock, 'food', { name });
 
 export const steps = (date, count) => ({ category: 'steps', date, count });
 

@@ -194,14 +194,41 @@ test('reads no order or time of day into rows imported at noon', () => {
 		{ factor: 'brie', caveats: ['order'], usualMinutes: null },
 	]);
 	expect(patterns.overall.quarters).toEqual([0, 0, 0, 0]);
+});
 
-	const timedPain = findingsIn((day, index) => [
-		isMarked(index) && day.food('12:00', 'Brie'),
-		markedPain(day, index),
-	]);
-	expect(timedPain).toMatchObject([
-		{ caveats: ['order'], usualMinutes: null, confidence: 'medium' },
-	]);
+describe('noon beside other times', () => {
+	const writtenLater = (rowsOn) =>
+		findPatterns({
+			entries: diaryOf(90, rowsOn).entries.map((entry) => ({
+				...entry,
+				createdAt: '2027-01-07T00:00:00.000Z',
+			})),
+		}).findings;
+	const onlyAtNoon = (day, i) => [isMarked(i) && day.drink('12:00', 'Milk'), markedPain(day, i)];
+	const IN_ORDER = [{ factor: 'milk', caveats: ['response'], confidence: 'high' }];
+
+	test('is no time for an import, which may be a remedy', () => {
+		expect(writtenLater(onlyAtNoon)).toMatchObject([
+			{ caveats: ['order'], usualMinutes: null, confidence: 'low' },
+		]);
+	});
+
+	test('is a time for what was written that day', () => {
+		expect(findingsIn(onlyAtNoon)).toMatchObject(IN_ORDER);
+	});
+
+	test.each([
+		['lunch beside other meals', (day) => day.food('12:00', 'Milk')],
+		['what usually has one', (day, i) => day.drink(`${10 + (i % 3)}:00`, 'Milk')],
+	])('is a time for %s', (_, milkOn) => {
+		const findings = writtenLater((day, index) => [
+			day.meals,
+			isMarked(index) && milkOn(day, index),
+			markedPain(day, index),
+		]);
+		expect(findings).toMatchObject(IN_ORDER);
+		expect(findings[0].unexposed.mean).toBe(1);
+	});
 });
 
 test('uses an imported history of attacks and sleeps from before meals were logged', () => {
@@ -231,6 +258,20 @@ test('lists every real trigger, the strongest first', () => {
 		360,
 	);
 	expect(findings.map(({ factor }) => factor)).toEqual(['whisky', 'rowing', 'anchovies']);
+});
+
+test('shows at most five findings for a symptom', () => {
+	const foods = ['Figs', 'Kale', 'Plum', 'Tofu', 'Leek', 'Crab'];
+	const isEaten = foods.map((_, food) => someDays(20 + food));
+	const findings = findingsIn(
+		(day, index) => [
+			day.meals,
+			foods.map((name, food) => isEaten[food](index + 1) && day.food('20:00', name)),
+			day.symptom('10:00', 'Pain', 1 + isEaten.filter((isOn) => isOn(index)).length),
+		],
+		360,
+	);
+	expect(findings).toHaveLength(5);
 });
 
 test('under three weeks a finding is low and may be chance', () => {
