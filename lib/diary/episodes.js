@@ -64,6 +64,11 @@ export const minutesSince = (start, now) => (wholeMinute(now) - wholeMinute(star
 export const couldEndNow = (start, now) =>
 	wholeMinute(start) <= now && now - start <= LONGEST_EPISODE_DAYS * DAY;
 
+/** A rating that was back-dated to just before that day's "No symptoms" is still the later word. */
+const supersedes = (mark, rating) =>
+	mark.occurredAt > rating.occurredAt &&
+	(mark.createdAt >= rating.createdAt || dayOf(mark.occurredAt) > dayOf(rating.occurredAt));
+
 /**
  * The episodes among recent entries that may still be going on, newest first: each symptom's latest,
  * if it is open and was last rated above 0, within 72 hours and since any "No symptoms". A symptom
@@ -73,7 +78,7 @@ export const couldEndNow = (start, now) =>
  */
 export function ongoingEpisodes(entries, now) {
 	const past = entries.filter((entry) => wholeMinute(entry.occurredAt) <= now);
-	const lastFine = past.findLast(isFineDayMark)?.occurredAt ?? '';
+	const marks = past.filter(isFineDayMark);
 	return [...groupBy(episodesOf(past), (episode) => episode.key).values()]
 		.flatMap((own) => {
 			const latest = own.at(-1);
@@ -83,7 +88,7 @@ export function ongoingEpisodes(entries, now) {
 				latest.isOpen &&
 				now - latest.end < LAPSES_AFTER &&
 				lastRating.intensity !== 0 &&
-				lastRating.occurredAt >= lastFine &&
+				!marks.some((mark) => supersedes(mark, lastRating)) &&
 				(wasEverTimed || own.length < UNTIMED_HABIT);
 			return mayGoOn ? [{ ...latest, wasEverTimed }] : [];
 		})

@@ -1,6 +1,6 @@
 import { HOUR, MINUTE } from '@/constants/time';
 import { chanceFrom } from '@/testing/chance';
-import { at } from '@/testing/drafts';
+import { at, iso } from '@/testing/drafts';
 import { fieldsAt, stored } from '@/testing/entries';
 import { setZone, UNUSUAL_ZONES } from '@/testing/zone';
 import { daysFrom, summariseDay } from '../day';
@@ -149,6 +149,16 @@ describe('what may still be going on', () => {
 	])('%s', (_case, fieldSets, hoursLater, isOngoing) => {
 		const found = ongoingEpisodes(fieldSets.map(stored), START + hoursLater * HOUR);
 		expect(found.map(({ start }) => start)).toEqual(isOngoing ? [START] : []);
+	});
+
+	test.each([
+		['that day', 1, true],
+		['the next day', 12, false],
+	])('an attack back-dated to before "No symptoms" of %s', (_case, hours, isOngoing) => {
+		const now = START + (hours + 1) * HOUR;
+		const backDated = { ...stored(attack), createdAt: iso(now) };
+		const found = ongoingEpisodes([backDated, stored(fine(START + hours * HOUR))], now);
+		expect(found).toHaveLength(Number(isOngoing));
 	});
 });
 
