@@ -1,24 +1,30 @@
 import { expect, test } from './fixtures.js';
 import { daysAgo, entry, TODAY, utc, YESTERDAY } from './samples.js';
+import { expectList } from './timelineView.js';
 
 const migraine = (time, values) => entry(time, 'symptom', 'Migraine', { intensity: 8, ...values });
 
-test('a 38-hour migraine is stored by day, shown on each, and undone at once', async ({ app }) => {
+test('a 38-hour migraine is stored by day, shown on each, and undone at once', async ({
+	app,
+	page,
+}) => {
 	const begun = migraine(`${daysAgo(2)}T22:00`);
 	await app.open({ path: '/timeline', diary: { entries: [begun] } });
 	await app.tap(app.row('Migraine'));
 	await app.fill({ 'Duration in minutes': '38 h' });
 	await app.save();
-	await expect(app.button(/^22:00, Migraine, 8\/10, Continuing · 38 h/)).toHaveCount(2);
-	await expect(app.button(/^22:00, Migraine, 8\/10, 38 h/)).toHaveCount(1);
-	await expect(app.rows()).toHaveCount(3);
+	const [first, later] = [
+		'22:00, Migraine, 8/10, 38 h',
+		'22:00, Migraine, 8/10, Continuing · 38 h',
+	];
+	await expectList(page, ['6 Jan', later, '5 Jan', later, '4 Jan', first]);
 	expect(await app.stored()).toMatchObject([
 		{ id: begun.id, intensity: 8, durationMin: 120 },
 		{ occurredAt: utc(`${YESTERDAY}T00:00`), intensity: 8, durationMin: 1440 },
 		{ occurredAt: utc(`${TODAY}T00:00`), intensity: 8, durationMin: 720 },
 	]);
 	await app.tap('Undo');
-	await app.expectRows(['22:00, Migraine, 8/10, Symptom']);
+	await expectList(page, ['4 Jan', '22:00, Migraine, 8/10, Symptom']);
 	expect(await app.stored()).toEqual([begun]);
 });
 
@@ -38,7 +44,9 @@ test('a continuing row opens the whole episode, to delete it or correct its end'
 	await app.tap('Undo');
 
 	await app.tap(app.row('Migraine'));
-	await app.fill({ 'Ends on': YESTERDAY, 'Ends at': '20:30' });
+	await app.fill({ 'Ends on': YESTERDAY });
+	await expect(app.text('Saving removes 1 rating')).toBeInViewport();
+	await app.fill({ 'Ends at': '20:30' });
 	await app.save();
 	await app.expectRows([]);
 	expect(await app.stored()).toMatchObject([entries[0], { id: entries[1].id, durationMin: 150 }]);

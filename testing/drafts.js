@@ -11,13 +11,12 @@ export const iso = (time) => new Date(time).toISOString();
 
 export const setNow = (time) => jest.useFakeTimers({ now: at(time) });
 
-/** What Save does with a draft: `{ entries }`, or `{ errors }` with each message by its field. */
+/** What Save does with a draft: `{ entries }`, or `{ errors }` with each field's first message. */
 export function save(draft, existing) {
 	const { data, error } = draftSchema(existing, Date.now).safeParse(draft);
 	if (data) return data;
-	return {
-		errors: Object.fromEntries(error.issues.map(({ path, message }) => [path[2], message])),
-	};
+	const messages = error.issues.map(({ path, message }) => [path[2], message]);
+	return { errors: Object.fromEntries(messages.reverse()) };
 }
 
 export const saveSleep = (sleep) => save(newDraft('sleep', momentAt(Date.now()), sleep));

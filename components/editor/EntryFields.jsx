@@ -41,7 +41,7 @@ const WITH_AMOUNT = { lead: [NameField], rest: [AmountField, OtherItems, WhenFie
 const FORMS = {
 	symptom: {
 		lead: [NameField, Intensities],
-		rest: [WhenField, DurationField, LaterRatings, BodyAreaField, OtherItems, NoteField],
+		rest: [WhenField, DurationField, BodyAreaField, LaterRatings, OtherItems, NoteField],
 	},
 	food: WITH_AMOUNT,
 	drink: WITH_AMOUNT,

@@ -18,6 +18,7 @@ import { CategoryField, DroppedValues } from './CategoryField';
 import { EditorFrame } from './EditorFrame';
 import { EntryFields } from './EntryFields';
 import { PickedSummary } from './OtherItems';
+import { DroppedRatings } from './Ratings';
 
 /**
  * Adds entries, or edits what is `stored`: one entry, or the pieces of one episode. `day` is the
@@ -71,6 +72,7 @@ export function EntryForm({ stored, initial, day }) {
 			aboveSave={
 				<>
 					{existing && <DroppedValues draft={draft} storedCategory={existing.category} />}
+					<DroppedRatings draft={draft} />
 					<PickedSummary draft={draft} />
 					{lastSaved && !hasChanges && (
 						<NoticeBar

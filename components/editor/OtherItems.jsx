@@ -3,7 +3,8 @@ import { IconButton } from '@/components/ui/Button';
 import { Field, Input } from '@/components/ui/Field';
 import { Text } from '@/components/ui/Text';
 import { CATEGORIES, fieldLabel } from '@/constants/categories';
-import { figureOf, withAmount } from '@/lib/diary/describe';
+import { amountText, figureOf, titleOf, withAmount } from '@/lib/diary/describe';
+import { isSymptom } from '@/lib/diary/symptoms';
 import { isolated } from '@/lib/direction';
 import { changedAt, fieldSetsOf } from '@/lib/drafts/entryDraft';
 import { listOf } from '@/lib/words';
@@ -47,7 +48,11 @@ export function OtherItems({ draft: { others }, otherErrors, onChange }) {
 
 function itemText({ durationMin, ...fields }) {
 	const readable = { ...fields, durationMin: Number.isInteger(durationMin) ? durationMin : null };
-	return [withAmount(readable), figureOf(readable)].filter(Boolean).join(' ');
+	if (!isSymptom(readable)) return withAmount(readable);
+	const details = amountText(readable);
+	return [titleOf(readable), figureOf(readable), details && `(${details})`]
+		.filter(Boolean)
+		.join(' ');
 }
 
 /** Sits beside Save, because on a small screen the doses that chips fill in are out of sight. */

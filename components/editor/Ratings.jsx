@@ -7,6 +7,7 @@ import { isolated } from '@/lib/direction';
 import { changedAt } from '@/lib/drafts/entryDraft';
 import { draftEnd, withoutStage } from '@/lib/drafts/lengthDraft';
 import { formatDate, formatTime } from '@/lib/format';
+import { countOf } from '@/lib/words';
 import { IntensityField } from './IntensityField';
 
 /** A scale for each symptom being saved. */
@@ -33,13 +34,12 @@ export function Intensities({ draft, onChange }) {
 	);
 }
 
-/** The ratings that an episode was given after it began, each with anything written then. */
+/** The ratings that an episode was given after it began, each with any other area or note given then. */
 export function LaterRatings({ draft, stageErrors, onChange }) {
 	const today = useToday();
 	const uses24Hours = useUses24Hours();
-	const end = draftEnd(draft) ?? Infinity;
 
-	return draft.stages.map(({ occurredAt, intensity, note }, index) => {
+	return draft.stages.map(({ occurredAt, intensity, bodyArea, note }, index) => {
 		if (index === 0) return null;
 		const from = `from ${formatDate(dayOf(occurredAt), today)}, ${formatTime(occurredAt, uses24Hours)}`;
 		const change = (fields) => onChange({ stages: changedAt(draft.stages, index, fields) });
@@ -55,6 +55,14 @@ export function LaterRatings({ draft, stageErrors, onChange }) {
 					}}
 					onChange={(value) => change({ intensity: value })}
 				/>
+				{bodyArea !== undefined && (
+					<TextField
+						label={`Body area ${from}`}
+						value={bodyArea ?? ''}
+						error={stageErrors?.[index]?.bodyArea?.message}
+						onChangeText={(text) => change({ bodyArea: text })}
+					/>
+				)}
 				{note !== null && (
 					<TextField
 						label={`Note ${from}`}
@@ -64,10 +72,15 @@ export function LaterRatings({ draft, stageErrors, onChange }) {
 						onChangeText={(text) => change({ note: text })}
 					/>
 				)}
-				{wholeMinute(occurredAt) > end && (
-					<Hint>This rating is after the end, so saving removes it.</Hint>
-				)}
 			</Fragment>
 		);
 	});
+}
+
+/** Sits beside Save, because the ratings themselves may be out of sight. */
+export function DroppedRatings({ draft }) {
+	const end = draftEnd(draft) ?? Infinity;
+	const dropped = draft.stages.slice(1).filter(({ occurredAt }) => wholeMinute(occurredAt) > end);
+	if (dropped.length === 0) return null;
+	return <Hint>{`Saving removes ${countOf(dropped.length, 'rating')} given after this end.`}</Hint>;
 }

@@ -54,7 +54,7 @@ export function endingAt(stages, instant) {
 	const furthest = kept.reduce((best, stage) => (reach(stage) >= reach(best) ? stage : best));
 	return stages.flatMap((stage) => {
 		if (!kept.includes(stage)) return stage.note ? entryFields({ ...stage, category: 'note' }) : [];
-		if (stage !== furthest && reach(stage) <= end) return stage;
+		if (stage !== furthest && reach(stage) < end) return stage;
 		return { ...stage, durationMin: minutesSince(stage.occurredAt, end) };
 	});
 }

@@ -8,6 +8,7 @@
 //   left   from a stored or past name  stays                   is replaced
 import { CATEGORIES } from '../../constants/categories.js';
 import { nameKey } from '../diary/names.js';
+import { foldText } from '../text.js';
 import { itemOf } from './entryDraft.js';
 
 const detailOf = (draft) => CATEGORIES[draft.category].repeats;
@@ -20,15 +21,18 @@ export const isPicked = (draft, { name }) =>
 	(fieldHoldsChip(draft) && sameName(draft.name, name)) ||
 	draft.others.some((item) => sameName(item.name, name));
 
-/** A name that only gains words, as "Ibuprofen gel" does, is not another name. */
+const wordsOf = (name) => ` ${foldText(name)} `.replace(/[\s,]+/g, ' ');
+
+/** "Ibuprofen gel" only gains a word, and is not another name. "Escitalopram" is not "Citalopram". */
 export function typeName(draft, name) {
-	if (draft.picked === null || nameKey(name).includes(nameKey(draft.picked))) return { name };
+	if (draft.picked === null || wordsOf(name).includes(wordsOf(draft.picked))) return { name };
 	const cleared = draft.detailSource === 'lent' && { [detailOf(draft)]: '' };
 	return { name, picked: null, detailSource: 'left', ...cleared };
 }
 
 export const typeDetail = (draft, field, text) => ({
 	[field]: text,
+	...(field === 'durationMin' && { endedAt: null }),
 	...(field === detailOf(draft) && { detailSource: 'typed' }),
 });
 

@@ -2,7 +2,14 @@
 import { LIMITS } from '../../constants/limits.js';
 import { DAY, MINUTE } from '../../constants/time.js';
 import { wholeMinute } from '../days.js';
-import { episodesOf, LONGEST_EPISODE_DAYS, minutesSince, timeSpanOf } from '../diary/episodes.js';
+import { isTooFarAhead } from '../diary/entries.js';
+import {
+	daysReached,
+	episodesOf,
+	LONGEST_EPISODE_DAYS,
+	minutesSince,
+	timeSpanOf,
+} from '../diary/episodes.js';
 import { endingAt, stagesOf } from '../diary/pieces.js';
 import { typedDuration, typedWholeNumber } from '../typed.js';
 import { formatMinutes } from '../words.js';
@@ -20,15 +27,26 @@ function lengthText(minutes) {
 	return minutes > LIMITS.durationMin ? formatMinutes(minutes) : String(minutes);
 }
 
+/** A later stage keeps a body area only if it differs from the first's, which it otherwise follows. */
+const withOwnAreas = ([first, ...later]) => [
+	first,
+	...later.map(({ bodyArea, ...stage }) =>
+		bodyArea === first.bodyArea ? stage : { ...stage, bodyArea },
+	),
+];
+
 /** The part of a Draft that stored pieces decide together. */
 export function lengthDraft(pieces) {
-	const stages = stagesOf(pieces);
-	if (pieces.length === 1) return { stages };
-	const [{ start, end, isOpen }] = episodesOf(pieces);
+	const stages = withOwnAreas(stagesOf(pieces));
+	const [episode] = episodesOf(pieces);
+	if (!episode) return { stages };
+	const { start, end, isOpen } = episode;
 	if (isOpen) return { stages, durationMin: '' };
-	// Later ratings keep their times when the start moves, so the end keeps its time too.
-	const endedAt = stages.length > 1 ? end : null;
-	return { stages, durationMin: lengthText(minutesSince(start, end)), endedAt };
+	// A short bout is remembered by its length. One that was followed as it went is known by its end.
+	const wasEndedOnTheSpot = pieces.some(({ updatedAt }) => wholeMinute(updatedAt) === end);
+	const isKnownByEnd = wasEndedOnTheSpot || stages.length > 1 || daysReached(episode).length > 1;
+	const durationMin = lengthText(minutesSince(start, end));
+	return { stages, durationMin, endedAt: isKnownByEnd ? end : null };
 }
 
 /** When the draft ends, or null while it has no length that could be saved. */
@@ -63,6 +81,13 @@ export const startsAfterARating = (stages, { occurredAt }) =>
 		(stage) => isLaterThan(stage, stages[0]) && minutesSince(stage.occurredAt, occurredAt) > 0,
 	);
 
+/** Whether a length too long for one entry would store pieces on days that have not come. */
+export function runsIntoTheFuture(stages, fields, now) {
+	const { end } = timeSpanOf(fields);
+	const isAlreadyStored = stages.some((stage) => timeSpanOf(stage).end >= end);
+	return fields.durationMin > LIMITS.durationMin && isTooFarAhead(end, now) && !isAlreadyStored;
+}
+
 /** Stored stages as the editor's checked `fields`, which describe the first and the whole, change them. */
 export function editedStages(stages, fields) {
 	if (stages.length < 2) return [fields];
@@ -73,13 +98,16 @@ export function editedStages(stages, fields) {
 		durationMin: stage.durationMin && Math.max(0, minutesSince(occurredAt, timeSpanOf(stage).end)),
 	});
 	const edited = stages.map((stage) => ({
-		...(stage === first ? { ...fields, durationMin: first.durationMin } : { ...stage, name }),
-		...(stage.bodyArea === first.bodyArea && { bodyArea }),
+		...(stage === first
+			? { ...fields, durationMin: first.durationMin }
+			: { bodyArea, ...stage, name }),
 		...(occurredAt !== first.occurredAt && !isLaterThan(stage, first) && moved(stage)),
 	}));
 	if (durationMin !== null) return endingAt(edited, timeSpanOf(fields).end);
 
 	// With no length, nothing is known past the last rating.
 	const last = edited.at(-1);
-	return [...endingAt(edited, last.occurredAt).slice(0, -1), { ...last, durationMin: null }];
+	return endingAt(edited, last.occurredAt).map((stage) =>
+		isLaterThan(last, stage) ? stage : { ...stage, durationMin: null },
+	);
 }

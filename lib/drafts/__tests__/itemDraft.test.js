@@ -2,9 +2,9 @@ import * as fc from 'fast-check';
 import { edited, save } from '@/testing/drafts';
 import { fieldsAt, stored } from '@/testing/entries';
 import { draftOf, fieldSetsOf, newDraft } from '../entryDraft';
+import { makeRoom, takeName, toggleName, typeDetail, typeName, withoutBlank } from '../itemDraft';
 import { momentAt } from '../momentDraft';
 import { nameChoices } from '../nameChoices';
-import { makeRoom, takeName, toggleName, typeDetail, typeName, withoutBlank } from '../itemDraft';
 
 const earlier = (category, values) => stored(fieldsAt('2020-01-05T08:00', category, values));
 const [IBUPROFEN, PARACETAMOL, ZINC] = [
@@ -29,6 +29,8 @@ test.each([
 	['Ibuprofen 400 mg, Paracetamol 1 g', [pick(IBUPROFEN), pick(PARACETAMOL)]],
 	['Ibuprofen gel 5%', [pick(IBUPROFEN), dose('5%'), name('Ibuprofen gel')]],
 	['Naproxen 250 mg', [pick(IBUPROFEN), dose('250 mg'), name('Naproxen')]],
+	['Ibuprofen lysine 400 mg', [pick(IBUPROFEN), name('Ibuprofen '), name('Ibuprofen lysine')]],
+	['Dexibuprofen -', [pick(IBUPROFEN), name('Dexibuprofen')]],
 	['Naproxen -', [pick(IBUPROFEN), name('Naproxen')]],
 	['Zinc oxide -, Paracetamol 1 g', [pick(ZINC), pick(PARACETAMOL), name('Zinc oxide')]],
 	['Paracetamol 1 g', [pick(IBUPROFEN), name(''), pick(PARACETAMOL)]],
