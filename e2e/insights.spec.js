@@ -131,11 +131,11 @@ test('All reaches the first month, and the range survives a save and midnight', 
 	app,
 	page,
 }) => {
-	const entries = [pain('2024-05-10T09:00', 5), ...loggedDays(3)];
+	const entries = [pain('2025-05-10T09:00', 5), ...loggedDays(3)];
 	await app.open({ path: '/insights', now: `${TODAY}T23:50`, diary: { entries } });
 	await app.tap('All');
 	await app.tap('Earlier months');
-	await expect(app.button(/^May 2024: 1 day logged/)).toBeVisible();
+	await expect(app.button(/^May 2025: 1 day logged/)).toBeVisible();
 
 	await page.clock.fastForward('15:00');
 	await app.goToTab('Today');

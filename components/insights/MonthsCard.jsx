@@ -12,7 +12,7 @@ import { earlier, lastWholeMonths, monthOf, splitRange } from '@/lib/report/rang
 import { monthSentence } from '@/lib/report/wording';
 
 const FEWEST_MONTHS = 3;
-const MONTHS_AT_ONCE = 25;
+const MONTHS_AT_ONCE = 13;
 
 function MonthRow({ history, from, to, keys }) {
 	const month = countDays(history, { from, to, keys });

@@ -1,5 +1,5 @@
 import { HOUR, MINUTE } from '../../constants/time.js';
-import { wholeMinute } from '../days.js';
+import { clockOf, wholeMinute } from '../days.js';
 
 export const HOURS_AFTER_A_DOSE = 4;
 const WINDOW = HOURS_AFTER_A_DOSE * HOUR;
@@ -7,6 +7,9 @@ const WINDOW = HOURS_AFTER_A_DOSE * HOUR;
 const LOGGED_TOGETHER = 15 * MINUTE;
 
 const timeOf = (entry) => wholeMinute(entry.occurredAt);
+
+// An imported row with no time puts both at noon, which says nothing of what followed what.
+const areUntimed = (time, episode) => time === episode.start && clockOf(time) === '12:00';
 
 const ratingsOf = (episodes) =>
 	episodes
@@ -41,7 +44,7 @@ function episodeTreated(time, episodes) {
 export function whatFollowed(dose, episodes) {
 	const time = timeOf(dose);
 	const treated = episodeTreated(time, episodes);
-	if (!treated) return 'unrecorded';
+	if (!treated || areUntimed(time, treated)) return 'unrecorded';
 
 	const before = ratingAt(time, treated);
 	const after = ratingsOf(episodes.filter(({ key }) => key === treated.key)).findLast(

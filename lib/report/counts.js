@@ -16,9 +16,7 @@ import { splitRange, within } from './ranges.js';
  * @property {number} medicineDays Days with any as-needed medicine
  * @property {?number} usualIntensity Of each rated symptom day's highest
  * @property {import('../diary/episodes.js').Episode[]} episodes Those that began in it
- * @property {number} timedEpisodes
  * @property {?number} usualMinutes Of the timed episodes
- * @property {?number} mostMinutes
  * @property {?number} worstIntensity Of the episodes
  * @property {number} nights
  * @property {?number} usualSleep In hours
@@ -61,9 +59,7 @@ export function countDays(history, { from, to, keys }) {
 		medicineDays: days.filter(({ hasMedicine }) => hasMedicine).length,
 		usualIntensity: median(days.map(({ pain }) => pain).filter(Boolean)),
 		episodes,
-		timedEpisodes: lengths.length,
 		usualMinutes: median(lengths),
-		mostMinutes: greatest(lengths),
 		worstIntensity: greatest(peaks),
 		nights: nights.length,
 		usualSleep: median(nights),

@@ -1,7 +1,7 @@
 import { dayOf } from '../days.js';
-import { summariseDay } from '../diary/day.js';
 import { isMedicine } from '../diary/medicines.js';
 import { nameKey } from '../diary/names.js';
+import { sleepHours } from '../diary/sleep.js';
 import { dayPain, isRealSymptom, severityOf } from '../diary/symptoms.js';
 
 /**
@@ -28,11 +28,10 @@ const keyed = (entry) => ({ key: nameKey(entry.name), entry });
 const wasFelt = ({ intensity }) => intensity !== 0;
 
 /**
- * @param {import('../diary/day.js').Day} diaryDay
+ * Takes a `Day` of the diary.
  * @returns {DayFacts}
  */
-export function factsOf(diaryDay) {
-	const { day, entries, continuing, episodes, steps, damaged } = diaryDay;
+export function factsOf({ day, entries, continuing, episodes, steps, damaged }) {
 	return {
 		day,
 		isLogged: entries.length + continuing.length > 0,
@@ -43,7 +42,7 @@ export function factsOf(diaryDay) {
 		onsets: episodes.filter((episode) => wasFelt(episode) && dayOf(episode.start) === day),
 		symptoms: [...continuing, ...entries].filter(isRealSymptom).map(keyed),
 		doses: entries.filter(isMedicine).map(keyed),
-		sleepHours: summariseDay(diaryDay).sleepHours,
+		sleepHours: sleepHours(entries),
 	};
 }
 

@@ -11,6 +11,7 @@ import { earlier, lastWholeMonths, later, within } from './ranges.js';
  * @typedef {object} History
  * @property {string} from
  * @property {string} to
+ * @property {boolean} [hasEarlier] Whether the diary began before `from`
  * @property {import('./dayFacts.js').DayFacts[]} days The logged ones, oldest first
  * @property {{ day: string }[]} damagedDays
  * @property {{ key: string, name: string, dayCount: number }[]} symptoms The most frequent first
@@ -56,9 +57,10 @@ function kindsOf(days, today, corrections) {
  * `corrections` is the setting `medicineKinds`.
  * @returns {History}
  */
-export const historyOf = ({ from, to, days }, corrections) => ({
+export const historyOf = ({ from, to, days, hasEarlier }, corrections) => ({
 	from,
 	to,
+	hasEarlier,
 	days: days.filter(({ isLogged }) => isLogged),
 	damagedDays: days.filter(({ damaged }) => damaged),
 	symptoms: symptomsIn({ days }, { from, to, keys: null }),
@@ -66,10 +68,8 @@ export const historyOf = ({ from, to, days }, corrections) => ({
 });
 
 /** A range without the time before the diary began, which is not unlogged. */
-export const sinceDiaryBegan = (history, range) => ({
-	...range,
-	from: later(range.from, history.days[0]?.day ?? range.to),
-});
+export const sinceDiaryBegan = ({ days, hasEarlier }, range) =>
+	hasEarlier ? range : { ...range, from: later(range.from, days[0]?.day ?? range.to) };
 
 /** The symptoms felt in a scope as `{ key, name, dayCount }`, the most frequent first. */
 export function symptomsIn(history, scope) {

@@ -1,10 +1,10 @@
 import { SLEEP_QUALITY_WORDS } from '../../constants/categories.js';
-import { median } from '../collections.js';
+import { groupBy, median } from '../collections.js';
 import { shiftDay } from '../days.js';
 import { isolated } from '../direction.js';
 import { countOf, formatCount, formatHours, listOf } from '../words.js';
 import { DAYS_COMPARED } from './beforeAfter.js';
-import { countDays, countEach } from './counts.js';
+import { countDays, countEach, lengthOf } from './counts.js';
 import { chosen } from './dayFacts.js';
 import { sinceDiaryBegan, symptomsIn } from './history.js';
 import { medicinesIn } from './medicines.js';
@@ -42,8 +42,25 @@ function usualQuality(days) {
 	);
 }
 
-function headlinesOf(counts, days) {
-	const { dayCount, loggedDays, medicineDays, timedEpisodes, nights } = counts;
+/** Of the most frequent symptom that is timed, since a short aura would halve a migraine's length. */
+function lengthHeadline(symptoms, episodes) {
+	const timed = groupBy(
+		episodes.filter((episode) => lengthOf(episode) !== null),
+		({ key }) => key,
+	);
+	const symptom = symptoms.find(({ key }) => timed.has(key));
+	if (!symptom) return [];
+	const lengths = timed.get(symptom.key).map(lengthOf);
+	return [
+		lengthText(median(lengths)),
+		`usual length of ${isolated(symptom.name)}`,
+		`${formatCount(lengths.length)} timed`,
+		lengths.length > 1 && `longest ${lengthText(Math.max(...lengths))}`,
+	];
+}
+
+function headlinesOf(counts, symptoms, days) {
+	const { dayCount, loggedDays, medicineDays, nights } = counts;
 	const ofLogged = (count) => `${formatCount(count)} of ${formatCount(loggedDays)}`;
 	const headlines = [
 		[
@@ -52,11 +69,7 @@ function headlinesOf(counts, days) {
 			dayCount > loggedDays && `${countOf(dayCount - loggedDays, 'day')} not logged`,
 		],
 		[intensityText(counts.usualIntensity), 'usual intensity on symptom days'],
-		[
-			lengthText(counts.usualMinutes),
-			`usual length of ${countOf(timedEpisodes, 'timed episode')}`,
-			timedEpisodes > 1 && `longest ${lengthText(counts.mostMinutes)}`,
-		],
+		lengthHeadline(symptoms, counts.episodes),
 		[medicineDays && ofLogged(medicineDays), 'logged days had medicine as needed'],
 		[
 			nights && formatHours(counts.usualSleep),
@@ -108,7 +121,7 @@ export function buildReport(history, asked, extras) {
 		from,
 		to,
 		subject: subjectOf(keys ? chosen(history.symptoms, keys) : symptoms, keys),
-		headlines: headlinesOf(counts, days),
+		headlines: headlinesOf(counts, symptoms, days),
 		months: monthsOf(history, scope),
 		sections: [
 			sections.asNeededSection(asNeeded, history, scope),

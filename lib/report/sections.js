@@ -173,6 +173,7 @@ export function patternsSection(findings, { from, to, keys }) {
 	return {
 		title: 'Patterns',
 		columns: ['Pattern', 'Counts'].map(text),
+		isStacked: true,
 		rows: shown
 			.map(wordFinding)
 			.map(({ title, sureness, sentence, doubts }) => [

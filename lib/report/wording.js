@@ -84,7 +84,7 @@ export function followedText({ eased, continued, unrecorded }) {
 	return [
 		`Ended or eased after ${formatCount(eased)} of ${doses}`,
 		unrecorded && `${formatCount(unrecorded)} not recorded`,
-		continued && `${formatCount(continued)} no better`,
+		continued && `still there after ${formatCount(continued)}`,
 	]
 		.filter(Boolean)
 		.join('; ');

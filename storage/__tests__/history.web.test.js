@@ -3,6 +3,7 @@ import Papa from 'papaparse';
 import { historyOf, historyRange } from '@/lib/report/history';
 import { buildReport } from '@/lib/report/report';
 import { fieldsAt, manualSteps, sleepFields, stored } from '@/testing/entries';
+import { symptomAt } from '@/testing/history';
 import { emptyStore, restoreRows } from '@/testing/storedDiary';
 import { setZone } from '@/testing/zone';
 import { buildCsv } from '../csvExport';
@@ -127,3 +128,14 @@ test("each month's figures agree with an independent count from the CSV", () =>
 		),
 		{ seed: 31, numRuns: 60 },
 	));
+
+test('a diary that began before what was read is not said to begin at its next entry', async () => {
+	const firstDayReported = async (times) => {
+		await emptyStore();
+		await restoreRows({ entries: times.map((time) => stored(symptomAt(time, 5))) });
+		const history = historyOf(await readFacts(historyRange(RANGE.from, RANGE.to), () => {}));
+		return buildReport(history, { ...RANGE, keys: null }, {}).from;
+	};
+	expect(await firstDayReported(['2026-03-10T09:00'])).toBe('2026-03-10');
+	expect(await firstDayReported(['2020-05-01T09:00', '2026-03-10T09:00'])).toBe(RANGE.from);
+});

@@ -110,6 +110,7 @@ describe('after a dose at noon', () => {
 		['is next rated too late', [at('11:00', 7), at('16:01', 2)], 'unrecorded'],
 		['had already ended', [at('09:00', 7, 60)], 'unrecorded'],
 		['was not logged', [], 'unrecorded'],
+		['came in one imported row with it, without a time', [at('12:00', 7, 540)], 'unrecorded'],
 		[
 			'goes on while a milder one ends',
 			[at('11:00', 8, 600), at('11:00', 3, 90, 'Nausea')],
@@ -128,6 +129,9 @@ describe('after a dose at noon', () => {
 	test('every dose is accounted for in the words', () => {
 		expect(followedText({ eased: 8, continued: 0, unrecorded: 3 })).toBe(
 			'Ended or eased after 8 of 11 doses; 3 not recorded',
+		);
+		expect(followedText({ eased: 1, continued: 2, unrecorded: 0 })).toBe(
+			'Ended or eased after 1 of 3 doses; still there after 2',
 		);
 		expect(followedText({ eased: 0, continued: 0, unrecorded: 2 })).toBe(
 			'No outcome recorded after 2 doses',

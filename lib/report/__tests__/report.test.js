@@ -28,7 +28,7 @@ test('only sleeps make a page about sleep', () => {
 	expect(report.sections).toEqual([]);
 	expect(report.headlines.at(-1)).toEqual({ figure: '7.5 h', label: 'usual sleep over 1 day' });
 
-	expect(pageOf(report).body).not.toMatch(/NaN|undefined|null|false|Infinity|Usual\slength/);
+	expect(pageOf(report).body).not.toMatch(/NaN|undefined|null|false|Infinity|usual\slength/i);
 });
 
 test('a rarely kept diary says how little was logged, and an unlogged month has no count', () => {
@@ -38,6 +38,20 @@ test('a rarely kept diary says how little was logged, and an unlogged month has 
 		label: 'logged days had symptoms; 93 days not logged',
 	});
 	expect(rowsOf(report, 'Days with each as-needed')[0].slice(1, 5)).toEqual([null, 1, 2, 0]);
+	expect(pageOf(report).body).toContain('>Oct</th>');
+});
+
+test('the usual length in the headlines is that of one symptom, which it names', () => {
+	const history = historyFrom([
+		...[1, 2, 3].map((date) => symptomAt(`2026-12-0${date}T08:00`, 2, null, 'Tiredness')),
+		symptomAt('2026-12-01T08:30', null, 20, 'Aura'),
+		symptomAt('2026-12-01T09:00', 7, 600),
+		symptomAt('2026-12-03T09:00', 7, 840),
+	]);
+	expect(reportOf(history).headlines).toContainEqual({
+		figure: '12 h',
+		label: 'usual length of Migraine; 2 timed; longest 14 h',
+	});
 });
 
 test('a preventive is listed with its doses and changes, and compared around each', () => {

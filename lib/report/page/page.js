@@ -18,8 +18,8 @@ const monthsSection = (months) => ({
 			'Symptom\ndays',
 			`Days at\n${BAD_DAY_MIN_PAIN} or more`,
 			'Episodes\nbegun',
-			'Usual\nlength',
-			'Worst\nintensity',
+			'Their usual\nlength',
+			'Their\nworst',
 			'As-needed\nmedicine days',
 			'Usual\nsleep',
 		].map((title) => ({ title, isFigure: true })),
@@ -38,7 +38,7 @@ const monthsSection = (months) => ({
 			month.nights ? formatHours(month.usualSleep) : null,
 		];
 	}),
-	note: 'A day that was not logged is unknown, not free of symptoms. An episode counts in the month that it began. “Usual” is the median.',
+	note: 'A day that was not logged is unknown, not free of symptoms. An episode is of one symptom, and counts in the month that it began. “Usual” is the median.',
 });
 
 function contentOf(cell) {
@@ -57,8 +57,11 @@ function tableRow([name, ...cells], [, ...columns]) {
 	)}</tr>`;
 }
 
+/** A month with nothing logged keeps its column, so that the gap shows. */
 function withoutEmptyColumns({ columns, rows }) {
-	const isUsed = columns.map((_, index) => rows.some((row) => (row[index] ?? null) !== null));
+	const isUsed = columns.map(
+		({ period }, index) => period || rows.some((row) => (row[index] ?? null) !== null),
+	);
 	const used = (cells) => cells.filter((_, index) => isUsed[index]);
 	return { columns: used(columns), rows: rows.map(used) };
 }

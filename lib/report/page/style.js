@@ -50,6 +50,7 @@ section.long { break-inside: auto; }
 .calendar { border-spacing: 1.5pt; table-layout: fixed; width: 24%; font-size: 6pt; line-height: 1; }
 .calendar caption { font-size: 8pt; font-weight: bold; text-align: left; padding: 1pt 1pt 2pt; }
 .calendar th { font-weight: normal; padding: 0; }
+.calendars th { padding-left: 1.5pt; text-align: left; }
 .calendar td { padding: 0; height: 19.5pt; vertical-align: top; }
 .calendar tr { break-inside: avoid; }
 .day { position: relative; box-sizing: border-box; height: 19.5pt; }
