@@ -10,11 +10,8 @@ export const joinDetails = (parts) => parts.filter(Boolean).join(' · ');
 
 export const titleOf = (entry) => isolated(entry.name) ?? CATEGORIES[entry.category].label;
 
-const intensityText = ({ intensity }) =>
+export const intensityText = (intensity) =>
 	intensity === null ? null : `${intensity}/${LIMITS.intensity}`;
-
-export const qualityText = ({ sleepQuality }) =>
-	sleepQuality && `${SLEEP_QUALITY_WORDS[sleepQuality]} (${sleepQuality}/${LIMITS.sleepQuality})`;
 
 export const sleepTimesText = (sleep, uses24Hours) =>
 	`${formatTime(sleep.sleepStart, uses24Hours)} – ${formatTime(sleep.sleepEnd, uses24Hours)}`;
@@ -31,7 +28,7 @@ export const withAmount = (entry) =>
 /** The number that sums an entry up, if it has one: a sleep's hours or a symptom's intensity. */
 export function figureOf(entry) {
 	if (isSleep(entry)) return formatHours(sleepHours([entry]));
-	return isRealSymptom(entry) ? intensityText(entry) : null;
+	return isRealSymptom(entry) ? intensityText(entry.intensity) : null;
 }
 
 /** What a row says after its name, apart from its figure and its note. */
@@ -48,6 +45,6 @@ export function rowDetails({ entry, episode, isContinuing, dayIntensity = null }
 		isolated(entry.amount),
 		isolated(entry.bodyArea),
 		length && (episode?.isOpen ? `at least ${length}` : length),
-		isMilderHere && `${intensityText({ intensity: dayIntensity })} this day`,
+		isMilderHere && `${intensityText(dayIntensity)} this day`,
 	].filter(Boolean);
 }

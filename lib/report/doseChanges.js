@@ -57,8 +57,8 @@ function regimensOf(course) {
 		const ahead = regimens.slice(index, index + DAYS_TO_SETTLE);
 		const behind = regimens.slice(Math.max(0, index - DAYS_TO_SETTLE), index);
 		if (!takesOver(held.at(-1).regimen, ahead, behind)) return;
-		// A course often begins in the evening, so its first day alone is not a regimen.
-		if (index === 1) held.pop();
+		// A course often begins in the evening, with only part of a day's doses.
+		if (index === 1 && isPartOf(regimens[0], regimen)) held.pop();
 		held.push({ day, regimen });
 	});
 	return held;

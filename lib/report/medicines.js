@@ -1,7 +1,6 @@
 import { groupBy } from '../collections.js';
 import { shiftDay } from '../days.js';
 import { amountKey } from '../diary/amounts.js';
-import { latestByText } from '../diary/names.js';
 import { daysOf, latestSchedule, scheduleOf } from '../diary/schedules.js';
 import { whatFollowed } from './afterDose.js';
 import { DAYS_COMPARED } from './beforeAfter.js';
@@ -41,6 +40,13 @@ const daysTaken = (history) =>
 		({ key }) => key,
 	);
 
+/** The amounts typed on these days, grouped by the dose that they stand for. */
+const amountsOn = (taken) =>
+	groupBy(
+		taken.flatMap(({ doses }) => doses.flatMap(({ amount }) => amount ?? [])),
+		amountKey,
+	);
+
 function episodesAround(place, history, keys) {
 	const nearby = history.days.slice(Math.max(0, place - 1), place + 2);
 	const touching = nearby.flatMap(({ episodes }) => chosen(episodes, keys));
@@ -54,16 +60,13 @@ function asNeededFacts(taken, history, { keys }) {
 		const episodes = episodesAround(place, history, keys);
 		for (const dose of doses) followed[whatFollowed(dose, episodes)]++;
 	}
-	const doses = taken.flatMap((dayTaken) => dayTaken.doses);
-	return { followed, amounts: latestByText(doses, 'amount').map(({ amount }) => amount) };
+	const commonestFirst = [...amountsOn(taken).values()].sort((a, b) => b.length - a.length);
+	return { followed, amounts: commonestFirst.map((own) => own.at(-1)) };
 }
 
 /** The doses outside a regimen that keep being taken too, as when two strengths alternate. */
 function amountsBeside(regimen, taken) {
-	const amounts = taken
-		.slice(-LATEST_DAYS)
-		.flatMap(({ doses }) => doses.flatMap(({ amount }) => amount ?? []));
-	return [...groupBy(amounts, amountKey)]
+	return [...amountsOn(taken.slice(-LATEST_DAYS))]
 		.filter(([key, own]) => own.length > 1 && !regimen?.some((dose) => dose.key === key))
 		.map(([, own]) => own.at(-1));
 }

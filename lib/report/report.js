@@ -1,6 +1,7 @@
 import { SLEEP_QUALITY_WORDS } from '../../constants/categories.js';
 import { groupBy, median } from '../collections.js';
 import { shiftDay } from '../days.js';
+import { intensityText } from '../diary/describe.js';
 import { isolated } from '../direction.js';
 import { countOf, formatCount, formatHours, listOf } from '../words.js';
 import { DAYS_COMPARED } from './beforeAfter.js';
@@ -11,7 +12,7 @@ import { medicinesIn } from './medicines.js';
 import { periodStarts } from './periods.js';
 import { within } from './ranges.js';
 import * as sections from './sections.js';
-import { intensityText, lengthText } from './wording.js';
+import { lengthText } from './wording.js';
 
 /**
  * @typedef {object} Report

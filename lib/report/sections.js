@@ -1,6 +1,6 @@
 // The report's tables as plain text, which the preview and the printed page both lay out.
 import { unique } from '../collections.js';
-import { titleOf } from '../diary/describe.js';
+import { intensityText, titleOf } from '../diary/describe.js';
 import { nameKey } from '../diary/names.js';
 import { isRealSymptom } from '../diary/symptoms.js';
 import { isolated } from '../direction.js';
@@ -63,7 +63,7 @@ export function eachSymptomSection(symptoms, history, scope) {
 			...periodCells(periods, (period) => countDays(history, { ...period, keys }).symptomDays),
 			formatCount(counts.episodes.length),
 			words.lengthText(counts.usualMinutes),
-			words.intensityText(counts.usualIntensity),
+			intensityText(counts.usualIntensity),
 		];
 	};
 	const rest = symptoms.length > MOST_SYMPTOMS ? symptoms.slice(MOST_SYMPTOMS - 1) : [];
@@ -112,7 +112,7 @@ export const dailySection = (medicines, scope) => ({
 	columns: ['Medicine', 'Taken on', 'Changes'].map(text),
 	rows: medicines.map((medicine) => [
 		[isolated(medicine.name), words.doseText(medicine)],
-		words.ofLoggedDays(medicine.taken.length, medicine.daysDue),
+		words.takenText(medicine),
 		changesToTell(medicine, scope).map(words.changeText).join('\n') || 'None logged',
 	]),
 });
@@ -134,7 +134,7 @@ export function beforeAfterSection(medicines, comparedDay, history, scope) {
 	const shown = changes.sort((a, b) => a.day.localeCompare(b.day)).slice(-room);
 	const cellsOf = (side) => [
 		[words.rateText(side), words.ofLoggedDays(side.symptomDays, side.loggedDays)],
-		words.intensityText(side.usualIntensity),
+		intensityText(side.usualIntensity),
 	];
 	return {
 		title: `Before and after: ${words.RATE_TITLE.toLowerCase()}`,
@@ -193,7 +193,7 @@ export const episodesSection = (episodes, uses24Hours) => ({
 		unique(episode.entries.map(({ bodyArea }) => isolated(bodyArea)).filter(Boolean)).join(', ') ||
 			null,
 		words.lengthText(lengthOf(episode)),
-		words.intensityText(episode.intensity),
+		intensityText(episode.intensity),
 	]),
 });
 

@@ -1,6 +1,7 @@
 // The figures in words, the same on screen and on paper. They describe, and never judge a treatment.
 import { LIMITS } from '../../constants/limits.js';
 import { dayOf, monthEnd, shiftDay } from '../days.js';
+import { intensityText } from '../diary/describe.js';
 import { BAD_DAY_MIN_PAIN, GOOD_DAY_MAX_PAIN } from '../diary/symptoms.js';
 import { isolated } from '../direction.js';
 import { formatDayAs, formatTime } from '../format.js';
@@ -38,9 +39,6 @@ export function partMonthText({ from, to }) {
 
 export const ofLoggedDays = (count, loggedDays) =>
 	`${formatCount(count)} of ${countOf(loggedDays, 'logged day')}`;
-
-export const intensityText = (intensity) =>
-	intensity === null ? null : `${intensity}/${LIMITS.intensity}`;
 
 // Nobody times a long attack to the minute.
 const ROUNDED_FROM_MINUTES = 6 * 60;
@@ -103,6 +101,10 @@ export function doseText({ regimen, amounts, changes, schedule }) {
 	const dose = [strengths, schedule && `logged ${schedule.name}`].filter(Boolean).join(', ');
 	return changes?.at(-1)?.type === 'stopped' ? `${dose} (stopped)`.trim() : dose;
 }
+
+/** A weekly dose on 8 of 56 days would read as one that is mostly missed. */
+export const takenText = ({ taken, daysDue, schedule }) =>
+	schedule ? countOf(taken.length, 'day') : ofLoggedDays(taken.length, daysDue);
 
 export function changeText({ type, day, regimen }) {
 	if (type === 'stopped') return `Stopped after ${dateText(shiftDay(day, -1))}`;

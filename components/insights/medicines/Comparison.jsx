@@ -1,14 +1,9 @@
 import { View } from 'react-native';
 import { Figures } from '@/components/ui/Figures';
 import { TABULAR, Text } from '@/components/ui/Text';
+import { intensityText } from '@/lib/diary/describe';
 import { compareAround, RATE_DAYS } from '@/lib/report/beforeAfter';
-import {
-	intensityText,
-	ofLoggedDays,
-	RATE_TITLE,
-	rateText,
-	tooEarlyText,
-} from '@/lib/report/wording';
+import { ofLoggedDays, RATE_TITLE, rateText, tooEarlyText } from '@/lib/report/wording';
 import { Bar } from '../Bar';
 
 function Side({ label, side, fill }) {

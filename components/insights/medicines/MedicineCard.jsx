@@ -14,7 +14,7 @@ import {
 	doseText,
 	FOLLOWED_TITLE,
 	followedText,
-	ofLoggedDays,
+	takenText,
 } from '@/lib/report/wording';
 import { Comparison } from './Comparison';
 import { DaysEachMonth } from './DaysEachMonth';
@@ -25,11 +25,12 @@ const kindsFor = ({ schedule }) => [
 ];
 const CHANGES_AT_ONCE = 3;
 
-function Daily({ medicine: { taken, daysDue, changes }, history, keys }) {
+function Daily({ medicine, history, keys }) {
+	const { taken, changes } = medicine;
 	return (
 		<>
 			<Text className="text-sm">
-				{`Taken on ${ofLoggedDays(taken.length, daysDue)}, first on ${dateText(taken[0].day)}`}
+				{`Taken on ${takenText(medicine)}, first on ${dateText(taken[0].day)}`}
 			</Text>
 			<FirstFew items={[...changes].reverse()} count={CHANGES_AT_ONCE} moreLabel="Earlier changes">
 				{(change) => (

@@ -5,7 +5,7 @@ import { countDays } from '../counts';
 import { historyOf, historyRange } from '../history';
 import { medicinesIn } from '../medicines';
 import { wholeDiary, within } from '../ranges';
-import { changeText, doseText, followedText } from '../wording';
+import { changeText, doseText, followedText, takenText } from '../wording';
 
 const TODAY = '2027-01-06';
 const EVERYTHING = { ...wholeDiary(TODAY), keys: null };
@@ -50,6 +50,11 @@ describe('a daily medicine', () => {
 		],
 		['starts', '...aaaaaaa', ['Started 10 mg on 4 Mar 2026']],
 		['starts in the evening', '...a222222', ['Started 10 mg twice a day on 4 Mar 2026']],
+		[
+			'starts with a loading dose',
+			'...baaaaaa',
+			['Started 20 mg on 4 Mar 2026', 'Changed to 10 mg on 5 Mar 2026'],
+		],
 		['starts with no dose typed', '...??????', ['Started on 4 Mar 2026']],
 		['changed yesterday', 'aaaaaaab', ['Changed to 20 mg on 8 Mar 2026']],
 		['gains a second dose', 'aaaaaaa2a22a222', ['Changed to 10 mg twice a day on 8 Mar 2026']],
@@ -73,7 +78,8 @@ describe('a daily medicine', () => {
 	});
 
 	test('says so when it is weekly', () => {
-		expect(doseText(medicineOf('a......'.repeat(5)))).toBe('10 mg, logged weekly');
+		const medicine = medicineOf('a......'.repeat(5));
+		expect([doseText(medicine), takenText(medicine)]).toEqual(['10 mg, logged weekly', '5 days']);
 	});
 
 	test('counts its days among those logged while it was being taken', () => {

@@ -1,6 +1,7 @@
+import { intensityText } from '../../diary/describe.js';
 import { BAD_DAY_MIN_PAIN } from '../../diary/symptoms.js';
 import { formatHours } from '../../words.js';
-import { intensityText, lengthText, monthText, partMonthText, rangeText } from '../wording.js';
+import { lengthText, monthText, partMonthText, rangeText } from '../wording.js';
 import { calendarOf } from './calendar.js';
 import { markup } from './markup.js';
 import { PAGE_STYLE } from './style.js';
