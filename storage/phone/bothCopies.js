@@ -27,7 +27,10 @@ let repairs = { recoveredKeys: new Set(), isSecondCopyMended: false };
 async function removeKeysOnlyInMain() {
 	const known = new Set(await second.listKeys());
 	const removed = (await main.listKeys()).filter((key) => !known.has(key));
-	if (removed.length) main.write(Object.fromEntries(removed.map((key) => [key, null])));
+	if (removed.length === 0) return;
+	// A broken file could have left them off its list.
+	await second.checkStructure();
+	main.write(Object.fromEntries(removed.map((key) => [key, null])));
 }
 
 async function readStanding() {
