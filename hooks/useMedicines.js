@@ -1,6 +1,6 @@
 import { useRecentEntries } from '@/hooks/data/useHistory';
 import { useSettings } from '@/hooks/data/useSettings';
-import { arrivalIn, learnMedicines } from '@/lib/logAgain/doses';
+import { arrivalIn, learnMedicines } from '@/lib/logAgain/learning';
 import { useNow, useZone } from './useClock';
 
 /** Each recent medicine's routine, for the rules in lib/logAgain. */

@@ -1,6 +1,6 @@
 import { dayRange } from '@/lib/days';
 import { inTimeOrder } from '@/lib/diary/entries';
-import { learnMedicines } from '@/lib/logAgain/doses';
+import { learnMedicines } from '@/lib/logAgain/learning';
 import { suggest } from '@/lib/logAgain/suggestions';
 import { at } from './drafts';
 import { fieldsAt, stored } from './entries';

@@ -1,8 +1,8 @@
 // Simulated people follow a prescription, and look at a medicine's chip whenever a dose is due.
 import { DAY, HOUR, MINUTE } from '../constants/time.js';
 import { atClock, clockOfMinute, shiftDay } from '../lib/days.js';
-import { learnMedicines } from '../lib/logAgain/doses.js';
 import { faceOf } from '../lib/logAgain/faces.js';
+import { learnMedicines } from '../lib/logAgain/learning.js';
 import { suggest } from '../lib/logAgain/suggestions.js';
 import { chanceFrom } from './chance.js';
 import { fieldsAt } from './entries.js';

@@ -9,6 +9,7 @@ import { dayOf, daysBetween } from '../days.js';
  * @property {number} shortest Days from one dose to the next
  * @property {number} longest
  * @property {number} fewest How many such gaps it takes to rule out chance
+ * @property {boolean} [maySplit] Whether a dose can be spread over two days running
  */
 
 const SCHEDULES = [
@@ -16,7 +17,7 @@ const SCHEDULES = [
 	{ name: 'every 3 days', shortest: 3, longest: 3, fewest: 3 },
 	{ name: 'every 2 or 3 days', shortest: 2, longest: 3, fewest: 6 },
 	{ name: 'twice a week', shortest: 3, longest: 4, fewest: 4 },
-	{ name: 'weekly', shortest: 6, longest: 8, fewest: 2 },
+	{ name: 'weekly', shortest: 6, longest: 8, fewest: 2, maySplit: true },
 	{ name: 'every 2 weeks', shortest: 12, longest: 16, fewest: 2 },
 	{ name: 'monthly', shortest: 26, longest: 35, fewest: 2 },
 	{ name: 'every 3 months', shortest: 80, longest: 100, fewest: 2 },
@@ -35,8 +36,10 @@ export const daysOf = (entries) =>
 
 /** @returns {Schedule|undefined} The one that these days, in order, keep to. */
 export function scheduleOf(days) {
-	const gaps = days.slice(1).map((day, index) => daysBetween(days[index], day));
-	return SCHEDULES.find(({ shortest, longest, fewest }) => {
+	const all = days.slice(1).map((day, index) => daysBetween(days[index], day));
+	const unsplit = all.filter((gap, index) => gap > 1 || all[index - 1] === 1);
+	return SCHEDULES.find(({ shortest, longest, fewest, maySplit }) => {
+		const gaps = maySplit ? unsplit : all;
 		const fits = (gap) => gap >= shortest && gap <= longest;
 		const onTime = gaps.filter(fits).length;
 		// A gap with one dose missed says a little too.

@@ -1,20 +1,13 @@
 // Where each medicine stands now, so that one tap never logs a wrong dose, or a second unawares.
-import { DAY, HOUR } from '../../constants/time.js';
+import { HOUR } from '../../constants/time.js';
 import { groupBy, unique } from '../collections.js';
 import { dayOf, minuteOfDay } from '../days.js';
-import { isMedicine, medicineKinds } from '../diary/medicines.js';
-import { itemKey, nameKey } from '../diary/names.js';
+import { isMedicine } from '../diary/medicines.js';
+import { itemKey } from '../diary/names.js';
 import { isInDoubtAtAnyHour, isSlotInDoubt, tabletsLeft, usualOf } from './doubts.js';
-import { daysSince, daysTaken, isRestDay, paceOf } from './pace.js';
-import {
-	asDose,
-	isOccasional,
-	nearestFirst,
-	routineOf,
-	slotStillInForce,
-	STOPPED_AFTER,
-} from './slots.js';
-import { happenedBy, usesByItem } from './uses.js';
+import { ROUTINE_SPAN } from './learning.js';
+import { daysSince, isRestDay } from './pace.js';
+import { isOccasional, nearestFirst, slotStillInForce, STOPPED_AFTER } from './slots.js';
 
 /**
  * One medicine at one moment.
@@ -25,60 +18,14 @@ import { happenedBy, usesByItem } from './uses.js';
  * @property {import('../diary/entries.js').Entry[]} next What is left to take
  * @property {boolean} isInDoubt Whether `next` is only a guess
  * @property {import('./slots.js').Dose[]} choices Its recent doses, the slot's own first
- * @property {boolean} isExpected Whether it is daily, not stopped, and usual on this weekday and in this slot
+ * @property {boolean} isExpected Whether it is daily, not stopped, and usual on this day and slot
  * @property {boolean} isDue Whether it is coming due by elapsed time, which holds in any time zone
  */
 
-const ROUTINE_SPAN = 21 * DAY;
-const FEWEST_ROUTINE_DAYS = 4;
-const DAYS_TO_SETTLE = 14;
-const NO_ROUTINE = { slots: [], extras: [] };
 const JUST_LOGGED = HOUR;
 const TAKEN_FOR = { sameDay: 18 * HOUR, pastMidnight: 8 * HOUR };
 const DUE_AFTER = 16 * HOUR;
 const MOST_CHOICES = 4;
-
-const isTidy = ({ slots, extras }) =>
-	extras.length === 0 &&
-	slots.every(
-		({ doses }) =>
-			doses.length >= FEWEST_ROUTINE_DAYS && doses.every(({ key }) => key === doses[0].key),
-	);
-
-/** Clock times from before a change of time zone say nothing, and the first few since say little. */
-function trustedRoutine(doses, movedAt) {
-	const recent = doses.filter(({ time }) => doses.at(-1).time - time < ROUTINE_SPAN);
-	const local = recent.filter(({ time }) => time >= movedAt);
-	const days = daysTaken(local).length;
-	if (days < FEWEST_ROUTINE_DAYS) return NO_ROUTINE;
-	const routine = routineOf(local);
-	const isSettling = local.length < recent.length && days < DAYS_TO_SETTLE;
-	return isSettling && !isTidy(routine) ? NO_ROUTINE : routine;
-}
-
-/**
- * What the history says of each medicine, by `itemKey`. `corrections` is the setting
- * `medicineKinds`, and `movedAt` comes from `arrivalIn`.
- */
-export function learnMedicines(history, now, { corrections, movedAt = -Infinity } = {}) {
-	const past = happenedBy(history, now);
-	const kinds = medicineKinds(past, corrections);
-	const medicines = [...usesByItem(past.filter(isMedicine))].map(([key, uses]) => {
-		const doses = uses.map(asDose);
-		const pace = paceOf(doses, kinds.get(nameKey(uses[0].entries[0].name)));
-		return [
-			key,
-			{ doses, ...pace, ...(pace.isDaily ? trustedRoutine(doses, movedAt) : NO_ROUTINE) },
-		];
-	});
-	return new Map(medicines);
-}
-
-/** The instant since which the phone has been in `zone`, going by the setting `doseZone`. */
-export function arrivalIn(zone, doseZone, now) {
-	if (doseZone && doseZone.zone !== zone) return now;
-	return doseZone?.since ? Date.parse(doseZone.since) : undefined;
-}
 
 function countsAsTaken({ time }, { isDaily, schedule }, now) {
 	if (!isDaily) return now - time < JUST_LOGGED || daysSince(time, now) < schedule?.shortest;

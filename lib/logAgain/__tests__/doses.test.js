@@ -2,8 +2,9 @@ import { at } from '@/testing/drafts';
 import { chipsAt, daily, LAST_WEEK, once, TODAY, YESTERDAY } from '@/testing/habits';
 import { setZone } from '@/testing/zone';
 import { dayRange, shiftDay } from '../../days';
-import { alreadyTaken, arrivalIn, justLogged, standingOf, usualDoseAt } from '../doses';
+import { alreadyTaken, justLogged, standingOf, usualDoseAt } from '../doses';
 import { faceOf } from '../faces';
+import { arrivalIn } from '../learning';
 
 const take = (day, clock, amount, name = 'M') => once(day, clock, 'medication', name, { amount });
 const week = (clock, amount, name) => LAST_WEEK.map((day) => take(day, clock, amount, name));
@@ -77,6 +78,7 @@ cases("its status is that slot's", [
 	['a new medicine, later on its second day', () => [ago([1, 0], '08:00', '5')], '12:00', 'Asks: M 5. Taken 08:00'],
 	['a new medicine, on its third morning', () => [ago([2, 1], '08:00', '5')], '08:00', 'M 5. Last taken yesterday 08:00'],
 	['weekly, the day after', () => [ago([15, 8, 1], '08:00', '15')], '08:00', 'Asks: M 15. Taken yesterday 08:00'],
+	['weekly, split over two days, on a third', () => [ago([16, 15, 9, 8, 2, 1], '08:00', '7.5')], '08:00', 'Asks: M 7.5. Taken yesterday 08:00'],
 	['weekly, on its day', () => [ago([21, 14, 7], '08:00', '15')], '08:00', 'M 15. Last taken Fri 8 Jan'],
 	['a patch, a day early', () => [ago([11, 8, 5, 2], '08:00', '25')], '08:00', 'Asks: M 25. Taken Wed 13 Jan'],
 	['daily at first and now on alternate days', () => [ago([...THREE_WEEKS.slice(6), 5, 3, 1], '08:00', '5')], '08:00', 'Asks: M 5. Taken yesterday 08:00'],
