@@ -15,7 +15,7 @@ export function Marked({ children, isLong }) {
 	if (query === '') return text;
 	return markMatches(isLong ? excerptAround(text, query) : text, query).map((run, index) =>
 		run.isMatch ? (
-			<Text key={index} role={ROLE} className="bg-caution text-page">
+			<Text key={index} role={ROLE} className="bg-accent-fill text-on-fill">
 				{run.text}
 			</Text>
 		) : (

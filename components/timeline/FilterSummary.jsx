@@ -5,13 +5,16 @@ import { CATEGORIES } from '@/constants/categories';
 import { useMatchCount } from '@/hooks/data/useMatchCount';
 import { countOf, listOf } from '@/lib/words';
 
+function foundText({ entryCount, dayCount }) {
+	const entries = countOf(entryCount, 'entry', 'entries');
+	return dayCount ? `${entries} on ${countOf(dayCount, 'day')}` : entries;
+}
+
 /** What is filtered and how much was found. The chosen chips may have scrolled out of sight. */
 export function FilterSummary({ filter, onClear }) {
 	const { data } = useMatchCount(filter);
 	const kinds = listOf(filter.categories.map((category) => CATEGORIES[category].label));
-	const found = data
-		? `${countOf(data.entryCount, 'entry', 'entries')} on ${countOf(data.dayCount, 'day')}`
-		: 'Counting…';
+	const found = data ? foundText(data) : 'Counting…';
 	return (
 		<View className="flex-row items-center pl-4">
 			<Text

@@ -4,9 +4,14 @@ import { figureOf, rowDetails, titleOf } from './describe.js';
 // About what fits before a match on the first line of a row's note.
 const LEAD_IN = 24;
 
-// "400mg" and "400 mg" are one dose.
+const MICROGRAMS = /(^|\d)(mc|u)g$/;
+
+// "400mg" and "400 mg" are one dose, and so are "50 mcg" and "50 µg".
 const patternOf = (word) =>
-	word.replace(/[$()*+.?[\\\]^{|}]/g, '\\$&').replace(/\d(?=[a-z%])/g, '$&\\s*');
+	word
+		.replace(/[$()*+.?[\\\]^{|}]/g, '\\$&')
+		.replace(MICROGRAMS, '$1(mc|u)g')
+		.replace(/\d(?=[a-z%(])/g, '$&\\s*');
 
 const patternsOf = (query) => foldText(query).split(/\s+/).filter(Boolean).map(patternOf);
 

@@ -54,6 +54,8 @@ describe('search', () => {
 		['400mg', entry('medication', { name: 'Ibuprofen', amount: '400 mg' })],
 		['400 mg', entry('medication', { name: 'Ibuprofen', amount: '400mg' })],
 		['50 ug', entry('medication', { name: 'Levothyroxine', amount: '50 µg' })],
+		['50mcg', entry('medication', { name: 'Levothyroxine', amount: '50 µg' })],
+		['50 µg', entry('medication', { name: 'Levothyroxine', amount: '50mcg' })],
 		['oeuf', entry('food', { name: 'Œuf' })],
 		['7/10', pain(7)],
 		['45min', entry('activity', { name: 'Walk', durationMin: 45 })],
