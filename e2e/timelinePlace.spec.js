@@ -6,12 +6,15 @@ const FAR_DAY = daysAgo(400);
 const FAR_HEADER = 'Tue 2 Dec 2025';
 const MOST_ELEMENTS = 1500;
 
-// Every name holds its date, so that a row tells where the list is.
+const noteOn = (day) => 'With a little cheese. '.repeat(day.slice(-2) % 6).trim() || null;
+
+// Every name holds its date, so that a row tells where the list is. Notes make the rows uneven, so
+// that the list cannot guess their heights.
 const longDiary = () => ({
 	entries: everyDay(500, (day) => [
 		entry(`${day}T08:00`, 'food', `Toast ${day}`),
 		entry(`${day}T13:00`, 'drink', `Tea ${day}`),
-		entry(`${day}T19:00`, 'food', `Pasta ${day}`),
+		entry(`${day}T19:00`, 'food', `Pasta ${day}`, { note: noteOn(day) }),
 	]),
 });
 
@@ -21,6 +24,9 @@ const above = (lines, name) =>
 		0,
 		lines.findIndex(({ text }) => text.includes(name)),
 	);
+
+const expectTop = (page, text) =>
+	expect.poll(async () => (await textsOnScreen(page))[0]).toContain(text);
 
 test.beforeEach(async ({ app, page }) => {
 	await app.open({ path: '/timeline', diary: longDiary() });
@@ -41,12 +47,25 @@ test('a jump lands on its day, and the list scrolls both ways from there', async
 	expect(await page.locator('*').count()).toBeLessThan(MOST_ELEMENTS);
 });
 
+test('every jump puts its day exactly at the top', async ({ app, page }) => {
+	const [, { top }] = await atRest(page);
+	for (const date of [10, 14, 17, 27]) {
+		await app.tap('Jump to a date');
+		await app.tap(new RegExp(`^\\w+ ${date} December 2025`));
+		await expectTop(page, `${date} Dec 2025`);
+		expect((await atRest(page))[1]).toEqual({
+			text: expect.stringContaining(`Toast 2025-12-${date}`),
+			top,
+		});
+	}
+});
+
 test('the header of the day at the top stays pinned', async ({ page }) => {
 	const [{ top }] = await atRest(page);
 	await scrollBy(page, 50);
 	await expect.poll(async () => (await textsOnScreen(page))[1]).toContain(`Tea ${FAR_DAY}`);
 	expect((await atRest(page))[0]).toEqual({ text: FAR_HEADER, top });
-	await scrollBy(page, 160);
+	await scrollBy(page, 190);
 	await expect.poll(async () => (await textsOnScreen(page))[0]).toBe('Mon 1 Dec 2025');
 });
 
@@ -84,9 +103,6 @@ test('an edit, a delete and a move 400 days back leave the list where it was', a
 	const kept = above(afterDelete, moved);
 	expect((await atRest(page)).slice(0, kept.length)).toEqual(kept);
 });
-
-const expectTop = (page, text) =>
-	expect.poll(async () => (await textsOnScreen(page))[0]).toContain(text);
 
 test('a filter and the calendar stay on the day in view, and the tab goes to the top', async ({
 	app,

@@ -8,6 +8,7 @@ import { DayHeader } from './DayHeader';
 import { EmptyDay } from './EmptyDay';
 import { ListCell, OwningList } from './ListCell';
 import { useChangesInView } from './useChangesInView';
+import { usePlace } from './usePlace';
 
 const LINES = {
 	header: ({ day }) => <DayHeader day={day} />,
@@ -22,8 +23,8 @@ const LINES = {
 const LINES_AHEAD = 60;
 const TALLEST_PINNED = 130;
 const ROOM_FOR_A_TOAST = 72;
-// About what the bars around the list and one day of a single row take up.
-const BARS_AND_ONE_DAY = 300;
+// The least that the bars around the list and one day of a single row take up.
+const BARS_AND_ONE_DAY = 280;
 
 const renderLine = ({ item }) => LINES[item.type](item);
 const keyOf = (line) => line.key;
@@ -39,28 +40,38 @@ export function DayList({ shown, loadOlder, loadNewer, onTopDay }) {
 	const lines = days.flatMap((each) => linesOfDay(each, picked));
 	const [pinnedDay, setPinnedDay] = useState(null);
 	const [canPin, setCanPin] = useState(true);
-	const noteOffset = useChangesInView(list, shown, isDrawn ? lines : null);
 	// After a jump, even the first day of the diary can come to the top.
 	const { height } = useWindowDimensions();
 	const paddingBottom = picked ? height - BARS_AND_ONE_DAY : ROOM_FOR_A_TOAST;
+	const place = usePlace(list, lines, paddingBottom);
+	const noteReadersScroll = useChangesInView(list, place, shown, isDrawn ? lines : null);
 
 	// A browser sends a last scroll event after a delay, by when the list may be gone.
-	function followScroll() {
-		if (!isDrawn || !list.current) return;
+	const isLive = () => isDrawn && list.current !== null;
+	const pinTopDay = () => setPinnedDay(place.lineAtEdge()?.day);
+
+	function followPlace() {
+		if (!isLive()) return;
+		onTopDay(place.line().day.day);
 		const { startIndex, endIndex } = list.current.computeVisibleIndices();
-		const offset = list.current.getAbsoluteLastScrollOffset();
-		// A line that ends at the very edge is counted as visible.
-		const next = list.current.getLayout(startIndex + 1);
-		const topLine = lines[next?.y <= offset + 1 ? startIndex + 1 : startIndex];
-		if (!topLine) return;
-		noteOffset(offset);
-		onTopDay(topLine.day.day);
-		setPinnedDay(offset > 0 ? topLine.day : null);
 		// FlashList's own edge events fire once, and not again if one page leaves the edge still near.
 		if (loadOlder && lines.length - endIndex < LINES_AHEAD) loadOlder();
 		else if (startIndex < LINES_AHEAD) loadNewer?.();
 	}
-	useEffect(followScroll);
+	useEffect(followPlace);
+
+	function followScroll({ nativeEvent: { contentOffset } }) {
+		if (!isLive()) return;
+		if (place.noteScroll(contentOffset.y)) noteReadersScroll(contentOffset.y);
+		pinTopDay();
+		followPlace();
+	}
+
+	function followLayout() {
+		if (!isLive()) return;
+		place.noteLayout();
+		pinTopDay();
+	}
 
 	// With very large text a pinned header would leave no room for the rows.
 	const unpinIfTall = ({ nativeEvent }) =>
@@ -80,6 +91,7 @@ export function DayList({ shown, loadOlder, loadNewer, onTopDay }) {
 					drawDistance={500}
 					onLoad={() => setIsDrawn(true)}
 					onScroll={followScroll}
+					onCommitLayoutEffect={followLayout}
 					keyboardDismissMode="on-drag"
 					keyboardShouldPersistTaps="handled"
 					contentContainerStyle={{ paddingBottom }}
