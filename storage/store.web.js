@@ -4,6 +4,8 @@ import { deleteDB, openDB } from 'idb';
 const NAME = 'symptom-trigger-log';
 const TABLE = 'values';
 const PUTS_AT_ONCE = 100;
+const SHORTEST_RUN = 40;
+const LONGEST_RUN = 200;
 const RETRIES_MS = [0, 3_000, 60_000];
 
 let opening;
@@ -49,8 +51,24 @@ async function inTransaction(mode, work) {
 	return worked.value;
 }
 
-const getEach = (table, keys) =>
-	Promise.all(keys.map(async (key) => (await table.get(key)) ?? unstored[key] ?? null));
+/** The `[key, value]` pairs that one request of their number finds for a sorted run of keys. */
+async function getRun(table, run) {
+	const query = [IDBKeyRange.bound(run[0], run.at(-1)), run.length];
+	const [keys, values] = await Promise.all([table.getAllKeys(...query), table.getAll(...query)]);
+	const reached = keys.length < run.length ? run : run.filter((key) => key <= keys.at(-1));
+	return reached.map((key) => [key, values[keys.indexOf(key)]]);
+}
+
+// A request costs more than the value that it brings, and a long read is mostly of adjacent days.
+async function getEach(table, keys) {
+	const sorted = [...keys].sort();
+	const runs = [];
+	while (sorted.length >= SHORTEST_RUN) runs.push(getRun(table, sorted.splice(0, LONGEST_RUN)));
+	const known = new Map((await Promise.all(runs)).flat());
+	const get = async (key) =>
+		(known.has(key) ? known.get(key) : await table.get(key)) ?? unstored[key] ?? null;
+	return Promise.all(keys.map(get));
+}
 
 // Waiting for a batch lets the screen draw, and unlike a timer it keeps the transaction open.
 async function putEach(table, values) {

@@ -11,6 +11,19 @@ test('values come back in the order asked for, and a missing one is null', async
 	expect(await store.read(['b', 'none', 'a'])).toEqual(['2', null, '1']);
 });
 
+test.each([
+	['adjacent', 1, 1],
+	['scattered', 1, 3],
+	['mostly missing', 5, 1],
+	['scattered and partly missing', 2, 3],
+])('a long read of %s keys gives each its own value', async (_, storedEvery, askedEvery) => {
+	const every = (step) => Array.from({ length: 450 / step }, (_, index) => `day:${index * step}`);
+	const stored = { a: '1', ...Object.fromEntries(every(storedEvery).map((key) => [key, key])) };
+	await putRaw(stored);
+	const keys = ['z', ...every(askedEvery).reverse(), 'day:0', 'a'];
+	expect(await store.read(keys)).toEqual(keys.map((key) => stored[key] ?? null));
+});
+
 test('any text survives', async () => {
 	const text = '"頭痛" 😖\\\n'.repeat(20_000);
 	await putRaw({ a: text, b: text });
