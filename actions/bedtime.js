@@ -23,7 +23,7 @@ async function forgetBedtime(isOver) {
 export const cancelBedtime = reportingFailure(async () => {
 	hapticTap();
 	const undo = await forgetBedtime(() => true);
-	await notify('Bedtime cancelled', { undo });
+	if (undo) await notify('Bedtime cancelled', { undo });
 });
 
 /**

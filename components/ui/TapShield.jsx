@@ -1,6 +1,6 @@
 // Whatever a press opens, closes or uncovers takes no press for a moment, so that a shaky second tap
 // decides nothing. The primitives raise the shield; screens never need to.
-import { useLayoutEffect } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { View } from 'react-native';
 import { create } from 'zustand';
 
@@ -43,6 +43,16 @@ function watchPress(control) {
 		const after = control.current?.getBoundingClientRect();
 		if (after && (after.x !== before.x || after.y !== before.y)) raiseShield();
 	});
+}
+
+/** For a control that a second press would switch back: `[isResting, rest]`. Others stay live. */
+export function useRest() {
+	const [isResting, setIsResting] = useState(false);
+	function rest() {
+		setIsResting(true);
+		setTimeout(() => setIsResting(false), SHIELD_MS);
+	}
+	return [isResting, rest];
 }
 
 /** For something that covers other things: shields as it comes, as it goes and as `state` changes. */
