@@ -29,12 +29,21 @@ const SETTLING_IN = HOUR;
 const DEFAULT_NAP_MINUTES = 30;
 const PAST_NAP_END = '15:00';
 
+/** Leaves out nights imported as bare hours, which were saved all at once and end at noon. */
+function timedSleeps(entries) {
+	const sleeps = entries.filter(isSleep);
+	const atNoon = sleeps.filter(({ sleepEnd }) => clockOf(sleepEnd) === '12:00');
+	const batches = [...groupBy(atNoon, ({ createdAt }) => createdAt).values()];
+	const untimed = batches.filter((batch) => batch.length > 1).flat();
+	return sleeps.filter((sleep) => !untimed.includes(sleep));
+}
+
 /**
  * The bedtime and wake time of the most typical recent night. Taking both from one night keeps a
  * shift worker's two rhythms from being averaged into one that they never keep.
  */
 export function usualSleepTimes(entries) {
-	const nights = [...groupBy(nightsOf(entries), ({ end }) => dayOf(end))]
+	const nights = [...groupBy(nightsOf(timedSleeps(entries)), ({ end }) => dayOf(end))]
 		.map(([day, own]) => mainNight(own, day))
 		.filter(({ sleeps }) => sleepHours(sleeps) * HOUR >= SHORTEST_NIGHT)
 		.slice(-RECENT_NIGHTS);

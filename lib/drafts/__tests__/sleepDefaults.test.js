@@ -1,5 +1,5 @@
 import { at, iso, offeredSleep, saveSleep, setNow } from '@/testing/drafts';
-import { sleepFields } from '@/testing/entries';
+import { sleepFields, stored } from '@/testing/entries';
 import { setZone } from '@/testing/zone';
 import { shiftDay } from '../../days';
 import { endsTimeInBed, sleepHours, spanOf, spansOverlap } from '../../diary/sleep';
@@ -39,6 +39,13 @@ test('naps and one odd night do not move the usual times', () => {
 	const odd = sleepFields('2026-06-16T04:00', '2026-06-16T13:00');
 	const history = [...nights('23:30', '07:15'), ...nights('14:00', '14:45', 10), odd];
 	expect(usualSleepTimes(history)).toEqual({ bed: '23:30', wake: '07:15', isBroken: false });
+});
+
+test('nights imported as bare hours teach no rhythm, but waking at noon each day does', () => {
+	const logged = nights('05:00', '12:00').map(stored);
+	const imported = logged.map((sleep) => ({ ...sleep, createdAt: iso('2026-06-20T10:00') }));
+	expect(usualSleepTimes(logged)).toMatchObject({ bed: '05:00', wake: '12:00' });
+	expect(usualSleepTimes(imported)).toMatchObject({ bed: '23:00', wake: '07:00' });
 });
 
 test('bedtimes on both sides of midnight give one near midnight', () => {
