@@ -181,3 +181,12 @@ test.describe('in New York', () => {
 		]);
 	});
 });
+
+test('a double tap does not clear the quality or close the card again', async ({ app }) => {
+	await app.open({ path: '/entry?category=sleep' });
+	await app.doubleTap(app.button('Quality 2, Poor'));
+	await app.save();
+	expect(await app.stored()).toMatchObject([{ sleepQuality: 2 }]);
+	await app.doubleTap(app.sleepCard());
+	await expect(app.button('Add another sleep')).toBeVisible();
+});
