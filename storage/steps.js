@@ -12,7 +12,7 @@ export const DAILY_STEPS = {
 	name: 'steps',
 	suffixOf: (row) => row.date.slice(0, 7),
 	idOf: (row) => row.date,
-	isRow: (row) => isDay(row.date) && Number.isInteger(row.count),
+	isRow: (row) => isDay(row.date) && dailyStepsSchema.shape.count.safeParse(row.count).success,
 	// A sync can land at any moment, and must not make an edit or its Undo stale.
 	isSame: (a, b) => manualCount(a) === manualCount(b),
 };

@@ -3,7 +3,13 @@ import { emptyStore, readDiary } from '@/testing/storedDiary';
 import { onStoreChange } from '../changes';
 import { eraseDiary } from '../erase';
 import { readSettings, updateSettings } from '../settings';
-import { deleteSteps, importSteps, preferImportedSteps, saveManualSteps } from '../steps';
+import {
+	DAILY_STEPS,
+	deleteSteps,
+	importSteps,
+	preferImportedSteps,
+	saveManualSteps,
+} from '../steps';
 
 const DAY = '2027-01-01';
 const sync = (count) => importSteps([{ date: DAY, count }], 'granted');
@@ -12,6 +18,11 @@ const rows = async () => (await readDiary()).dailySteps;
 beforeEach(async () => {
 	await emptyStore();
 	await updateSettings({ stepImportEnabled: true });
+});
+
+test('a count that could not have been saved reads as damaged', () => {
+	const reads = (count) => DAILY_STEPS.isRow(manualSteps(DAY, count));
+	expect([-4, 0, 1.5, '7', 200_000, 200_001].filter(reads)).toEqual([0, 200_000]);
 });
 
 test('a sync keeps one row for each date, across a new year', async () => {
