@@ -1,8 +1,9 @@
 // Exports the web app, then adds what lets a browser install it and open it offline.
 // Every option goes on to `expo export`.
-import { writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
+import { gzipSync } from 'node:zlib';
 import { generateSW } from 'workbox-build';
 import app from '../app.config.js';
 import { ANALYSIS } from '../constants/analysis.js';
@@ -55,3 +56,10 @@ const { count, size, warnings } = await generateSW({
 });
 if (warnings.length > 0) throw new Error(warnings.join('\n'));
 console.log(`Kept for offline use: ${count} files, ${(size / 1e6).toFixed(1)} MB`);
+
+// Compressing at each first load would delay the first screen.
+for (const name of readdirSync(folder, { recursive: true })) {
+	const file = join(folder, name);
+	if (HASHED_NAME.test(name) && !name.endsWith('.png'))
+		writeFileSync(`${file}.gz`, gzipSync(readFileSync(file)));
+}

@@ -1,6 +1,7 @@
 import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
+import { gzipSync } from 'node:zlib';
 import { serve } from './serving.js';
 
 const HASH = '0123456789abcdef'.repeat(2);
@@ -17,6 +18,7 @@ beforeAll(() => {
 	for (const [name, text] of Object.entries(files)) {
 		mkdirSync(dirname(join(webRoot, name)), { recursive: true });
 		writeFileSync(join(webRoot, name), text);
+		if (text !== PAGE) writeFileSync(join(webRoot, `${name}.gz`), gzipSync(text));
 	}
 });
 
