@@ -17,10 +17,12 @@ export const withIds = (texts) => Object.fromEntries(texts.map((text, index) => 
 /** A list of choices. Not every provider enforces a schema, so what was not on offer is dropped. */
 export function choicesOf(choice, most) {
 	const isOnOffer = (value) => choice.safeParse(value).success;
-	return z.preprocess(
-		(values) => (Array.isArray(values) ? values.filter(isOnOffer).slice(0, most) : values),
-		z.array(choice).max(most),
-	);
+	return z
+		.preprocess(
+			(values) => (Array.isArray(values) ? values.filter(isOnOffer).slice(0, most) : values),
+			z.array(choice).max(most),
+		)
+		.nonoptional();
 }
 
 export const listed = (choices) =>
