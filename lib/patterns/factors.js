@@ -52,7 +52,9 @@ function* termsIn(days) {
 			// Milk is the same in a drink and a dish, but the ice of ice skating is not.
 			const place = category === 'activity' ? `${category}:${key}` : key;
 			if (!terms.has(place)) terms.set(place, { place, words: key.split(' '), text, takings: [] });
-			terms.get(place).takings.push(taking);
+			const term = terms.get(place);
+			if (text.length < term.text.length) term.text = text;
+			term.takings.push(taking);
 		}
 	}
 	return [...terms.values()];

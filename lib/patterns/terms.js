@@ -26,10 +26,14 @@ const BETWEEN_PHRASES = /\s[-–—]\s|[,;:.!?&+/|()[\]{}"“”«»•·*=،؛�
 const BETWEEN_WORDS = /[\s\-–—_\u200e\u200f\u202a-\u202e\u2066-\u2069]+/;
 const QUANTITY = /^[x×~#]?[\d٠-٩۰-۹०-९]/;
 const ELISION = /^[dl]['’]/;
+const EMOJI = /(?:[\u2600-\u27bf\u{1f000}-\u{1faff}]\ufe0f?\u200d?)+/gu;
+// Arabic and Hebrew join "and" to the next word, and Arabic "the" and "with the" too.
+const JOINED_IN_FRONT = /^[\u0648\u05d5]?(?:\u0628?\u0627\u0644)?(?=...)/;
 
 /** Equal for the singular and plural of most English words. */
 const stemOf = (folded) =>
 	folded
+		.replace(JOINED_IN_FRONT, '')
 		.replace(/(..[^s'])'?s$/, '$1')
 		.replace(/(...)e$/, '$1')
 		.replace(/(..)y$/, '$1i');
@@ -67,6 +71,7 @@ const runsOf = (name) =>
 	name
 		.toLowerCase()
 		.replace(/\bw\/o\b/g, 'without')
+		.replace(EMOJI, ' $& ')
 		.split(BETWEEN_PHRASES)
 		.flatMap(runsIn);
 

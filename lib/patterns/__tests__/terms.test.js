@@ -14,6 +14,7 @@ test.each([
 	['Tea w/o milk with honey', 'tea honey'],
 	['Gluten-free bread', 'gluten-free bread'],
 	["Soupe à l'oignon", 'soupe oignon'],
+	['🧄garlic rice', '🧄 garlic rice'],
 	['दाल और चावल', 'दाल चावल'],
 	['أرز، ثوم', 'أرز ثوم'],
 ])('%s holds %s', (name, words) => {
@@ -30,6 +31,8 @@ test.each([
 	['cookies', 'cookie'],
 	['peaches', 'peach'],
 	['soup lentil', 'Lentil  SOUP'],
+	['أرز وثوم', 'أرز بالثوم'],
+	['אורז ושום', 'שום ואורז'],
 	['Crème brûlée', 'creme brulee'],
 ])('%s is %s', (one, other) => expect(keysOf(one)).toEqual(keysOf(other)));
 
