@@ -99,7 +99,10 @@ const daysTakenUp = (onsets) =>
 function hasOnlyBadDays(days, outcomes) {
 	const isMild = (part) => dayVerdict(part.entry.intensity) === 'good';
 	const isGood = (index) => outcomes.every(({ byDay }) => byDay.get(index)?.every(isMild) ?? true);
-	const counted = days.flatMap((day, index) => (day.isWatched || day.isReported ? index : []));
+	// Good days with only a pill or a night say nothing of what was eaten or done on them.
+	const logsTakings = days.filter(({ takings }) => takings.length > 0).length >= MIN_DAYS;
+	const counts = (day) => isAttended(day) || (day.isWatched && !(day.isKept && logsTakings));
+	const counted = days.flatMap((day, index) => (counts(day) ? index : []));
 	const hasGaps = counted.length < 0.7 * days.length;
 	const goodDays = counted.filter(isGood).length;
 	return hasGaps && counted.length >= 3 && goodDays < Math.min(MIN_DAYS, counted.length / 5);

@@ -20,6 +20,8 @@ function stretchOf(days) {
 
 const needs = (days, which) => `Comparing needs ${countOf(days, 'more day')} ${which}.`;
 
+const MARK_FINE_DAYS = `When a day is fine, tap "${NO_SYMPTOMS}" on Today.`;
+
 const LACKS = {
 	entries: ({ suspect, days }) =>
 		`No food, drink or activity in these months has this name. ${needs(days, `with ${suspect}`)}`,
@@ -29,14 +31,15 @@ const LACKS = {
 	with: ({ suspect, days }) => needs(days, `with ${suspect}`),
 	without: ({ suspect, days }) => needs(days, `without ${suspect}`),
 	symptomDays: ({ symptom, days }) => needs(days, `with ${symptom}`),
-	freeDays: ({ symptom, days }) =>
-		`${needs(days, `without ${symptom}`)} When a day is fine, tap "${NO_SYMPTOMS}" on Today.`,
+	freeDays: ({ symptom, days }) => `${needs(days, `without ${symptom}`)} ${MARK_FINE_DAYS}`,
+	fullDays: ({ suspect, days }) =>
+		`${needs(days, `without ${suspect}, and with more than sleep or medicine logged`)} ${MARK_FINE_DAYS}`,
 	length: ({ days }) =>
 		`The diary can neither show a link nor rule one out. About ${stretchOf(days)} of logging may settle it.`,
 	weekdays: ({ suspect }) =>
 		`It cannot be told from the weekend. A few more days with ${suspect} at other times of the week would settle it.`,
 	times: ({ suspect, symptom }) =>
-		`Logging ${suspect} and ${symptom} each at its own time would show which comes first.`,
+		`They often fall on the same day, but the diary does not show that ${suspect} comes first. Logging it and ${symptom} each at the time it happened would settle that.`,
 	mixing: ({ suspect }) =>
 		`It came in one stretch, or always beside something else. A few weeks with ${suspect} on some days and not on others would settle it.`,
 };

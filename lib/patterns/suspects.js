@@ -2,8 +2,10 @@
 // asking about many suspects finds no more than chance allows.
 import { unique } from '../collections.js';
 import { nameKey } from '../diary/names.js';
+import { byDay } from './byDay.js';
 import { extremesOf, factorFrom, MEASURED, waysToCount } from './factors.js';
 import { findingOf } from './finding.js';
+import { isAttended } from './keptDays.js';
 import { wordsOf } from './terms.js';
 import { MIN_DAYS, SETTLED_DAYS } from './thresholds.js';
 
@@ -84,6 +86,15 @@ function foundAbout({ links }, outcome, suspect) {
 	return { ...answer, finding: findingOf(link) };
 }
 
+/** Why something that shares its days with a symptom, and yet is no finding, cannot be cleared. */
+function doubtOfSharedDays(diary, outcome, factor, links) {
+	if (factor.kind in MEASURED) return null;
+	const wholeDays = byDay(diary, outcome, { lag: 0, source: 'takings' });
+	if (!(wholeDays?.fit(factor, links)?.z > LEANING)) return null;
+	const without = diary.days.filter((day, at) => isAttended(day) && !factor.days.includes(at));
+	return firstLack([unsure('fullDays', MIN_DAYS - without.length)]) ?? unsure('times');
+}
+
 function judge({ diary, questions, links }, outcome, { factors, sides }) {
 	const knownDays = knownDaysOf(outcome);
 	const freeDays = outcome.values.filter((value) => value === 0).length;
@@ -111,6 +122,9 @@ function judge({ diary, questions, links }, outcome, { factors, sides }) {
 
 	const lean = Math.max(...tests.map(({ z, shares }) => (shares.less ? Math.abs(z) : z)));
 	if (lean > LEANING) return unsure('length', daysToGrow(knownDays, CONVINCING / lean));
+	const doubt = doubtOfSharedDays(diary, outcome, factors[0], sure);
+	if (doubt) return doubt;
+
 	const { measure } = outcome;
 	const hidden = Math.max(
 		...sized.map(({ effect, error }) => Math.max(0, effect) + UPPER_LIMIT * error),

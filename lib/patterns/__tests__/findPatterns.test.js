@@ -370,6 +370,11 @@ describe('the plain counts', () => {
 		['Too early to tell', 6, (day, i) => [day.meals, markedPain(day, i)]],
 		['Only bad days are logged', 60, (day, i) => isMarked(i) && [day.meals, markedPain(day, i)]],
 		[
+			'Only bad days are logged',
+			50,
+			(day, i) => [day.sleep(8), isMarked(i) && [day.drink('09:00', 'Milk'), markedPain(day, i)]],
+		],
+		[
 			'Too little to tell',
 			60,
 			(day, i) => [day.meals, i % 20 === 0 && day.symptom('10:00', 'Pain', 8)],

@@ -52,6 +52,14 @@ test.each([
 		'cannot be told from the weekend',
 		(day, i) => [day.meals, day.weekday % 6 === 0 && coffee(day), attack(day, i)],
 	],
+	[
+		'5 more days without coffee, and with more than sleep',
+		(day, i) => [day.sleep(8), isMarked(i) && coffee(day), i % 3 > 0 && attack(day, i)],
+	],
+	[
+		'does not show that coffee comes first',
+		(day, i) => [day.meals, isMarked(i) && day.drink('18:20', 'Coffee'), attack(day, i)],
+	],
 	['came in one stretch', (day, i) => [day.meals, i < 45 && coffee(day), attack(day, i)]],
 ])('denies no link that it could not test: %s', async (need, rowsOn) => {
 	expect(await answersOf(diaryOf(90, rowsOn), 'coffee')).toEqual([
