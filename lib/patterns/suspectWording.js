@@ -24,7 +24,7 @@ const MARK_FINE_DAYS = `When a day is fine, tap "${NO_SYMPTOMS}" on Today.`;
 
 const LACKS = {
 	entries: ({ suspect, days }) =>
-		`No food, drink or activity in these months has this name. ${needs(days, `with ${suspect}`)}`,
+		`No food, drink or activity in these months has this name. Try the word that you log it under, or log ${countOf(days, 'more day')} with ${suspect}.`,
 	medicine: () =>
 		'Medicines are not tested. They are taken because of symptoms, so they would always look linked.',
 	symptom: () => 'One symptom is not tested against another.',
