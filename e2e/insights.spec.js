@@ -68,10 +68,13 @@ test('analysis needs seven days with entries, and steps do not count', async ({ 
 });
 
 test('offline, analysis is disabled and the rest works', async ({ app, page, context }) => {
+	const laterScripts = ['/screens-', '/CalendarGrid-'].map((name) =>
+		page.waitForEvent('requestfinished', (request) => request.url().includes(name)),
+	);
 	await app.open({ diary: { entries: loggedDays(10) } });
 	await expect(app.rows()).toHaveCount(4);
 	await page.evaluate(() => document.fonts.ready);
-	await page.waitForLoadState('networkidle');
+	await Promise.all(laterScripts);
 	await context.setOffline(true);
 	await app.tap(/^Log again: Coffee/);
 	await expect(app.rows()).toHaveCount(5);

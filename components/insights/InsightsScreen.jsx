@@ -59,7 +59,7 @@ function Insights() {
 	const today = useToday();
 	const [range, setRange] = useState(RANGES[0]);
 	const { from } = range.until(today);
-	const firstLook = useShortHistory(RANGES[0].until(today));
+	const firstLook = useShortHistory();
 	const { query, history, progress, isCovered } = useSymptomHistory(from);
 	const choice = useChosenSymptom(history);
 	const charted = isCovered ? history : range === RANGES[0] && firstLook;

@@ -2,6 +2,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { useToday } from '@/hooks/useClock';
+import { shiftDay } from '@/lib/days';
 import { factsOf } from '@/lib/report/dayFacts';
 import { historyOf, historyRange } from '@/lib/report/history';
 import { canChangeDays } from '@/storage/days';
@@ -37,8 +38,11 @@ export function useSymptomHistory(from) {
 	return { query, history, progress, isCovered: history?.from <= range.from };
 }
 
-/** A few days as a history, to show while the year is being read. */
-export function useShortHistory(range) {
+/** The past week as a history, to show while the year is being read. */
+export function useShortHistory() {
+	const today = useToday();
+	// Today asks for this very range, so it is usually at hand for the first frame.
+	const range = { from: shiftDay(today, -7), to: today };
 	const { data } = useDays(range.from, range.to, { enabled: useIsFocused() });
 	return data && historyOf({ ...range, days: data.map(factsOf) });
 }

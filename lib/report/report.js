@@ -52,11 +52,11 @@ function lengthHeadline(symptoms, episodes) {
 	const symptom = symptoms.find(({ key }) => timed.has(key));
 	if (!symptom) return [];
 	const lengths = timed.get(symptom.key).map(lengthOf);
+	const longest = lengths.length > 1 ? `, longest ${lengthText(Math.max(...lengths))}` : '';
 	return [
 		lengthText(median(lengths)),
 		`usual length of ${isolated(symptom.name)}`,
-		`${formatCount(lengths.length)} timed`,
-		lengths.length > 1 && `longest ${lengthText(Math.max(...lengths))}`,
+		`${formatCount(lengths.length)} timed${longest}`,
 	];
 }
 
@@ -80,7 +80,7 @@ function headlinesOf(counts, symptoms, days) {
 	];
 	return headlines
 		.filter(([figure]) => figure)
-		.map(([figure, ...parts]) => ({ figure, label: parts.filter(Boolean).join('; ') }));
+		.map(([figure, ...parts]) => ({ figure, label: parts.filter(Boolean).join('\n') }));
 }
 
 function monthsOf(history, scope) {

@@ -35,7 +35,7 @@ test('a rarely kept diary says how little was logged, and an unlogged month has 
 	const report = reportOf(historyFrom(rareDiary({ today }).entries));
 	expect(report.headlines[0]).toEqual({
 		figure: '3 of 5',
-		label: 'logged days had symptoms; 93 days not logged',
+		label: 'logged days had symptoms\n93 days not logged',
 	});
 	expect(rowsOf(report, 'Days with each as-needed')[0].slice(1, 5)).toEqual([null, 1, 2, 0]);
 	expect(pageOf(report).body).toContain('>Oct</th>');
@@ -50,7 +50,7 @@ test('the usual length in the headlines is that of one symptom, which it names',
 	]);
 	expect(reportOf(history).headlines).toContainEqual({
 		figure: '12 h',
-		label: 'usual length of Migraine; 2 timed; longest 14 h',
+		label: 'usual length of Migraine\n2 timed, longest 14 h',
 	});
 });
 

@@ -19,7 +19,7 @@ header { display: flex; justify-content: space-between; align-items: flex-end; g
 header > :last-child { flex: none; max-width: 50%; text-align: right; }
 .name { border-bottom: 0.5pt solid; margin-bottom: 4pt; text-align: left; }
 .headlines { display: flex; gap: 12pt; margin-top: 6pt; padding: 6pt 0; border: solid; border-width: 1.5pt 0 0.5pt; }
-.headlines p { flex: 0 1 19%; font-size: 7.5pt; }
+.headlines p { flex: 0 1 19%; font-size: 7.5pt; white-space: pre-line; overflow-wrap: anywhere; }
 .headlines p:first-child { flex-basis: 22%; }
 .headlines b { display: block; font-size: 14pt; white-space: nowrap; }
 section { margin-top: 10pt; break-inside: avoid; }
