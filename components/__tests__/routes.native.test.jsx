@@ -2,6 +2,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { StyleSheet } from 'react-native';
 import { CATEGORIES } from '@/constants/categories';
 import { simulateDiary } from '@/testing/diary';
+import { garlicDiary } from '@/testing/patternDiary';
 import { finished, launch, resetPhone, tap, type } from '@/testing/phoneApp';
 import { restoreRows } from '@/testing/storedDiary';
 
@@ -12,10 +13,20 @@ describe('an empty diary', () => {
 		['/', 'Nothing logged today'],
 		['/timeline', 'Your history will appear here.'],
 		['/insights', /Needs at least 7 days with entries/],
+		['/insights/pattern', 'No pattern to show'],
+		['/insights/suspect', 'Check a suspect'],
+		['/insights/rhythms', 'Too early to draw'],
+		['/insights/month', /Blank: not logged/],
+		['/insights/medicines', 'Medicines that you log on Today appear here.'],
+		['/report', /No entries in this range/],
 		['/settings', 'Save backup'],
 		['/settings/export', 'Export CSV'],
+		['/settings/import', 'Bring your history'],
+		['/settings/names', 'No names yet'],
+		['/settings/damaged', 'The whole diary can be read.'],
 		['/settings/about', 'Not medical advice'],
 		['/steps', 'Daily steps'],
+		['/rename', 'This name is no longer in your diary'],
 		['/delete-all', 'Type DELETE to confirm'],
 		['/nowhere', 'There is no such page'],
 		...Object.entries(CATEGORIES).map(([key, { label }]) => [
@@ -71,9 +82,32 @@ describe('a diary of ten days', () => {
 		expect(screen.getByText('Thu 31 Dec 2026')).toBeOnTheScreen();
 	});
 
+	test('Settings renames a name everywhere', async () => {
+		await launch('/settings/names');
+		await type('Search names', 'coffee');
+		await tap(/^Coffee, \d+ entries/);
+		await type('Name', 'Black coffee');
+		await tap('Save');
+		expect(screen.getByRole('button', { name: /^Black coffee, \d+ entries/ })).toBeOnTheScreen();
+	});
+
 	test('with no server address the analysis is disabled and says why', async () => {
 		await launch('/insights');
 		expect(screen.getByRole('button', { name: 'Analyse with AI' })).toBeDisabled();
 		expect(screen.getByText(/no analysis server set up/)).toBeOnTheScreen();
 	});
+});
+
+test('Insights finds a trigger, and leads to its entries, a suspect and the rhythms', async () => {
+	await finished(restoreRows(garlicDiary(40)));
+	await launch('/insights');
+	await tap(/^Bloating followed garlic/);
+	expect(screen.getByText(/latest first/)).toBeOnTheScreen();
+	await tap('Back');
+	await tap('Check a suspect');
+	await type('Suspect', 'garlic');
+	expect(screen.getByText('Linked')).toBeOnTheScreen();
+	await tap('Back');
+	await tap('When it happens');
+	expect(screen.getByText('Day of the week')).toBeOnTheScreen();
 });
