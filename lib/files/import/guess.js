@@ -21,6 +21,7 @@ const FEWEST_TYPICAL_STEPS = 1500;
 const isYearless = (text) => !isNumber(text) && !timeCell(text) && momentIn(`${text} 2000`)?.date;
 const isWording = (text) =>
 	!isValue(text) && !timeCell(text) && !isYearless(text) && !weekdayNumber(wordsOf(text));
+const namesMedicine = (text) => !isValue(text) && NAME_WORDS.medication.test(wordsOf(text));
 
 function momentRole(column) {
 	const { words } = column;
@@ -61,6 +62,7 @@ function roleByHeading(column) {
 		return 'remark';
 	}
 	if (category === 'sleep' || is('sleepQuality')) return 'remark';
+	if (!category && is('treatment') && mostly(column, namesMedicine)) return 'medication';
 	const detail = ['value', 'amount', 'unit', 'bodyArea', 'remark'].find(is);
 	return category ?? detail ?? (holdsValues ? firstMatch(NAME_WORDS, words) : undefined);
 }

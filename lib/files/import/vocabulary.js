@@ -6,6 +6,7 @@ const holding = (...lines) => new RegExp(`(^| )(${lines.join('|')})( |$)`);
 
 const FURTHER_SYMPTOMS =
 	'(other|associated|accompanying) symptoms?|begleitsymptome|autres symptomes|otros sintomas';
+const MEDICINE_KINDS = '(rescue|acute|pain|prevent(at)?ive|daily|other|morning|evening|night)';
 const PAINS =
 	'\\w*(aches?|pains?|schmerz(en|starke)?|weh|pijn)|migraines?|migrane|migrana|douleurs?|dolore?|dor';
 
@@ -28,8 +29,8 @@ export const CATEGORY_WORDS = {
 		'(what .*)?(drinks?|drank)|beverages?|getranke?|boissons?|bebidas?|bevand[ae]|drinken',
 	),
 	medication: oneOf(
-		'(medications?|medicines?|meds?|drugs?|pills?|supplements?|painkillers?)( taken| used| name)?',
-		'medikamente?|medicament(o?s?)|medicacion|medicacao|remedios?|farmac[oi]|medicatie|medicijn(en)?',
+		`(${MEDICINE_KINDS} )?(medications?|medicines?|meds?|drugs?|pills?|tablets|supplements?|pain ?killers?)( taken| used| name)?`,
+		'medikamente?|tabletten|medicament(o?s?)|medicacion|medicacao|remedios?|farmac[oi]|medicatie|medicijn(en)?',
 	),
 	activity: oneOf(
 		'activity|activities|exercises?|workouts?|sports?',
@@ -130,6 +131,7 @@ export const HEADINGS = {
 		'(on )?periode?|menstrua\\w+|menses|regl(a|es)|ongesteld|travel(led)?|late night|(skipped|missed) meals?',
 	),
 	taken: oneOf('taken|took it|(dose )?status|(ein)?genommen|pris|tomad[oa]'),
+	treatment: holding('treatments?|remed(y|ies)|taken?|took|helped'),
 	unit: oneOf('units?|einheit|unite|unidad'),
 	bodyArea: oneOf(
 		'(body |pain )?(area|location|site|side|part|region)|where( .*)?',

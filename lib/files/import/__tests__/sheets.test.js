@@ -153,6 +153,24 @@ describe('a row for each day', () => {
 		expect(await resultOf(file)).toEqual(['2026-03-15 12:00 medication | Zomig']);
 	});
 
+	test.each(['Tablets', 'Rescue meds', 'Pain killers', 'Treatment', 'What I took'])(
+		'medicines are read under "%s"',
+		async (heading) => {
+			expect(await resultOf(`Date,Headache,${heading}\n2026-03-14,6,paracetamol 1g`)).toEqual([
+				'2026-03-14 12:00 symptom | Headache | 6/10',
+				'2026-03-14 12:00 medication | paracetamol | 1 g',
+			]);
+		},
+	);
+
+	test.each(['Treatment\n2026-03-14,6,dark room', 'Missed meds\n2026-03-14,6,aspirin'])(
+		'no dose is made of %j',
+		async (rest) => {
+			const lines = await resultOf(`Date,Headache,${rest}`);
+			expect(lines).toEqual(['2026-03-14 12:00 symptom | Headache | 6/10']);
+		},
+	);
+
 	test('a measurement is not a symptom, and does not spoil a day with none', async () => {
 		const file = 'Datum,Hoofdpijn,Screen time,Temperatuur\n2026-03-14,0,5,8';
 		expect(await resultOf(file)).toEqual(['2026-03-14 12:00 symptom | No symptoms | 0/10']);
