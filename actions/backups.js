@@ -19,20 +19,22 @@ export async function saveBackupIn(folder, onProgress) {
 	};
 }
 
-export const saveBackupJob = {
+/** A job that asks for a folder and backs up there. `finish(saved, folder)` gives its result. */
+export const backupJob = (finish) => ({
 	label: 'Saving',
 	failure: FILE_FAILED,
 	async job(onProgress) {
 		const folder = await pickFolder();
 		if (!folder) return null;
 		onProgress(0);
-		const { text, warning } = await saveBackupIn(folder, onProgress);
-		return {
-			text: `${text} Keep it somewhere other than this device.`,
-			warning,
-			hasDamage: warning !== null,
-		};
+		return finish(await saveBackupIn(folder, onProgress), folder);
 	},
-};
+});
+
+export const saveBackupJob = backupJob(({ text, warning }) => ({
+	text: `${text} Keep it somewhere other than this device.`,
+	warning,
+	hasDamage: warning !== null,
+}));
 
 export const putOffBackup = () => changeSettings({ backupPutOffAt: toIso(Date.now()) });

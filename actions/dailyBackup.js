@@ -1,12 +1,11 @@
 // On Android, a chosen folder gets a backup on each day of use. The files made there are listed in
 // the settings, and no other file is ever removed.
-import { deleteSavedFile, KEEPS_FOLDER_ACCESS, pickFolder } from '@/device/files';
+import { deleteSavedFile, KEEPS_FOLDER_ACCESS } from '@/device/files';
 import { dayOf } from '@/lib/days';
 import { filesToKeep, isDailyBackupDue } from '@/lib/files/backupSchedule';
-import { FILE_FAILED } from '@/lib/files/safetyWords';
 import { readSettings, reviseSettings } from '@/storage/settings';
 import { attempt } from './attempt';
-import { saveBackupIn } from './backups';
+import { backupJob, saveBackupIn } from './backups';
 import { holdRestart } from './restart';
 import { changeSettings } from './settings';
 
@@ -54,20 +53,12 @@ export async function backUpIfDue() {
 }
 
 /** Turns daily backups on, or mends them, once a first backup in the folder has worked. */
-export const chooseBackupFolderJob = {
-	label: 'Saving',
-	failure: FILE_FAILED,
-	async job(onProgress) {
-		const folder = await pickFolder();
-		if (!folder) return null;
-		onProgress(0);
-		const { uri, text, warning } = await saveBackupIn(folder, onProgress);
-		await reviseSettings(({ dailyBackup }) => {
-			const files = dailyBackup?.folder.uri === folder.uri ? dailyBackup.files : [];
-			return { dailyBackup: { folder, ...withNewFile(files, uri, dayOf(Date.now())) } };
-		});
-		return { text, warning };
-	},
-};
+export const chooseBackupFolderJob = backupJob(async ({ uri, text, warning }, folder) => {
+	await reviseSettings(({ dailyBackup }) => {
+		const files = dailyBackup?.folder.uri === folder.uri ? dailyBackup.files : [];
+		return { dailyBackup: { folder, ...withNewFile(files, uri, dayOf(Date.now())) } };
+	});
+	return { text, warning };
+});
 
 export const stopDailyBackup = () => changeSettings({ dailyBackup: null });
