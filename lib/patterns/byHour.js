@@ -1,7 +1,7 @@
 // A case-crossover: the hours before each onset, against the same hours of nearby days on which the
 // symptom could equally have begun then. A habit and a symptom that each keep their own time of day
 // therefore never look linked.
-import { sum, unique } from '../collections.js';
+import { groupBy, sum, unique } from '../collections.js';
 import { sideOf } from './byDay.js';
 import { isAttended } from './keptDays.js';
 import { countBelow, middleOf } from './statistics.js';
@@ -28,6 +28,13 @@ function scoreOf(hits, chances) {
 	}
 	const gain = hits * low - sum(chances.map((p) => Math.log(1 - p + p * Math.exp(low))));
 	return Math.sqrt(2 * Math.max(0, gain));
+}
+
+/** Days that each count in part, as whole days. Any share at all is more than "never". */
+function sideOfShares(shares) {
+	const total = sum(shares);
+	const hits = total > 0 ? Math.max(1, Math.round(total)) : 0;
+	return sideOf(shares.map((_, index) => Number(index < hits)));
 }
 
 /**
@@ -119,13 +126,20 @@ export function* byHour(diary, outcome, hours) {
 			else occasions.push({ ...taking, onset: onsetAfter(taking.at), entries: [taking.entry] });
 		}
 		const present = new Set(factor.days);
-		const sameHours = days
-			.flatMap((_, day) => (isKnown[day] && !present.has(day) ? day : []))
-			.map((day, index) => day * DAY_MINUTES + occasions[index % occasions.length]?.clock);
+		// A day without the factor is judged at each hour at which it was taken on the others.
+		const alike = [...groupBy(occasions, ({ clock }) => Math.floor(clock / 60)).values()];
+		const sizeOf = (groups) => sum(groups.map(({ length }) => length));
+		const shares = days.flatMap((_, day) => {
+			if (!isKnown[day] || present.has(day)) return [];
+			const timeOf = ([{ clock }]) => day * DAY_MINUTES + clock;
+			const free = alike.filter((group) => isFree(timeOf(group)));
+			const followed = free.filter((group) => onsetAfter(timeOf(group)));
+			return free.length > 0 ? sizeOf(followed) / sizeOf(free) : [];
+		});
 		return {
 			measure: 'onset',
 			exposed: sideOf(occasions.map(({ onset }) => Number(onset !== null))),
-			unexposed: sideOf(sameHours.filter(isFree).map((at) => Number(onsetAfter(at) !== null))),
+			unexposed: sideOfShares(shares),
 			usualMinutes: middleOf(occasions.flatMap(({ at, onset }) => (onset ? onset.at - at : []))),
 			occasions: occasions.map(({ day, onset, entries }) => ({
 				date: days[day].date,
