@@ -2,7 +2,7 @@
 import { LIMITS } from '../../../constants/limits.js';
 import { sum, unique } from '../../collections.js';
 import { weekdayNumber } from './calendarWords.js';
-import { decimalIn, ratingIn, wholeNumberIn, wordsOf } from './cells.js';
+import { decimalIn, namesIn, ratingIn, wholeNumberIn, wordsOf } from './cells.js';
 import { isLength, isMark, isNumber, isRating, isValue, mostly } from './columns.js';
 import { dateCell, momentIn, timeCell } from './moments.js';
 import { isSharedRole, NAMED_CATEGORIES } from './roles.js';
@@ -21,7 +21,11 @@ const FEWEST_TYPICAL_STEPS = 1500;
 const isYearless = (text) => !isNumber(text) && !timeCell(text) && momentIn(`${text} 2000`)?.date;
 const isWording = (text) =>
 	!isValue(text) && !timeCell(text) && !isYearless(text) && !weekdayNumber(wordsOf(text));
-const namesMedicine = (text) => !isValue(text) && NAME_WORDS.medication.test(wordsOf(text));
+
+// One "dark room" among them would be counted as a dose.
+const listsOnlyMedicines = ({ samples, holdsValues }) =>
+	!holdsValues &&
+	samples.every((text) => namesIn(text).every((name) => NAME_WORDS.medication.test(wordsOf(name))));
 
 function momentRole(column) {
 	const { words } = column;
@@ -62,7 +66,7 @@ function roleByHeading(column) {
 		return 'remark';
 	}
 	if (category === 'sleep' || is('sleepQuality')) return 'remark';
-	if (!category && is('treatment') && mostly(column, namesMedicine)) return 'medication';
+	if (!category && is('treatment') && listsOnlyMedicines(column)) return 'medication';
 	const detail = ['value', 'amount', 'unit', 'bodyArea', 'remark'].find(is);
 	return category ?? detail ?? (holdsValues ? firstMatch(NAME_WORDS, words) : undefined);
 }
@@ -118,6 +122,11 @@ function guessContentByValue(columns, { has, free, give, holderOf }) {
 	);
 	// Beside a list of symptoms or foods, a column called "name" is the person's.
 	if (hasLists && holderOf('name')?.words === 'name') give(holderOf('name'), 'unused');
+	// Beside a list of medicines, "Tablets" counts them.
+	const medicines = columns.filter(({ role }) => role === 'medication');
+	const count = medicines.find((each) => HEADINGS.count.test(each.words) && mostly(each, isNumber));
+	if (count && medicines.some(({ holdsValues }) => !holdsValues))
+		give(count, has('amount') ? 'remark' : 'amount');
 	// After "Headache?", a column called "Pain level" rates that headache.
 	const [tick, rating, ...others] = columns.filter(({ role }) => role === 'symptom');
 	const ratesTick =

@@ -20,7 +20,8 @@ export const CATEGORY_WORDS = {
 		'beschwerden?|symptomes?|symptomen|sintom[aio]s?|klachten?',
 	),
 	food: oneOf(
-		'foods?( eaten| items?| name| diary)?|meals?|(what .*)?(ate|eat|eaten)|diet|nutrition',
+		'foods?( eaten| items?| name| diary|( and| or)? drinks?)?|((morning|midday|evening|main) )?meals?',
+		'(what .*)?(ate|eat|eaten)|diet|nutrition',
 		'breakfast|lunch|dinner|supper|snacks?|essen|mahlzeit(en)?|repas|aliment(o?s?)|comidas?|cibo|eten',
 		'fruhstuck|(mittag|abend)essen|(petit )?dejeuner|diner|desayuno|almuerzo|cena|colazione|pranzo',
 		'cafe da manha|almoco|jantar|ontbijt|avondeten',
@@ -131,6 +132,7 @@ export const HEADINGS = {
 		'(on )?periode?|menstrua\\w+|menses|regl(a|es)|ongesteld|travel(led)?|late night|(skipped|missed) meals?',
 	),
 	taken: oneOf('taken|took it|(dose )?status|(ein)?genommen|pris|tomad[oa]'),
+	count: oneOf('(tablets|pills|tabletten)( taken)?'),
 	treatment: holding('treatments?|remed(y|ies)|taken?|took|helped'),
 	unit: oneOf('units?|einheit|unite|unidad'),
 	bodyArea: oneOf(

@@ -163,7 +163,20 @@ describe('a row for each day', () => {
 		},
 	);
 
-	test.each(['Treatment\n2026-03-14,6,dark room', 'Missed meds\n2026-03-14,6,aspirin'])(
+	test('beside a medicine, "Tablets" counts it', async () => {
+		const file = 'Date,Medication,Tablets\n2026-03-14,Ibuprofen,2';
+		expect(await resultOf(file)).toEqual(['2026-03-14 12:00 medication | Ibuprofen | 2']);
+	});
+
+	test.each(['Food & drink', 'Foods/Drinks', 'Evening meal'])(
+		'meals are read under "%s"',
+		async (heading) => {
+			const lines = await resultOf(`Date,Bloating,${heading}\n2026-03-14,5,curry`);
+			expect(lines).toContain('2026-03-14 12:00 food | curry');
+		},
+	);
+
+	test.each(['Treatment\n2026-03-14,6,"aspirin, dark room"', 'Missed meds\n2026-03-14,6,aspirin'])(
 		'no dose is made of %j',
 		async (rest) => {
 			const lines = await resultOf(`Date,Headache,${rest}`);
