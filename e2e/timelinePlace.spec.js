@@ -62,7 +62,12 @@ test('every jump puts its day exactly at the top', async ({ app, page }) => {
 
 test('the header of the day at the top stays pinned', async ({ page }) => {
 	const [{ top }] = await atRest(page);
-	await scrollBy(page, 50);
+	// The day above must not cover this day's header.
+	await scrollBy(page, -15);
+	await expect
+		.poll(async () => (await atRest(page))[0])
+		.toEqual({ text: FAR_HEADER, top: top + 15 });
+	await scrollBy(page, 65);
 	await expect.poll(async () => (await textsOnScreen(page))[1]).toContain(`Tea ${FAR_DAY}`);
 	expect((await atRest(page))[0]).toEqual({ text: FAR_HEADER, top });
 	await scrollBy(page, 190);

@@ -21,6 +21,8 @@ const LINES = {
 	),
 };
 const LINES_AHEAD = 60;
+const SHORTEST_LINE = 44;
+// With very large text a pinned header would leave no room for the rows.
 const TALLEST_PINNED = 130;
 const ROOM_FOR_A_TOAST = 72;
 // The least that the bars around the list and one day of a single row take up.
@@ -39,16 +41,19 @@ export function DayList({ shown, loadOlder, loadNewer, onTopDay }) {
 	const days = !isDrawn && oldest.day > day ? [oldest] : withPickedDay(shown.days, picked);
 	const lines = days.flatMap((each) => linesOfDay(each, picked));
 	const [pinnedDay, setPinnedDay] = useState(null);
-	const [canPin, setCanPin] = useState(true);
+	const [pinHeight, setPinHeight] = useState(SHORTEST_LINE);
 	// After a jump, even the first day of the diary can come to the top.
 	const { height } = useWindowDimensions();
-	const paddingBottom = picked ? height - BARS_AND_ONE_DAY : ROOM_FOR_A_TOAST;
+	const lastScreenful = lines.slice(-Math.ceil(height / SHORTEST_LINE));
+	const isNearEnd = picked <= lastScreenful[0].day.day;
+	const paddingBottom = isNearEnd ? height - BARS_AND_ONE_DAY : ROOM_FOR_A_TOAST;
 	const place = usePlace(list, lines, paddingBottom);
 	const noteReadersScroll = useChangesInView(list, place, shown, isDrawn ? lines : null);
 
 	// A browser sends a last scroll event after a delay, by when the list may be gone.
 	const isLive = () => isDrawn && list.current !== null;
-	const pinTopDay = () => setPinnedDay(place.lineAtEdge()?.day);
+	// Over the next day's header, it would put its date on that day's rows.
+	const pinTopDay = () => setPinnedDay(place.dayAtEdge(pinHeight));
 
 	function followPlace() {
 		if (!isLive()) return;
@@ -73,9 +78,8 @@ export function DayList({ shown, loadOlder, loadNewer, onTopDay }) {
 		pinTopDay();
 	}
 
-	// With very large text a pinned header would leave no room for the rows.
-	const unpinIfTall = ({ nativeEvent }) =>
-		nativeEvent.layout.height > TALLEST_PINNED && setCanPin(false);
+	const measurePin = ({ nativeEvent: { layout } }) =>
+		setPinHeight((tallest) => Math.max(tallest, layout.height));
 
 	// The header is pinned here because FlashList's own sticky headers can throw on a shrunken list.
 	return (
@@ -97,8 +101,8 @@ export function DayList({ shown, loadOlder, loadNewer, onTopDay }) {
 					contentContainerStyle={{ paddingBottom }}
 				/>
 			</OwningList>
-			{canPin && pinnedDay && (
-				<View className="absolute inset-x-0 top-0" onLayout={unpinIfTall}>
+			{pinHeight <= TALLEST_PINNED && pinnedDay && (
+				<View className="absolute inset-x-0 top-0" onLayout={measurePin}>
 					<DayHeader day={pinnedDay} />
 				</View>
 			)}

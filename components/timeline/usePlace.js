@@ -11,15 +11,15 @@ export function usePlace(list, lines, paddingBottom) {
 	const isShifting = useRef(false);
 	const topOf = (index) => list.current.getLayout(index)?.y;
 
-	function topIndex() {
+	function indexAt(y) {
 		let index = Math.max(0, list.current.computeVisibleIndices().startIndex);
-		while (index > 0 && topOf(index) > offset.current + 1) index--;
-		while (topOf(index + 1) <= offset.current + 1) index++;
+		while (index > 0 && topOf(index) > y) index--;
+		while (topOf(index + 1) <= y) index++;
 		return Math.min(index, lines.length - 1);
 	}
 
 	function takePlaceAtTop() {
-		const index = topIndex();
+		const index = indexAt(offset.current + 1);
 		place.current = { key: lines[index].key, past: offset.current - topOf(index) };
 		return index;
 	}
@@ -39,8 +39,11 @@ export function usePlace(list, lines, paddingBottom) {
 
 	return {
 		line: () => lines[placeIndex()],
-		/** The line at the list's top edge, or null while nothing has scrolled past that. */
-		lineAtEdge: () => (offset.current > 0 ? lines[topIndex()] : null),
+		/** The day that fills the top `height` of a scrolled list, or null if two days share that. */
+		dayAtEdge(height) {
+			const [first, last] = [1, height - 1].map((y) => lines[indexAt(offset.current + y)].day);
+			return offset.current > 0 && first === last ? first : null;
+		},
 		/** Says whether it was the reader who scrolled. */
 		noteScroll(y) {
 			offset.current = y;
