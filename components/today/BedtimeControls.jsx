@@ -27,7 +27,8 @@ export function BedtimeButton() {
 export function BedtimeBar({ since }) {
 	const today = useToday();
 	const uses24Hours = useUses24Hours();
-	const date = dayOf(since) === today ? '' : `${formatDate(dayOf(since), today)}, `;
+	const unbroken = formatDate(dayOf(since), today).replace(/ /g, '\u00a0');
+	const date = dayOf(since) === today ? '' : `${unbroken}, `;
 	return (
 		<Card className="flex-row flex-wrap items-center justify-end pl-2.5">
 			<Text className="grow basis-[7rem] py-0.5 pr-2 text-sm">
