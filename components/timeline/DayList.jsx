@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { DamageNotice } from '@/components/diary/DamageNotice';
 import { EntryRow } from '@/components/diary/EntryRow';
@@ -36,14 +36,16 @@ export function DayList({ shown, loadOlder, loadNewer, onTopDay }) {
 	const { day, picked } = shown.view;
 	const list = useRef(null);
 	const [isDrawn, setIsDrawn] = useState(false);
-	// A list opens on its first line. With nothing on or before `day`, that must be the oldest day's.
-	const oldest = shown.days.at(-1);
-	const days = !isDrawn && oldest.day > day ? [oldest] : withPickedDay(shown.days, picked);
-	const lines = days.flatMap((each) => linesOfDay(each, picked));
 	const [pinnedDay, setPinnedDay] = useState(null);
 	const [pinHeight, setPinHeight] = useState(SHORTEST_LINE);
-	// After a jump, even the first day of the diary can come to the top.
 	const { height } = useWindowDimensions();
+	const lines = useMemo(() => {
+		// A list opens on its first line. With nothing on or before `day`, that must be the oldest day's.
+		const oldest = shown.days.at(-1);
+		const days = !isDrawn && oldest.day > day ? [oldest] : withPickedDay(shown.days, picked);
+		return days.flatMap((each) => linesOfDay(each, picked));
+	}, [shown.days, day, picked, isDrawn]);
+	// After a jump, even the first day of the diary can come to the top.
 	const lastScreenful = lines.slice(-Math.ceil(height / SHORTEST_LINE));
 	const isNearEnd = picked <= lastScreenful[0].day.day;
 	const paddingBottom = isNearEnd ? height - BARS_AND_ONE_DAY : ROOM_FOR_A_TOAST;
@@ -78,6 +80,8 @@ export function DayList({ shown, loadOlder, loadNewer, onTopDay }) {
 		pinTopDay();
 	}
 
+	const pinned =
+		pinHeight <= TALLEST_PINNED && lines.find((line) => line.day.day === pinnedDay)?.day;
 	const measurePin = ({ nativeEvent: { layout } }) =>
 		setPinHeight((tallest) => Math.max(tallest, layout.height));
 
@@ -101,9 +105,9 @@ export function DayList({ shown, loadOlder, loadNewer, onTopDay }) {
 					contentContainerStyle={{ paddingBottom }}
 				/>
 			</OwningList>
-			{pinHeight <= TALLEST_PINNED && pinnedDay && (
+			{pinned && (
 				<View className="absolute inset-x-0 top-0" onLayout={measurePin}>
-					<DayHeader day={pinnedDay} />
+					<DayHeader day={pinned} />
 				</View>
 			)}
 		</View>

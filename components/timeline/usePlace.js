@@ -39,10 +39,10 @@ export function usePlace(list, lines, paddingBottom) {
 
 	return {
 		line: () => lines[placeIndex()],
-		/** The day that fills the top `height` of a scrolled list, or null if two days share that. */
+		/** The date that fills the top `height` of a scrolled list, or null if two days share that. */
 		dayAtEdge(height) {
 			const [first, last] = [1, height - 1].map((y) => lines[indexAt(offset.current + y)].day);
-			return offset.current > 0 && first === last ? first : null;
+			return offset.current > 0 && first === last ? first.day : null;
 		},
 		/** Says whether it was the reader who scrolled. */
 		noteScroll(y) {
