@@ -16,13 +16,23 @@ export async function rewriteKeys(listKeys, prepare, { conflict, generation }) {
 	const touched = [];
 	const stopWatching = onStoreChange((keys) => touched.push(keys));
 	const prepared = new Map();
+	async function prepareSlice(slice) {
+		(await readTexts(slice)).forEach((text, index) => {
+			const change = prepare(slice[index], text);
+			if (change) prepared.set(slice[index], { text, change });
+		});
+	}
 	try {
-		for await (const { slice: keys } of walk(await listKeys())) {
-			(await readTexts(keys)).forEach((text, index) => {
-				const change = prepare(keys[index], text);
-				if (change) prepared.set(keys[index], { text, change });
-			});
+		// The store reads one slice while the one before is prepared.
+		let previous;
+		for await (const { slice } of walk(await listKeys())) {
+			const current = prepareSlice(slice);
+			// A failure is thrown when its turn comes.
+			current.catch(() => {});
+			await previous;
+			previous = current;
 		}
+		await previous;
 	} finally {
 		stopWatching();
 	}
