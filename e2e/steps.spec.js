@@ -66,6 +66,8 @@ test('an imported count becomes manual when retyped, and not when left alone', a
 
 	await app.tap(stepsCard(page));
 	await app.field('Steps').selectText();
+	// The field selects its text again a moment after it is focused.
+	await page.clock.runFor(50);
 	await page.keyboard.type('5000');
 	await app.save();
 	expect(await readRows(page, 'steps')).toEqual([manualSteps(TODAY, 5000)]);
