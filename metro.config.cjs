@@ -1,6 +1,7 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
+const { version } = require('./package.json');
 
 const config = getDefaultConfig(__dirname);
 
@@ -9,8 +10,8 @@ config.transformer.getTransformOptions = async () => ({
 	transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
-// The address is written into the code, and Metro's cache would not notice it changing.
-config.cacheVersion = `api:${process.env.EXPO_PUBLIC_API_URL ?? ''}`;
+// The address and the version are written into the code, and Metro would not notice them changing.
+config.cacheVersion = `${version} ${process.env.EXPO_PUBLIC_API_URL ?? ''}`;
 
 // Optional parts of libraries that the app never calls. Together they are a quarter of the bundle.
 const isUnused = (name, platform) =>
