@@ -84,11 +84,10 @@ export const listKeys = () => inTransaction('readonly', async (table) => table.g
 // Listing ten years of keys would hold up every other read, and this runs after each save.
 export const lastKeys = (prefix, count) =>
 	inTransaction('readonly', async (table) => {
-		const keys = [];
-		let cursor = await table.openKeyCursor(IDBKeyRange.bound(prefix, `${prefix}\uffff`), 'prev');
-		for (; cursor && keys.length < count; cursor = await cursor.continue())
-			keys.unshift(cursor.key);
-		return keys;
+		const from = (first) => IDBKeyRange.bound(first, `${prefix}\uffff`);
+		const newest = await table.openKeyCursor(from(prefix), 'prev');
+		const beyond = await newest?.advance(count);
+		return (await table.getAllKeys(from(beyond?.key ?? prefix))).slice(-count);
 	});
 
 // Reading inside the transaction is what keeps two tabs from overwriting each other.

@@ -6,6 +6,7 @@ import { ReadError } from '@/components/diary/ReadError';
 import { Onboarding } from '@/components/onboarding/Onboarding';
 import { ICON_FONT } from '@/components/ui/Icon';
 import { FONTS } from '@/constants/fonts';
+import { usePrefetchRecentEntries } from '@/hooks/data/useHistory';
 import { useSettings } from '@/hooks/data/useSettings';
 import { BackgroundWork } from './BackgroundWork';
 
@@ -18,6 +19,7 @@ const FONT_FILES = {
 /** Shows the diary once it has opened and onboarding is done. */
 export function Launch({ children }) {
 	const settings = useSettings();
+	usePrefetchRecentEntries();
 	const [fontsLoaded, fontError] = useFonts(FONT_FILES);
 	// A browser swaps a font in when it arrives; a phone would keep the fallback.
 	if (Platform.OS !== 'web' && !fontsLoaded && !fontError) return null;

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { View } from 'react-native';
 import { setDockHeight } from '@/actions/appState';
 import { hapticTap } from '@/actions/haptics';
@@ -7,11 +7,14 @@ import { CategoryIcon } from '@/components/diary/CategoryIcon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { CATEGORIES, CATEGORY_KEYS } from '@/constants/categories';
+import { useRecentEntries } from '@/hooks/data/useHistory';
 import { LogAgain } from './LogAgain';
 
 /** What is tapped most, under the thumb. `otherDay` is the day on screen, or null for today. */
 export function Dock({ otherDay }) {
 	useEffect(() => () => setDockHeight(0), []);
+	// Ranking the chips can wait until the day's rows are drawn.
+	const hasHistory = useDeferredValue(Boolean(useRecentEntries().data), false);
 
 	function add(category) {
 		hapticTap();
@@ -23,7 +26,7 @@ export function Dock({ otherDay }) {
 			className="max-h-full border-t border-line bg-page"
 			onLayout={({ nativeEvent }) => setDockHeight(nativeEvent.layout.height)}
 		>
-			<LogAgain otherDay={otherDay} />
+			{hasHistory && <LogAgain otherDay={otherDay} />}
 			<View role="group" aria-label="Quick add" className="flex-row px-1">
 				{CATEGORY_KEYS.map((category) => (
 					<Tappable

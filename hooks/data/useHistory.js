@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { usePrefetchQuery, useQuery } from '@tanstack/react-query';
 import { groupBy } from '@/lib/collections';
 import { inTimeOrder } from '@/lib/diary/entries';
 import { latestByText } from '@/lib/diary/names';
@@ -9,9 +9,13 @@ import { ENTRIES, readLatestEntries, readLoggedYears } from '@/storage/entries';
 
 const meta = { dependsOn: isBucketOf(ENTRIES) };
 
+const RECENT = { queryKey: ['recent'], queryFn: () => readLatestEntries(RECENT_LOGGED_DAYS), meta };
+
 /** The latest entries, oldest first, from which suggestions and defaults are learnt. */
-export const useRecentEntries = () =>
-	useQuery({ queryKey: ['recent'], queryFn: () => readLatestEntries(RECENT_LOGGED_DAYS), meta });
+export const useRecentEntries = () => useQuery(RECENT);
+
+/** Starts that read without waiting for it. */
+export const usePrefetchRecentEntries = () => usePrefetchQuery(RECENT);
 
 async function readEveryName({ signal }) {
 	const found = [];
