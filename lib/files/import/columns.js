@@ -75,9 +75,14 @@ function subjectOf(heading) {
 	return capitalised(subject.trim());
 }
 
-/** Trackers write a night in bare seconds or minutes, which its size gives away. */
-function sleepUnitOf(heading, samples) {
-	if (!HEADINGS.sleepLength.test(wordsOf(heading))) return undefined;
+/** Trackers write a night in bare seconds or minutes, and spreadsheets in days. Its size tells which. */
+function timeUnitOf(heading, samples) {
+	const stated = firstMatch(TIME_UNITS, wordsOf(heading));
+	if (!HEADINGS.sleepLength.test(wordsOf(heading))) return stated;
+	const isInDays =
+		samples.every((text) => decimalIn(text) < 1) &&
+		samples.some((text) => /^0[.,]\d{3}/.test(text));
+	if (isInDays || stated) return isInDays ? 'd' : stated;
 	const runsAbove = (limit) => mostly({ samples }, (text) => wholeNumberIn(text) > limit);
 	if (runsAbove(LIMITS.durationMin)) return 's';
 	return runsAbove(SHORTEST_NIGHT_IN_MINUTES) ? 'min' : undefined;
@@ -90,7 +95,7 @@ function describeColumn({ headings, rows }, table, index) {
 	const [written, bracketed, bare] = UNIT.exec(heading) ?? [];
 	const unit = KNOWN_UNIT.test(wordsOf(written ?? '')) ? (bracketed ?? bare) : undefined;
 	const samples = samplesOf(rows, index);
-	const timeUnit = firstMatch(TIME_UNITS, wordsOf(heading)) ?? sleepUnitOf(heading, samples);
+	const timeUnit = timeUnitOf(heading, samples);
 	const hasUnit = unit || (bracketed && firstMatch(TIME_UNITS, wordsOf(bracketed)));
 	const name = label.replace(hasUnit ? UNIT : SCALE, '').replace(QUESTION, '');
 	const words = heading && wordsOf(name).replace(/([a-z]) ?\d$/, '$1');

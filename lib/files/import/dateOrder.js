@@ -1,7 +1,8 @@
 // Whether a file's dates such as 3/4/26 have the day or the month first.
 import { momentIn } from './moments.js';
+import { TIMED_ROLES } from './roles.js';
 
-const DATED_ROLES = ['date', 'time', 'endDate', 'end', 'bedtime', 'wake'];
+const DATED_ROLES = ['date', 'endDate', ...TIMED_ROLES];
 // With this many dates for one order to each for the other, the others are slips.
 const DECISIVE_RATIO = 10;
 

@@ -5,7 +5,8 @@ import { weekdayNumber } from './calendarWords.js';
 import { decimalIn, namesIn, ratingIn, wholeNumberIn, wordsOf } from './cells.js';
 import { isLength, isMark, isNumber, isRating, isValue, mostly } from './columns.js';
 import { dateCell, momentIn, timeCell } from './moments.js';
-import { isSharedRole, NAMED_CATEGORIES } from './roles.js';
+import { columnsNamedBy, namingColumns, timedColumn, timesIn } from './ownTimes.js';
+import { isSharedRole, NAMED_CATEGORIES, TIMED_ROLES } from './roles.js';
 import {
 	CATEGORY_WORDS,
 	categoryOf,
@@ -13,6 +14,7 @@ import {
 	HEADINGS,
 	MEAL_NAME,
 	NAME_WORDS,
+	OWN_TIME,
 } from './vocabulary.js';
 
 const LONGEST_TYPICAL_NAME = 30;
@@ -189,9 +191,41 @@ function guessSleepSpan(columns, { has, give, holderOf }) {
 	give(holderOf('endDate'), 'date');
 }
 
+// "Ibuprofen taken" may hold 400 and "Times taken" 2, and neither is a time.
+const mayBeOwnTime = (column) =>
+	OWN_TIME.named.test(column.words)
+		? mostly(column, (text) => text.length > 2 && timeCell(timesIn(text)[0]))
+		: OWN_TIME.hints.medication.test(column.words) &&
+			mostly(column, (text) => momentIn(text)?.time);
+
+/** A time whose heading speaks of one of the row's things, or a second plain "Time", is that thing's. */
+function guessOwnTimes(columns, { has, give, holderOf }) {
+	const times = columns.filter(
+		(column) =>
+			column.role === 'time' ||
+			([undefined, ...NAMED_CATEGORIES].includes(column.role) && mayBeOwnTime(column)),
+	);
+	const lists = namingColumns(columns).filter((column) => !times.includes(column));
+	const isRepeat = ({ role, words }) => !role && lists[1] && words === holderOf('time')?.words;
+	const own = times.filter((column) => isRepeat(column) || columnsNamedBy(column, lists).length);
+	if (own.length === 0) return;
+	for (const column of own) give(column, 'ownTime');
+
+	// What a row is about has the row's time, from which its end is counted.
+	const subjects = lists.filter(({ role }) => role === 'symptom' || role === 'name');
+	const [subject, rival] = subjects.length || has('severity') ? subjects : lists;
+	const isRowTime = (column) =>
+		own.includes(column)
+			? !rival &&
+				timedColumn(column, columns) === subject &&
+				column.samples.every((text) => timesIn(text).length === 1)
+			: !column.role && momentRole(column) === 'time';
+	give(columns.find(isRowTime), 'time');
+}
+
 const ROLE_NEEDS = [
 	[['date', 'endDate'], (text) => dateCell(text)?.date || isYearless(text)],
-	[['time', 'end', 'bedtime', 'wake'], timeCell],
+	[TIMED_ROLES, timeCell],
 	[['year'], (text) => /^(19|20)?\d\d(\.0)?$/.test(text)],
 	[['month', 'day'], (text) => momentIn(`${text} 1 2000`)],
 	[['steps'], isNumber],
@@ -217,6 +251,7 @@ export function withGuessedRoles(described) {
 		cast.give(column, momentRole(column) ?? roleByHeading(column));
 		if (!column.role && CATEGORY_WORDS.symptom.test(column.words)) cast.give(column, 'symptom');
 	}
+	guessOwnTimes(columns, cast);
 	guessMomentsByValue(cast);
 	guessSleepSpan(columns, cast);
 	dropSpareSeverities(columns, cast);

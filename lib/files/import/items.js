@@ -13,6 +13,7 @@ import {
 	wordsOf,
 } from './cells.js';
 import { onOneLine } from './excerpt.js';
+import { shareTimes, timeInCell } from './ownTimes.js';
 import { NAMED_CATEGORIES } from './roles.js';
 import { categoryOf, firstMatch, NAME_WORDS } from './vocabulary.js';
 
@@ -28,6 +29,7 @@ import { categoryOf, firstMatch, NAME_WORDS } from './vocabulary.js';
  * @property {string} [duration]
  * @property {string} [bodyArea]
  * @property {string} [note]
+ * @property {string[]} [times] Where it has any apart from its row's
  * @property {boolean} [isSubject] Whether the row as a whole is about it
  * @property {boolean} [awaitsRating] Whether it is ticked before a severity column: "Headache? Severity"
  * @property {boolean} [isUnnamed] Whether the file gave it no name
@@ -42,6 +44,8 @@ export const DETAILS = [
 ];
 
 const MOST_ITEMS = 500;
+// Beside a symptom or an activity, 1:30 may be a length.
+const CONSUMED = ['medication', 'food', 'drink'];
 const FELT_FINE = /^(?:(?:all|felt|feeling) )?(?:fine|good|ok|okay)(?: day)?$/;
 const DENIAL = /^(?:no|keine?|aucune?|pas de|sin|nessuna?|geen) (.+)$/;
 
@@ -67,39 +71,36 @@ function namedItem(category, about, hasOwnDose) {
 	return { category, name, amount, duration, isDenial: about.isDenial };
 }
 
-function listedItems(
-	{ column, text, names, ...details },
-	record,
-	{ remembered, tickColumns, severityIndex },
-) {
+/** The item that a column is named after, of which `text` is the rating, amount or tick. */
+function headedItem(column, text, { remembered, tickColumns, severityIndex }) {
 	const { role: category, name, top } = column;
-	if (column.holdsValues && !names) {
-		const unit = category === 'activity' ? column.timeUnit : column.unit;
-		const value = text === '1' && tickColumns.includes(column) ? 'yes' : text;
-		if (
-			category === 'medication' &&
-			remembered(medicineIn, name).amount &&
-			(isYes(value) || decimalIn(value) > 0)
-		) {
-			// Under "Sumatriptan 50 mg", a number counts the tablets.
-			return { category, ...remembered(medicineIn, `${isYes(value) ? 1 : value} x ${name}`) };
-		}
-		return {
-			category,
-			name,
-			value,
-			unit,
-			top,
-			...details,
-			awaitsRating: isYes(value) && column.index < severityIndex,
-		};
+	const unit = category === 'activity' ? column.timeUnit : column.unit;
+	const value = text === '1' && tickColumns.includes(column) ? 'yes' : text;
+	if (
+		category === 'medication' &&
+		remembered(medicineIn, name).amount &&
+		(isYes(value) || decimalIn(value) > 0)
+	) {
+		// Under "Sumatriptan 50 mg", a number counts the tablets.
+		return { category, ...remembered(medicineIn, `${isYes(value) ? 1 : value} x ${name}`) };
 	}
-	return (names ?? namesIn(text)).map((written) =>
-		Object.assign(
-			namedItem(category, remembered(aboutName, written), details.amount ?? record.amount),
-			details,
-		),
-	);
+	const awaitsRating = isYes(value) && column.index < severityIndex;
+	return { category, name, value, unit, top, awaitsRating };
+}
+
+function listedItems({ column, text, names, ownTime, ...details }, record, context) {
+	const { remembered } = context;
+	const isHeaded = column.holdsValues && !names;
+	const items = (names ?? (isHeaded ? [text] : namesIn(text))).map((written) => {
+		const { rest = written, times } =
+			CONSUMED.includes(column.role) && remembered(timeInCell, written);
+		const item = isHeaded
+			? headedItem(column, rest, context)
+			: namedItem(column.role, remembered(aboutName, rest), details.amount ?? record.amount);
+		return Object.assign(item, details, { times });
+	});
+	if (ownTime) shareTimes(items, ownTime);
+	return items;
 }
 
 /** Where one name is expected, "Headache, nausea" is two, but "Pain, lower back" is not. */
@@ -108,14 +109,16 @@ function namesInOne(text) {
 	return names.slice(1).some((name) => firstMatch(NAME_WORDS, wordsOf(name))) ? names : [text];
 }
 
-function namedSubjects(record, { app, remembered, usualCategory }) {
+function namedSubjects(record, { app, remembered, headedCategory, usualCategory }) {
 	const { name, value, unit } = record;
 	const isOneName = app.name || record.amount || value;
 	const names = record.names ?? (isOneName ? [name] : remembered(namesInOne, name));
 	return names.map((written) => {
 		const about = app.isExact ? { name: written } : remembered(aboutName, written);
 		const category =
-			record.category ?? (record.severity ? 'symptom' : (about.likelyCategory ?? usualCategory));
+			record.category ??
+			headedCategory ??
+			(record.severity ? 'symptom' : (about.likelyCategory ?? usualCategory));
 		const item = namedItem(category, about, app.isExact || record.amount || value);
 		return Object.assign(item, { value, unit });
 	});

@@ -15,6 +15,8 @@ import { unhedged } from './cells.js';
  * @property {number} [time] Milliseconds after midnight
  * @property {number} [offset] From UTC, in milliseconds
  * @property {boolean} [isRough] Whether its time stands for a part of the day
+ * @property {{ clock?: number, fraction?: number }} [decimal] In place of `time`, for a number such
+ *   as 0.25: its time as hours and minutes, and as a spreadsheet's part of a day
  */
 
 const LONGEST_MOMENT = 80;
@@ -116,8 +118,21 @@ const momentAt = (instant, offset) => ({
 	offset,
 });
 
-/** A spreadsheet counts in days, with the time as their fraction. */
-const lengthOfDays = (text) => Math.round((text.replace(',', '.') * DAY) / SECOND) * SECOND;
+/** A spreadsheet counts in days, with the time as their fraction. Four places tell only the minute. */
+function lengthOfDays(text) {
+	const unit = /[.,]\d{5}/.test(text) ? SECOND : MINUTE;
+	return Math.round((text.replace(',', '.') * DAY) / unit) * unit;
+}
+
+/** A Moment's `decimal`, or null for text that is not a small number with a point or comma. */
+export function decimalTimeIn(text) {
+	if (!/^\d{0,2}[.,]\d+(e-0?\d)?$/i.test(text)) return null;
+	const clock = TIME_WITHOUT_COLON.exec(text);
+	return {
+		clock: (clock && timeIn(clock))?.time,
+		fraction: /^0?[.,]|e/i.test(text) ? lengthOfDays(text) : undefined,
+	};
+}
 
 /**
  * For a cell that is meant to be a date, so that a bare number can be 20260203, a spreadsheet's
@@ -154,10 +169,10 @@ export function timeCell(text) {
 	if (plain === 'all day') return {};
 	const hour = PARTS_OF_DAY.find(([words]) => words.test(plain))?.[1];
 	if (hour) return { time: hour * HOUR, isRough: true };
+	const decimal = decimalTimeIn(text);
+	if (decimal) return (decimal.clock ?? decimal.fraction) === undefined ? null : { decimal };
 	const clock = TIME_WITHOUT_COLON.exec(plain);
-	return (
-		(clock && timeIn(clock)) ?? (/^0[.,]\d+$/.test(text) ? { time: lengthOfDays(text) } : null)
-	);
+	return clock && timeIn(clock);
 }
 
 /** The instant of a moment's time on a day. With no offset, it is on the device's clock. */

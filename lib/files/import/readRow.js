@@ -10,7 +10,7 @@ import { itemsOf } from './items.js';
 import { readItem } from './readItem.js';
 import { NAMED_CATEGORIES } from './roles.js';
 import { readRating } from './scales.js';
-import { minutesToEnd, readSleepSpan, refuseFuture } from './times.js';
+import { minutesToEnd, readOwnStart, readSleepSpan, refuseFuture } from './times.js';
 import { categoryOf } from './vocabulary.js';
 
 /**
@@ -78,6 +78,12 @@ function readSleep(record, start, context) {
 	);
 }
 
+const atOwnTimes = (values, times, start, context) =>
+	times?.map((time) => {
+		const own = readOwnStart(time, start, context);
+		return { ...values, notes: [...values.notes], occurredAt: own.instant, start: own };
+	}) ?? [values];
+
 /** The values that a row's items `made`, the first that it is about, and what else it says. */
 function readItems(record, start, context) {
 	const { items, leftOver } = itemsOf(record, context);
@@ -89,9 +95,10 @@ function readItems(record, start, context) {
 		if (!isKept) continue;
 
 		const values = readItem(item, start.instant, context);
-		if (values) read.made.push(values);
-		else if (item.category === 'symptom') read.isFine = true;
-		if (item.isSubject) read.subject ??= values;
+		const made = values ? atOwnTimes(values, item.times, start, context) : [];
+		read.made.push(...made);
+		if (!values && item.category === 'symptom') read.isFine = true;
+		if (item.isSubject) read.subject ??= made[0];
 	}
 	// The notes about something that was left out go with it.
 	if (isWanted === false) read.notes = [];
@@ -124,7 +131,7 @@ export function readRow(written, start, context) {
 	for (const values of made) {
 		// The later pieces of a long attack are entries too.
 		const reach = values.durationMin > LIMITS.durationMin ? values.durationMin * MINUTE : 0;
-		refuseFuture(values.occurredAt + reach, start, context);
+		refuseFuture(values.occurredAt + reach, values.start ?? start, context);
 		entries.push(...fittedEntries(values));
 	}
 	return { day: start.day, instant: start.instant, entries, steps, isFine, loneQuality };

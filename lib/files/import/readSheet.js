@@ -86,7 +86,7 @@ function applying(choices, app, columns) {
 function rowReader(table, shared) {
 	const { columns } = table;
 	if (columns.every(({ role }) => role === 'unused')) return (source) => ({ source, entries: [] });
-	const context = { ...shared, ...tableFacts(table), previousInstant: undefined };
+	const context = { ...shared, ...tableFacts(table), table, previousInstant: undefined };
 	const recordOf = recordReader(columns, shared.app);
 
 	return (source) => {

@@ -3,6 +3,7 @@ import { capitalised } from '../../words.js';
 import { monthNumber } from './calendarWords.js';
 import { decimalIn, isAbsent, isBlank, isNone, wholeNumberIn, withUnit, wordsOf } from './cells.js';
 import { dateCell, timeCell } from './moments.js';
+import { timedColumn } from './ownTimes.js';
 import { NAMED_CATEGORIES, PAIRED_ROLES } from './roles.js';
 import { TOTALS } from './vocabulary.js';
 
@@ -10,16 +11,19 @@ import { TOTALS } from './vocabulary.js';
  * A row's text under the name of each role that only one column has, such as `date` and `severity`.
  * @typedef {object} Record
  * @property {{ column: import('./columns.js').Column, text: string }[]} lists Cells that make entries.
- *   Each may have a `severity` and an `amount` of its own.
+ *   Each may have a `severity`, an `amount` and an `ownTime`.
  * @property {string[]} notes
  * @property {string[]} [names] In place of `name`, where an app gives several
  * @property {string} [ignored] The name of a measurement that the diary has no place for
  */
 
 const DATE_PARTS = ['date', 'year', 'month', 'day'];
+// A time needs the names that it is for, and free text goes after the lines with headings.
+const READ_LAST = ['ownTime', 'note'];
 const DITTO = /^(|"|''|〃|ditto)$/i;
 const TAKES_NONE = ['severity', 'value', 'name', 'symptom'];
 const INVISIBLE = /\x1b\[[\d;]*m|[\0-\x08\v\f\x0e-\x1f\x7f\u200b\ufeff]/g;
+const IN_WORDS = /^\D*$|\b(after|before|later|earlier)\b/i;
 const CLOCK = String.raw`(\d\d?[:.]\d\d(?: ?[ap]m)?|\d\d? ?[ap]m)`;
 const TIME_RANGE = new RegExp(`^${CLOCK} ?(?:-|–|to) ?${CLOCK}$`, 'i');
 
@@ -32,9 +36,9 @@ const cleaned = (text) =>
 				.trim()
 		: text;
 
-// "On waking" or "still going" is worth keeping, and no reason to lose the row.
+// "On waking" or "20 min later" is worth keeping, and no reason to lose the row.
 const isTimeInWords = (role, text) =>
-	(role === 'time' || role === 'end') && !/\d/.test(text) && !timeCell(text);
+	['time', 'ownTime', 'end'].includes(role) && IN_WORDS.test(text) && !timeCell(text);
 
 const withHeading = ({ label }, text) => `${capitalised(label.toLowerCase())}: ${text}`;
 
@@ -43,6 +47,7 @@ function withOwners(columns) {
 	const listBefore = (column) =>
 		columns.findLast(({ role, index }) => index < column.index && NAMED_CATEGORIES.includes(role));
 	return columns.map((column) => {
+		if (column.role === 'ownTime') return { ...column, owner: timedColumn(column, columns) };
 		const owner = PAIRED_ROLES.includes(column.role) && listBefore(column);
 		const hasRival =
 			owner && columns.some((other) => other.role === column.role && listBefore(other) !== owner);
@@ -53,7 +58,8 @@ function withOwners(columns) {
 function placePaired(record, column, written) {
 	const { role, owner } = column;
 	const text = withUnit(written, role === 'amount' && column.unit);
-	const holder = owner ? record.lists.find((list) => list.column === owner) : record;
+	const isListed = owner && owner.role !== 'name';
+	const holder = isListed ? record.lists.find((list) => list.column === owner) : record;
 	if (holder && holder[role] === undefined) holder[role] = text;
 	else if (holder && role === 'amount') {
 		// A strength beside a number of tablets.
@@ -69,7 +75,7 @@ function place(record, column, text) {
 	else if (role === 'note') record.notes.push(text);
 	else if (role === 'remark' || isTimeInWords(role, text))
 		record.notes.push(withHeading(column, text));
-	else if (PAIRED_ROLES.includes(role)) placePaired(record, column, text);
+	else if (PAIRED_ROLES.includes(role) || role === 'ownTime') placePaired(record, column, text);
 	else if (role === 'duration') record.duration = withUnit(text, timeUnit !== 'h' && timeUnit);
 	else if (role === 'hours') record.duration = withUnit(text, 'h');
 	else if (role === 'sleepLength') record.sleepLength = withUnit(text, timeUnit);
@@ -91,10 +97,9 @@ function wholeDate({ date, year, month, day }) {
  */
 export function recordReader(columns, app) {
 	const dateColumns = columns.filter(({ role }) => DATE_PARTS.includes(role));
-	// Free text goes last in a note, after the lines with headings.
 	const others = withOwners(columns)
 		.filter(({ role }) => role !== 'unused' && !DATE_PARTS.includes(role))
-		.sort((a, b) => (a.role === 'note') - (b.role === 'note'));
+		.sort((a, b) => READ_LAST.indexOf(a.role) - READ_LAST.indexOf(b.role));
 	const fillsDown = !app.name || app.isExact;
 	const above = {};
 
@@ -115,7 +120,8 @@ export function recordReader(columns, app) {
 			const isEmpty = isBlank(text) || (isNone(text) && !TAKES_NONE.includes(column.role));
 			if (app.isExact || !isEmpty) place(record, column, text);
 		}
-		const [, time = record.time, end = record.end] = TIME_RANGE.exec(record.time) ?? [];
+		const started = record.ownTime ?? record.time;
+		const [, time = started, end = record.end] = TIME_RANGE.exec(started) ?? [];
 		const recast = app.recast ? { lists: [], notes: [], ...app.recast(record) } : record;
 		return Object.assign(recast, { date: total || wholeDate(above), time, end });
 	};

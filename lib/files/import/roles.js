@@ -3,6 +3,7 @@ export const ROLE_GROUPS = {
 	When: {
 		date: 'Date',
 		time: 'Time',
+		ownTime: 'Time taken or eaten',
 		endDate: 'End date',
 		end: 'End time',
 		year: 'Year',
@@ -42,12 +43,14 @@ export const ROLE_GROUPS = {
 /** The categories whose entries have names. Each is also the role of a column that holds them. */
 export const NAMED_CATEGORIES = ['symptom', 'food', 'drink', 'medication', 'activity'];
 
+export const TIMED_ROLES = ['time', 'ownTime', 'end', 'bedtime', 'wake'];
+
 /** With several columns in one of these roles, each describes the names to its left. */
 export const PAIRED_ROLES = ['severity', 'amount'];
 
 /** Whether several columns of one table can have a role. */
 export const isSharedRole = (role) =>
-	[...NAMED_CATEGORIES, ...PAIRED_ROLES, 'unused', 'note', 'remark'].includes(role);
+	[...NAMED_CATEGORIES, ...PAIRED_ROLES, 'ownTime', 'unused', 'note', 'remark'].includes(role);
 
 /** The role choices after one more. A role that only one column can have leaves its old column. */
 export function withRole(roles, columns, column, role) {

@@ -4,7 +4,7 @@ import { decimalIn, isAbsent, isBlank, wordsOf } from './cells.js';
 import { mostly } from './columns.js';
 import { dateCell } from './moments.js';
 import { ROLE_GROUPS } from './roles.js';
-import { HEADINGS, PAIN_WORDS } from './vocabulary.js';
+import { categoryOf, HEADINGS, PAIN_WORDS } from './vocabulary.js';
 
 const PERCENT = 100;
 // Up to this share of ratings above a scale's top are slips, and their rows are left out.
@@ -78,6 +78,7 @@ export function tableFacts({ columns, rows }) {
 	const hasOnly = (...roles) => withRoles(columns, ...roles).length === columns.length;
 	const isDose =
 		has('taken') || withRoles(columns, 'amount').some(({ words }) => words.startsWith('dos'));
+	const areNamesMeasured = has('amount', 'taken') && !has('severity', 'medication');
 	const isBareMidnight = (moment) => !moment?.time && moment?.offset === undefined;
 	return {
 		// Each row of such a table is an attack, even one with nothing but its date.
@@ -92,7 +93,8 @@ export function tableFacts({ columns, rows }) {
 		qualityTop: likelyQualityTop(withRoles(columns, 'sleepQuality')),
 		severityIndex: withRoles(columns, 'severity')[0]?.index,
 		tickColumns: tickColumns(columns),
-		usualCategory:
-			has('amount', 'taken') && !has('severity') ? (isDose ? 'medication' : 'food') : 'symptom',
+		// A column of names that is headed "Symptom" holds nothing else, not even "Water retention".
+		headedCategory: categoryOf(withRoles(columns, 'name')[0]?.words ?? ''),
+		usualCategory: areNamesMeasured ? (isDose ? 'medication' : 'food') : 'symptom',
 	};
 }

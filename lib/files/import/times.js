@@ -7,6 +7,7 @@ import { minutesSince } from '../../diary/episodes.js';
 import { DiaryError } from '../../errors.js';
 import { minutesIn, refuse, withUnit } from './cells.js';
 import { dayUnder } from './dateOrder.js';
+import { timeMeant } from './decimalTimes.js';
 import { dateCell, instantOn, timeCell } from './moments.js';
 
 const NOON = { time: 12 * HOUR };
@@ -15,6 +16,7 @@ const EARLIEST_REAL_DAY = '1970-01-03';
 // Between bare clock times, a longer night is a bedtime that lacks its "pm".
 const LONGEST_UNDATED_SLEEP = 16 * HOUR;
 const SMALL_HOURS = 6 * HOUR;
+const EVENING = 18 * HOUR;
 
 /** A cell's `{ day, time, offset }`, any of which may be missing. */
 function readMoment(text, context, read = timeCell) {
@@ -26,7 +28,8 @@ function readMoment(text, context, read = timeCell) {
 	if (day === null) refuse(text, 'has its day and month the other way round from the rest');
 	// A spreadsheet may write a bare time on its day zero.
 	const isBareTime = read === timeCell && day <= EARLIEST_DAY;
-	const { time, offset, isRough } = moment;
+	const { decimal, offset, isRough } = moment;
+	const time = decimal ? timeMeant(text, decimal, context) : moment.time;
 	return { day: isBareTime ? undefined : day, time, offset, isRough };
 }
 
@@ -58,6 +61,17 @@ export function readStart(record, context) {
 	const clock = timed.time !== undefined && !isLaterStamp ? timed : hasOwnTime && dated;
 	const instant = rowInstant(day, clock || NOON, context);
 	return { day, instant, isTimed: Boolean(clock), isRough: clock.isRough };
+}
+
+/** Like `readStart`, for an item with a time of its own. After an evening, 00:30 is the next day. */
+export function readOwnStart(text, start, context) {
+	const moment = readMoment(text, context);
+	if (moment.time === undefined && !moment.day) return start;
+	const isPastMidnight =
+		moment.time < SMALL_HOURS && start.instant >= instantOn(start.day, { time: EVENING });
+	const day = moment.day ?? shiftDay(start.day, isPastMidnight ? 1 : 0);
+	const instant = instantOn(day, moment.time === undefined ? NOON : moment);
+	return { day, instant, isRough: moment.isRough };
 }
 
 /** Noon, or 21:00 for "evening", is our choice of time, so today's row is not refused for it. */

@@ -147,9 +147,19 @@ export const HEADINGS = {
 	measurement: holding(
 		'id|index|no|nr|number|count|row ?(names?)?|unnamed|week(day)?|day|cycle|age|total|average|mood',
 		'energy|happiness|quality|score|sleep|temp(erature)?|weather|humidity|pressure|rain|wind|uv|weight',
-		'hours?|distance|km|miles|bristol|stool|effect(iveness)?|relief|time',
+		'hours?|distance|km|miles|bristol|stool|effect(iveness)?|relief|times?',
 		'temperatu+ra?|wetter|meteo|clima|weer|gewicht|poids|peso|zyklus\\w*|ciclo',
 	),
+};
+
+const TIME_WORDS = 'times?|when|at|(uhr|einnahme)?zeit|heure|hora|ora|tijd';
+const TAKEN = 'taken?|took|einnahme(zeit)?|(ein)?genommen|prise|toma';
+
+/** For headings such as "Time taken": the words that give one away, say nothing, or tell its kind. */
+export const OWN_TIME = {
+	named: holding(TIME_WORDS),
+	fillers: new RegExp(`\\b(${TIME_WORDS}|${TAKEN}|eaten|of|the|der?|du|del|la|um)\\b`, 'g'),
+	hints: { medication: holding(TAKEN, 'doses?'), food: holding('eaten') },
 };
 
 export const MEAL_NAME = /^(breakfast|brunch|lunch|dinner|supper|snacks?)\b/;

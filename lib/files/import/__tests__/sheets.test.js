@@ -77,6 +77,11 @@ describe('a row for each event', () => {
 			'Date,Medication,Dose\n2026-03-14,"Zomig, Advil",5 mg',
 			['12:00 medication | Zomig', '12:00 medication | Advil', '12:00 note | Amount: 5 mg'],
 		],
+		[
+			'Date,Condition,Medication,Dose\n2026-03-14,Gout,Zomig,5 mg',
+			['12:00 symptom | Gout', '12:00 medication | Zomig | 5 mg'],
+		],
+		['Date,Symptom\n2026-03-14,Water retention', ['12:00 symptom | Water retention']],
 		['Date,Pain\n2026-03-14,5-7', ['12:00 symptom | Pain | 6/10 | Severity: 5-7']],
 		['Date,Pain\n2026-03-14,~4', ['12:00 symptom | Pain | 4/10 | Severity: ~4']],
 		[
