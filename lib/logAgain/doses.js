@@ -18,7 +18,8 @@ import { isOccasional, nearestFirst, slotStillInForce, STOPPED_AFTER } from './s
  * @property {import('../diary/entries.js').Entry[]} next What is left to take
  * @property {boolean} isInDoubt Whether `next` is only a guess
  * @property {import('./slots.js').Dose[]} choices Its recent doses, the slot's own first
- * @property {boolean} isExpected Whether it is daily, not stopped, and usual on this day and slot
+ * @property {boolean} isExpected Whether it is daily, usual on this day and slot, and was taken in
+ *   that slot yesterday. A missed dose cannot be told from the end of a course.
  * @property {boolean} isDue Whether it is coming due by elapsed time, which holds in any time zone
  */
 
@@ -65,13 +66,14 @@ export function standingOf(medicine, now) {
 	const isOnCourse = isDaily && now - last.time < STOPPED_AFTER && !isRestDay(medicine.days, now);
 	const isKeptUp = isOnCourse || daysSince(last.time, now) <= schedule?.longest;
 	const isGuess = slot ? isSlotInDoubt(slot, { slots, extras }, moment) : isInDoubtAtAnyHour(doses);
+	const wasLeftOut = daysSince(doses.at(-1).time, now) > 1;
 	return {
 		last,
 		doses,
 		taken,
 		...whatIsNext(doses, taken, isGuess),
 		choices: recentChoices(doses, medicine.doses),
-		isExpected: isOnCourse && !(slot && isOccasional(slot, slots)),
+		isExpected: isOnCourse && !wasLeftOut && !(slot && isOccasional(slot, slots)),
 		isDue: isKeptUp && !taken && now - last.time >= DUE_AFTER,
 	};
 }

@@ -1,8 +1,9 @@
 // When a slot's latest dose may not be the next one. The chip then asks instead of guessing.
 import { HOUR } from '../../constants/time.js';
+import { unique } from '../collections.js';
 import { minutesApart } from '../days.js';
 import { doseKey } from '../diary/medicines.js';
-import { minutesFrom, REACH_MINUTES, strengthOf } from './slots.js';
+import { minutesFrom, REACH_MINUTES } from './slots.js';
 
 // Enough to see a weekly pattern twice.
 const JUDGED_DOSES = 16;
@@ -24,26 +25,25 @@ export function tabletsLeft(whole, part) {
 	return left;
 }
 
-/** Whether the dose changed twice running, or keeps coming back to earlier ones. */
+/** Whether the dose moves in steps, as in a taper, or keeps coming back to earlier ones. */
 function keepsChanging(doses) {
 	const keys = doses.slice(-JUDGED_DOSES).map(({ key }) => key);
 	const changes = keys.map((key, index) => index > 0 && key !== keys[index - 1]);
 	const returns = keys.filter((key, index) => changes[index] && keys.indexOf(key) < index);
 	const hasSettled = !changes.slice(1 - SETTLED_AFTER_DOSES).includes(true);
-	return (changes.at(-1) && changes.at(-2)) || (returns.length >= 2 && !hasSettled);
-}
-
-/** More than last time, or an amount left blank, is as likely a one-off as a new dose. */
-function mayBeAOneOff(doses) {
-	const [previous, latest = previous] = doses.slice(-2);
-	const isMore =
-		strengthOf(latest) > strengthOf(previous) || tabletsLeft(latest, previous).length > 0;
-	return isMore || (latest.key === '' && previous.key !== '');
+	return (unique(keys).length > 2 || returns.length >= 2) && !hasSettled;
 }
 
 /** The dose before the latest, if it was the same twice running, or else the latest. */
 export const usualOf = (doses) =>
 	doses.length > 2 && doses.at(-2).key === doses.at(-3).key ? doses.at(-2) : doses.at(-1);
+
+/** Until it is repeated, a different dose is as likely a one-off as a change. */
+function mayBeAOneOff(doses) {
+	const [previous, latest = previous] = doses.slice(-2);
+	const isPartOfUsual = tabletsLeft(usualOf(doses), latest).length > 0;
+	return latest.key !== previous.key && !isPartOfUsual;
+}
 
 const isUnsteady = (doses) => keepsChanging(doses) || mayBeAOneOff(doses);
 

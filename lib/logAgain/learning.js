@@ -11,8 +11,9 @@ const FEWEST_ROUTINE_DAYS = 4;
 const DAYS_TO_SETTLE = 14;
 const NO_ROUTINE = { slots: [], extras: [] };
 
-const isTidy = ({ slots, extras }) =>
+const isTidy = ({ slots, extras }, recent) =>
 	extras.length === 0 &&
+	recent.every(({ key }) => slots.some(({ doses }) => doses[0].key === key)) &&
 	slots.every(
 		({ doses }) =>
 			doses.length >= FEWEST_ROUTINE_DAYS && doses.every(({ key }) => key === doses[0].key),
@@ -26,7 +27,7 @@ function trustedRoutine(doses, movedAt) {
 	if (days < FEWEST_ROUTINE_DAYS) return NO_ROUTINE;
 	const routine = routineOf(local);
 	const isSettling = local.length < recent.length && days < DAYS_TO_SETTLE;
-	return isSettling && !isTidy(routine) ? NO_ROUTINE : routine;
+	return isSettling && !isTidy(routine, recent) ? NO_ROUTINE : routine;
 }
 
 /**
