@@ -37,7 +37,7 @@ export async function readDiary() {
 		.sort();
 	const days = dates.length ? await readDays(dates[0], dates.at(-1)) : [];
 	return {
-		entries: days.flatMap((day) => day.entries),
+		entries: days.flatMap((day) => [...day.overhang, ...day.entries]),
 		dailySteps: days.flatMap((day) => day.steps ?? []),
 		analyses: (await readAnalyses()).analyses,
 	};

@@ -1,6 +1,7 @@
 import { dayOf } from '../days.js';
 import { inTimeOrder } from './entries.js';
 import { daysReached, episodesOf, timeSpanOf } from './episodes.js';
+import { overhangOf } from './pieces.js';
 import { sleepHours } from './sleep.js';
 import { dayPain, dayVerdict, isSymptom } from './symptoms.js';
 
@@ -9,6 +10,8 @@ import { dayPain, dayVerdict, isSymptom } from './symptoms.js';
  * @typedef {object} Day
  * @property {string} day YYYY-MM-DD
  * @property {import('./entries.js').Entry[]} entries Those dated on it, in time order
+ * @property {import('./entries.js').Entry[]} overhang Dated on it, but not among `entries`: the last
+ *   minutes of an attack that does not count on this day
  * @property {import('./entries.js').Entry[]} continuing Symptom entries dated earlier that reach
  *   it by an hour or more
  * @property {import('./episodes.js').Episode[]} episodes Those with a piece in either list, whole
@@ -20,6 +23,7 @@ import { dayPain, dayVerdict, isSymptom } from './symptoms.js';
 export const emptyDay = (day) => ({
 	day,
 	entries: [],
+	overhang: [],
 	continuing: [],
 	episodes: [],
 	steps: null,
@@ -36,9 +40,14 @@ export function daysFrom({ entries, dailySteps = [], damagedDays = [] }, toDay =
 	const dayAt = (day) => days.get(day) ?? days.set(day, emptyDay(day)).get(day);
 
 	const ordered = [...entries].sort(inTimeOrder);
-	for (const entry of ordered) dayAt(toDay(Date.parse(entry.occurredAt))).entries.push(entry);
-	for (const episode of episodesOf(ordered)) {
-		for (const piece of episode.entries) {
+	const found = episodesOf(ordered);
+	const overhangs = new Set(found.map((episode) => overhangOf(episode, toDay)));
+	for (const entry of ordered) {
+		const day = dayAt(toDay(Date.parse(entry.occurredAt)));
+		(overhangs.has(entry) ? day.overhang : day.entries).push(entry);
+	}
+	for (const episode of found) {
+		for (const piece of episode.entries.filter((entry) => !overhangs.has(entry))) {
 			daysReached(timeSpanOf(piece), toDay).forEach((day, index) => {
 				const { continuing, episodes } = dayAt(day);
 				if (index > 0) continuing.push(piece);

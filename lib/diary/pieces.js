@@ -32,6 +32,13 @@ const onlyProlongs = (stage, piece) =>
 	piece.bodyArea === stage.bodyArea &&
 	timeSpanOf(piece).start === timeSpanOf(stage).end;
 
+/** An episode's last piece, if it only carries it on into a day that it reaches by under an hour. */
+export function overhangOf(episode, toDay) {
+	const [previous, last] = episode.entries.slice(-2);
+	if (!last || !onlyProlongs(previous, last)) return null;
+	return toDay(timeSpanOf(last).start) > daysReached(episode, toDay).at(-1) ? last : null;
+}
+
 /** An episode's pieces as stages: the reverse of `piecesOf`. */
 export function stagesOf(pieces) {
 	const stages = [];

@@ -32,11 +32,10 @@ const entryRow = (date, entry) => ({
 });
 
 /** The rows of a day in the chosen categories. Its steps, which have no time, come first. */
-export function csvRows({ day, entries, steps }, categories) {
+export function csvRows({ day, overhang = [], entries, steps }, categories) {
 	const stepRows = steps ? [{ date: day, category: STEPS.key, amount: steps.count }] : [];
-	return [...stepRows, ...entries.map((entry) => entryRow(day, entry))].filter((row) =>
-		categories.includes(row.category),
-	);
+	const entryRows = [...overhang, ...entries].map((entry) => entryRow(day, entry));
+	return [...stepRows, ...entryRows].filter((row) => categories.includes(row.category));
 }
 
 export const csvLines = (rows) =>

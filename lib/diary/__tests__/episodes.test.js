@@ -3,6 +3,7 @@ import { chanceFrom } from '@/testing/chance';
 import { at, iso } from '@/testing/drafts';
 import { fieldsAt, stored } from '@/testing/entries';
 import { setZone, UNUSUAL_ZONES } from '@/testing/zone';
+import { csvRows } from '../../files/csv';
 import { daysFrom, summariseDay } from '../day';
 import { couldEndNow, daysReached, minutesSince, ongoingEpisodes, timeSpanOf } from '../episodes';
 import { endingAt, piecesOf, ratedAt, stagesOf } from '../pieces';
@@ -92,6 +93,22 @@ describe('days', () => {
 		[5 * 60 - 1, [['04', 8]]],
 	])('%i minutes from 20:00 count on %j', (durationMin, expected) => {
 		expect(painByDay([migraine('2027-01-04T20:00', { durationMin })])).toEqual(expected);
+	});
+
+	test.each([
+		['59 more minutes do not count', { durationMin: 59 }, null],
+		['an hour counts', { durationMin: 60 }, 8],
+		['a new rating counts', { durationMin: 30, intensity: 3 }, 3],
+	])('stored as an entry at the last midnight, %s', (_rule, values, pain) => {
+		const [, before, last] = daysWith([
+			migraine('2027-01-04T20:00', { durationMin: 240 }),
+			migraine('2027-01-05T00:00', { durationMin: 1440 }),
+			migraine('2027-01-06T00:00', values),
+		]);
+		expect(summariseDay(last).pain).toBe(pain);
+		expect(rowsOfDay(last)).toHaveLength(pain ? 1 : 0);
+		expect(rowsOfDay(before)[0].entry.durationMin).toBe(1680 + values.durationMin);
+		expect(csvRows(last, ['symptom'])).toMatchObject([{ date: '2027-01-06', time: '00:00' }]);
 	});
 
 	test('a real symptom outranks "No symptoms", rated or not', () => {
