@@ -66,16 +66,22 @@ function triggersAt(clock) {
 let lastChange = Promise.resolve();
 const inTurn = (change) => (lastChange = lastChange.then(change, change));
 
+async function setTriggers(clock) {
+	await notifee.createChannel(CHANNEL);
+	// Reusing the ids replaces the old triggers. Cancelling them first is unsafe: on Android it
+	// resolves before it has finished, and can then delete the new ones.
+	for (const [slot, trigger] of triggersAt(clock).entries()) {
+		await notifee.createTriggerNotification({ ...NOTIFICATION, id: `reminder-${slot}` }, trigger);
+	}
+}
+
+// iOS turns a trigger down while notifications are off. That is the user's choice, not a failure.
+async function ignoreRefusal(error) {
+	if ((await getReminderAccess()) === 'granted') throw error;
+}
+
 /** Sets the reminder to a wall time, "HH:mm". Call it again on each return to the foreground. */
-export const scheduleReminder = (clock) =>
-	inTurn(async () => {
-		await notifee.createChannel(CHANNEL);
-		// Reusing the ids replaces the old triggers. Cancelling them first is unsafe: on Android it
-		// resolves before it has finished, and can then delete the new ones.
-		for (const [slot, trigger] of triggersAt(clock).entries()) {
-			await notifee.createTriggerNotification({ ...NOTIFICATION, id: `reminder-${slot}` }, trigger);
-		}
-	});
+export const scheduleReminder = (clock) => inTurn(() => setTriggers(clock).catch(ignoreRefusal));
 
 export const cancelReminder = () => inTurn(() => notifee.cancelAllNotifications());
 

@@ -61,7 +61,16 @@ test('cancelling wins over a renewal that is still under way', async () => {
 	expect(scheduled()).toEqual([]);
 });
 
+test('renewing with notifications off is no failure, and works once they are on', async () => {
+	notifications.permission = 'refused';
+	await expect(scheduleReminder('20:00')).resolves.toBeUndefined();
+	notifications.permission = 'allowed';
+	await scheduleReminder('20:00');
+	expect(scheduled()).not.toEqual([]);
+});
+
 test('a failure is reported and does not block the next change', async () => {
+	notifications.permission = 'allowed';
 	jest.spyOn(notifications.scheduled, 'set').mockImplementationOnce(() => {
 		throw new Error('The database is full');
 	});

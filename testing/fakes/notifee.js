@@ -1,4 +1,6 @@
 // The native module of notifee 9. The library's own JavaScript, with its checks, runs on top.
+import { Platform } from 'react-native';
+
 const STATUS = { unasked: -1, refused: 0, allowed: 1 };
 
 const fresh = () => ({
@@ -42,6 +44,9 @@ export const NotifeeApiModule = {
 	isChannelBlocked: async (id) => notifications.channels.has(id) && notifications.isChannelBlocked,
 
 	async createTriggerNotification(notification, trigger) {
+		if (Platform.OS === 'ios' && notifications.permission === 'refused') {
+			throw new Error('Repository could not save notification. Source is not authorized.');
+		}
 		notifications.scheduled.set(notification.id, { notification, trigger });
 	},
 	async cancelAllNotifications() {
