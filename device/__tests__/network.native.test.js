@@ -1,4 +1,4 @@
-import { setConnected } from '@/testing/fakes/netInfo';
+import { setConnection } from '@/testing/fakes/netInfo';
 import { onOnlineChange } from '../network';
 
 test('follows the connection without sending any request', async () => {
@@ -8,17 +8,17 @@ test('follows the connection without sending any request', async () => {
 	await new Promise(setImmediate);
 	expect(listener).toHaveBeenLastCalledWith(true);
 
-	for (const [isConnected, isOnline] of [
-		[false, false],
-		[null, true],
-		[true, true],
+	for (const [type, isOnline] of [
+		['none', false],
+		['unknown', true],
+		['cellular', true],
 	]) {
-		setConnected(isConnected);
+		setConnection(type);
 		expect(listener).toHaveBeenLastCalledWith(isOnline);
 	}
 
 	unsubscribe();
-	setConnected(false);
+	setConnection('none');
 	expect(listener).toHaveBeenLastCalledWith(true);
 	expect(fetch).not.toHaveBeenCalled();
 });

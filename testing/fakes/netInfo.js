@@ -4,9 +4,8 @@ import { DeviceEventEmitter } from 'react-native';
 // Kept on the global object so that it outlives `jest.resetModules()`.
 const connection = (globalThis.fakeConnection ??= { type: 'wifi', isConnected: true });
 
-/** true, false, or null for unknown. */
-export function setConnected(isConnected) {
-	Object.assign(connection, { type: isConnected ? 'wifi' : 'none', isConnected });
+export function setConnection(type) {
+	Object.assign(connection, { type, isConnected: type !== 'none' && type !== 'unknown' });
 	DeviceEventEmitter.emit('netInfo.networkStatusDidChange', { ...connection });
 }
 
