@@ -8,6 +8,13 @@ import { pageRule, paperFor } from '@/lib/report/page/paper';
 
 export const PRINT_ACTION = { label: 'Share PDF', icon: 'share-outline' };
 
+// The first is from iOS and the others from Android. Any other failure is in drawing the page.
+const NOT_WRITTEN = [
+	'ERR_PDF_SAVING',
+	'ERR_PDF_WRITE',
+	'ERR_FILE_NOT_FOUND',
+	'ERR_UNEXPECTED_PRINT',
+];
 const NOTHING_FROM_OUTSIDE = "default-src 'none'; style-src 'unsafe-inline'";
 
 /** Gets ready to print a page, and returns the way to undo that. A phone has nothing to get ready. */
@@ -27,7 +34,7 @@ export async function printPage({ name, body }) {
 	// Without `textZoom`, Android would enlarge the page's text with the phone's.
 	const { uri } = await printToFileAsync({ html, width, height, margins, textZoom: 100 }).catch(
 		(error) => {
-			throw new WriteError(error);
+			throw NOT_WRITTEN.includes(error.code) ? new WriteError(error) : error;
 		},
 	);
 	await shareFileAt(uri, { name: `${name}.pdf`, mimeType: 'application/pdf' });
