@@ -1,9 +1,11 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
+import { LIMITS } from '@/constants/limits';
 import { DiaryError, WriteError } from '@/lib/errors';
 
 const CANCELLED = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
+const UNNAMED = 'Your file';
 
 /** On iOS the right to write to a picked folder ends when the app closes. */
 export const KEEPS_FOLDER_ACCESS = Platform.OS === 'android';
@@ -39,8 +41,22 @@ export async function shareFileAt(uri, { name, mimeType }) {
 	await shareAsync(file.uri, { mimeType, dialogTitle: name });
 }
 
-// Android puts the drive before the name, as in "primary:Backups".
-const plainName = ({ name }) => name.split(':').at(-1);
+// Android puts the drive before the name, as in "primary:Backups". A whole drive has nothing after it.
+const folderName = ({ name }) => name.split(':').findLast(Boolean);
+
+// `file.name` is the end of the address, which in Android's Downloads or a cloud drive is only an id.
+// The library gives the real name to a copy, and has no other way to tell it.
+async function nameOfCopy(file) {
+	if (file.size > LIMITS.backupMegabytes * 1_000_000) return UNNAMED;
+	const folder = new Directory(copies(), 'named');
+	folder.create({ idempotent: true, intermediates: true });
+	try {
+		await file.copy(folder);
+		return folder.list()[0].name;
+	} finally {
+		folder.delete();
+	}
+}
 
 function nullIfCancelled(cause) {
 	if (CANCELLED.includes(cause.code)) return null;
@@ -49,14 +65,14 @@ function nullIfCancelled(cause) {
 	});
 }
 
-/** Resolves to `{ name, size, bytes() }` with nothing read yet, or null on cancel. */
+/** Resolves to `{ name, size, bytes() }`, or null on cancel. */
 export async function pickFile() {
 	// No filter by type: apps that a backup passes through often label it as something else.
 	// Given an options object instead, the library would report any error as a cancel.
 	const file = await File.pickFileAsync(undefined, '*/*').catch(nullIfCancelled);
 	if (!file) return null;
 
-	const name = plainName(file);
+	const name = Platform.OS === 'ios' ? file.name : await nameOfCopy(file).catch(() => UNNAMED);
 	// iOS hands over a copy of its own making. Android hands over the user's file, which must stay.
 	if (Platform.OS === 'ios') await file.move(fileAmongCopies('picked'), { overwrite: true });
 	return { name, size: file.size, bytes: () => file.bytes() };
@@ -65,7 +81,7 @@ export async function pickFile() {
 /** Resolves to the `{ uri, name }` of a folder to save in, or null on cancel. */
 export async function pickFolder() {
 	const folder = await Directory.pickDirectoryAsync().catch(nullIfCancelled);
-	return folder && { uri: folder.uri, name: plainName(folder) };
+	return folder && { uri: folder.uri, name: folderName(folder) };
 }
 
 /** Removes a file that `saveTextFile` made. Resolves to whether it is gone. */

@@ -33,6 +33,17 @@ test('a picked file gives its size and its bytes, each time', async () => {
 	expect(Buffer.from(await file.bytes()).toString()).toBe('{"é":1}');
 });
 
+test('a file whose address is only an id has the name that the user knows', async () => {
+	phoneFiles.willPick = BACKUP;
+	expect(await pickFile()).toMatchObject({ name: 'backup.json' });
+
+	const download = 'content://downloads/document/msf:1000001234';
+	phoneFiles.files.set(download, Buffer.from('date,pain'));
+	phoneFiles.shownNames.set(download, 'migraines.csv');
+	phoneFiles.willPick = download;
+	expect(await pickFile()).toMatchObject({ name: 'migraines.csv' });
+});
+
 test.each([pickFile, pickFolder])(
 	'for %p a cancel gives null, and an error does not',
 	async (pick) => {
@@ -51,6 +62,8 @@ describe('saving in a folder', () => {
 
 	test('names the folder as the user knows it', async () => {
 		expect(await pickFolder()).toEqual({ uri: FOLDER, name: 'Backups' });
+		willPickFolder('content://tree/1A2B-3C4D:');
+		expect(await pickFolder()).toMatchObject({ name: '1A2B-3C4D' });
 	});
 
 	test('never replaces a file', async () => {

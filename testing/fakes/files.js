@@ -5,6 +5,8 @@ const fresh = () => ({
 	// A Buffer by file address.
 	files: new Map(),
 	folders: new Set(),
+	// The name that the user sees, by the address of a file that does not end in it.
+	shownNames: new Map(),
 	isFull: false,
 	// As a provider that reports success and keeps only part of a file.
 	cutsWritesShort: false,
@@ -22,6 +24,8 @@ export const resetPhoneFiles = () => Object.assign(phoneFiles, fresh());
 export const Paths = { cache: { uri: 'file:///cache' } };
 
 const join = (parts) => parts.map((part) => part.uri ?? part).join('/');
+
+const shownName = ({ uri, name }) => phoneFiles.shownNames.get(uri) ?? name;
 
 function put(uri, bytes) {
 	if (!phoneFiles.folders.has(uri.replace(/\/[^/]+$/, ''))) throw new Error('No such folder');
@@ -69,6 +73,9 @@ export class Directory extends Path {
 	get exists() {
 		return phoneFiles.folders.has(this.uri);
 	}
+	list() {
+		return namesIn(this.uri).map((name) => new File(this, name));
+	}
 	create({ idempotent } = {}) {
 		if (this.exists && !idempotent) throw new Error('The folder already exists');
 		phoneFiles.folders.add(this.uri);
@@ -86,7 +93,7 @@ export class File extends Path {
 	static async pickFileAsync(_initialUri, mimeType) {
 		if (!mimeType) throw new Error('Only the form that reports errors is faked');
 		const original = new File(picked());
-		const uri = Platform.OS === 'ios' ? `file:///tmp/Inbox/${original.name}` : original.uri;
+		const uri = Platform.OS === 'ios' ? `file:///tmp/Inbox/${shownName(original)}` : original.uri;
 		phoneFiles.files.set(uri, phoneFiles.files.get(original.uri));
 		return new File(uri);
 	}
@@ -107,6 +114,9 @@ export class File extends Path {
 	}
 	write(content) {
 		put(this.uri, Buffer.from(content));
+	}
+	async copy(folder) {
+		put(join([folder, shownName(this)]), phoneFiles.files.get(this.uri));
 	}
 	async move({ uri }, { overwrite } = {}) {
 		if (phoneFiles.files.has(uri) && !overwrite) throw new Error('The file already exists');
