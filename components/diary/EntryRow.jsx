@@ -60,7 +60,8 @@ export function EntryRow({ entry, episode, isContinuing, dayIntensity, isPreview
 				style={TABULAR}
 				className={uses24Hours ? 'min-w-[2.6rem]' : 'min-w-[4.1rem]'}
 			>
-				{startDay ? `${startDay}\n${time}` : time}
+				{startDay && `${startDay}\n`}
+				<Marked isClock>{time}</Marked>
 			</Text>
 			<View className="shrink grow basis-[10.6rem] flex-row items-center gap-2">
 				<RowIcon entry={entry} isContinuing={isContinuing} />

@@ -31,6 +31,14 @@ export function figureOf(entry) {
 	return isRealSymptom(entry) ? intensityText(entry.intensity) : null;
 }
 
+/** Every word that a row can show without its having been typed. Search relies on this. */
+export const ROW_WORDS = [
+	CATEGORIES.sleep.label,
+	CATEGORIES.note.label,
+	...Object.values(SLEEP_QUALITY_WORDS),
+	'Continuing at least this day h min AM PM',
+].join(' ');
+
 /** What a row says after its name, apart from its figure and its note. */
 export function rowDetails({ entry, episode, isContinuing, dayIntensity = null }, uses24Hours) {
 	if (isSleep(entry)) {

@@ -1,7 +1,7 @@
 import { unique } from '../collections.js';
 import { joinDetails } from './describe.js';
 import { episodesOf, minutesSince } from './episodes.js';
-import { highestPain, isRealSymptom } from './symptoms.js';
+import { highestPain, isRealSymptom, isSymptom } from './symptoms.js';
 
 /**
  * One line of a day's list.
@@ -36,26 +36,32 @@ export const joinPieces = (entries) => [
 	...entries.filter((entry) => !isRealSymptom(entry)),
 ];
 
+const plainRow = (entry) => ({ id: entry.id, entry });
+
 /**
  * What continues from earlier days, then the day's own entries in time order, with each episode once.
  * @param {import('./day.js').Day} day
  * @returns {Row[]}
  */
 export function rowsOfDay({ entries, continuing, episodes }) {
-	const idsHere = new Set([...continuing, ...entries].map(({ id }) => id));
-	const episodeRows = episodes.map((episode) => ({
-		id: episode.id,
-		entry: asOneEntry(episode),
-		episode,
-		isContinuing: !entries.some(({ id }) => id === episode.id),
-		dayIntensity: highestPain(episode.entries.filter(({ id }) => idsHere.has(id))),
-	}));
-	const rowOfPiece = new Map(
-		episodeRows.flatMap((row) => row.episode.entries.map(({ id }) => [id, row])),
-	);
-	const own = entries.flatMap((entry) => {
-		const row = rowOfPiece.get(entry.id) ?? { id: entry.id, entry };
-		return row.id === entry.id ? row : [];
-	});
-	return [...episodeRows.filter((row) => row.isContinuing), ...own];
+	if (episodes.length === 0) return entries.map(plainRow);
+	const idsHere = new Set([...continuing, ...entries.filter(isSymptom)].map(({ id }) => id));
+	const rowOfPiece = new Map();
+	const rows = [];
+	for (const episode of episodes) {
+		const row = {
+			id: episode.id,
+			entry: asOneEntry(episode),
+			episode,
+			isContinuing: !entries.some(({ id }) => id === episode.id),
+			dayIntensity: highestPain(episode.entries.filter(({ id }) => idsHere.has(id))),
+		};
+		for (const { id } of episode.entries) rowOfPiece.set(id, row);
+		if (row.isContinuing) rows.push(row);
+	}
+	for (const entry of entries) {
+		const row = rowOfPiece.get(entry.id) ?? plainRow(entry);
+		if (row.id === entry.id) rows.push(row);
+	}
+	return rows;
 }

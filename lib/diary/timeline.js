@@ -3,14 +3,14 @@ import { EARLIEST_DAY, LATEST_DAY } from '../../constants/time.js';
 import { shiftDay } from '../days.js';
 import { emptyDay } from './day.js';
 import { rowsOfDay } from './rows.js';
-import { rowMatcher } from './search.js';
+import { rowFilter } from './search.js';
 
 export const isFiltered = ({ categories, search }) => categories.length > 0 || search.trim() !== '';
 
 /** A function that gives a day the rows `shown` under a filter. */
 export function dayFilter(filter) {
-	const matches = rowMatcher(filter);
-	return (day) => ({ ...day, shown: rowsOfDay(day).filter(matches) });
+	const matching = rowFilter(filter);
+	return (day) => ({ ...day, shown: matching(rowsOfDay(day)) });
 }
 
 // What cannot be read might have matched, so a damaged day is never hidden.

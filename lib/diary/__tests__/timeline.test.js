@@ -1,6 +1,8 @@
 import { fieldsAt, sleepFields, stored } from '@/testing/entries';
-import { emptyDay } from '../day';
-import { excerptAround, markMatches, rowMatcher } from '../search';
+import { daysFrom, emptyDay } from '../day';
+import { figureOf, rowDetails, titleOf } from '../describe';
+import { rowsOfDay } from '../rows';
+import { excerptAround, markMatches, rowFilter } from '../search';
 import { highestPain } from '../symptoms';
 import {
 	addedIndex,
@@ -14,8 +16,8 @@ import {
 
 const entry = (category, values) => fieldsAt('2027-01-05T09:00', category, values);
 const pain = (intensity) => entry('symptom', { name: 'Pain', intensity });
-const finds = (search, candidate, categories = []) =>
-	rowMatcher({ search, categories, uses24Hours: true })({ entry: candidate });
+const finds = (search, candidate, categories = [], uses24Hours = true) =>
+	rowFilter({ search, categories, uses24Hours })([{ entry: candidate }]).length > 0;
 
 test.each([
 	[[3, 7], 7],
@@ -63,7 +65,40 @@ describe('search', () => {
 		expect(finds(search, candidate)).toBe(true),
 	);
 
+	test('every word that a row shows finds it', () => {
+		const entries = [
+			entry('symptom', { name: 'Pain', intensity: 8, durationMin: 900, bodyArea: 'Head' }),
+			fieldsAt('2027-01-06T00:00', 'symptom', { name: 'Pain', intensity: 3, durationMin: 90 }),
+			fieldsAt('2027-01-06T01:30', 'symptom', { name: 'Pain', intensity: 2 }),
+			sleepFields('2027-01-04T23:00', '2027-01-05T06:30', { sleepQuality: 2 }),
+			entry('note'),
+		].map(stored);
+		const rows = daysFrom({ entries }).flatMap(rowsOfDay);
+		expect(rowDetails(rows.at(-1))).toHaveLength(4);
+		for (const row of rows) {
+			const search = [titleOf(row.entry), figureOf(row.entry), ...rowDetails(row, false)].join(' ');
+			expect(rowFilter({ search, categories: [], uses24Hours: false })(rows)).toContain(row);
+		}
+	});
+
 	test.each([
+		['08:30', true, ['08:30']],
+		['8:30 tea', true, ['08:30']],
+		['18:', true, ['18:30']],
+		['0:08', true, ['00:08']],
+		['8:30', false, ['08:30', '20:30']],
+		['8:30pm', false, ['20:30']],
+		['tea 8 AM', false, ['08:30']],
+		['30', true, []],
+		['am', false, []],
+	])('%j, where a 24-hour clock is %s, finds the rows at %j', (search, uses24Hours, expected) => {
+		const teaAt = (clock) => fieldsAt(`2027-01-05T${clock}`, 'drink', { name: 'Tea' });
+		const isFound = (clock) => finds(search, teaAt(clock), [], uses24Hours);
+		expect(['00:08', '08:30', '18:30', '20:30'].filter(isFound)).toEqual(expected);
+	});
+
+	test.each([
+		['8:30 PM', '8pm', '[8:30 PM]'],
 		['Café au lait', 'LAIT cafe', '[Café] au [lait]'],
 		['Cafe\u0301s', 'cafe', '[Cafe\u0301]s'],
 		['Große Mufﬁns, 50 µg', 'muffin 50ug', 'Große [Mufﬁn]s, [50 µg]'],
