@@ -14,7 +14,9 @@ function errorAgainst(formatter, time) {
 	const text = formatter.format(time);
 	const [hours, minutes] = text.match(/\d+/g);
 	const weekday = WEEKDAYS.findIndex((name) => text.includes(name));
-	const shown = weekday * DAY + (hours % 24) * HOUR + minutes * MINUTE;
+	// An iPhone's own 12-hour setting can overrule `hour12`.
+	const hour = /[AP]M/i.test(text) ? (hours % 12) + (/PM/i.test(text) ? 12 : 0) : hours % 24;
+	const shown = weekday * DAY + hour * HOUR + minutes * MINUTE;
 	const gap = shown - Math.floor(time / MINUTE) * MINUTE - dateOffset(new Date(time));
 	return gap - Math.round(gap / WEEK) * WEEK;
 }

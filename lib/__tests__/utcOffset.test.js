@@ -51,6 +51,19 @@ describe.each([
 	});
 });
 
+test('times are right when the phone forces AM and PM on Intl', () => {
+	const { clockOf, dayOf } = launchIn('Europe/London');
+	const { DateTimeFormat } = Intl;
+	jest
+		.spyOn(Intl, 'DateTimeFormat')
+		.mockImplementation((locale, style) => new DateTimeFormat(locale, { ...style, hour12: true }));
+	expect([dayOf('2027-01-05T20:00Z'), clockOf('2027-01-05T20:00Z')]).toEqual([
+		'2027-01-05',
+		'20:00',
+	]);
+	expect(launchIn('America/New_York').clockOf('2027-01-05T20:00Z')).toBe('15:00');
+});
+
 test('Intl is asked about each week, not about each entry', () => {
 	const { dayOf } = launchIn('Europe/Berlin');
 	const asked = jest.spyOn(Intl.DateTimeFormat.prototype, 'format', 'get');
