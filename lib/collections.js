@@ -1,11 +1,13 @@
+export function addToGroup(groups, key, item) {
+	const group = groups.get(key);
+	if (group) group.push(item);
+	else groups.set(key, [item]);
+}
+
 /** A Map from each key to the items that have it, in the order first seen. */
 export function groupBy(items, keyOf) {
 	const groups = new Map();
-	for (const item of items) {
-		const key = keyOf(item);
-		if (groups.has(key)) groups.get(key).push(item);
-		else groups.set(key, [item]);
-	}
+	for (const item of items) addToGroup(groups, keyOf(item), item);
 	return groups;
 }
 

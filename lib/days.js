@@ -7,21 +7,40 @@ export { offsetAt };
 
 const twoDigits = (number) => (number < 10 ? `0${number}` : `${number}`);
 
-export const toIso = (instant) => new Date(instant).toISOString();
+const timeOf = (instant) => (typeof instant === 'number' ? instant : new Date(instant).getTime());
 
-export const utcDayOf = (instant) => toIso(instant).slice(0, 10);
+// These run for every entry of a search, an import or an export, where `toISOString` and date-fns'
+// `format` are too slow.
+const dayTexts = new Map();
+
+export function utcDayOf(instant) {
+	const number = Math.floor(timeOf(instant) / DAY);
+	if (!dayTexts.has(number)) {
+		const date = new Date(number * DAY);
+		const year = String(date.getUTCFullYear()).padStart(4, '0');
+		dayTexts.set(
+			number,
+			[year, twoDigits(date.getUTCMonth() + 1), twoDigits(date.getUTCDate())].join('-'),
+		);
+	}
+	return dayTexts.get(number);
+}
+
+export function toIso(instant) {
+	const time = timeOf(instant);
+	const isWholeMinute = time >= 0 && time % MINUTE === 0;
+	return isWholeMinute
+		? `${utcDayOf(time)}T${clockOfMinute((time % DAY) / MINUTE)}:00.000Z`
+		: new Date(time).toISOString();
+}
 
 /** An instant moved by its offset, so that its UTC fields are what the device's clocks showed. */
 export function wallTime(instant) {
-	const time = new Date(instant).getTime();
+	const time = timeOf(instant);
 	return time + offsetAt(time);
 }
 
-// These run for every entry of a search or export, where date-fns' `format` is too slow.
-export function dayOf(instant) {
-	const date = new Date(wallTime(instant));
-	return `${date.getUTCFullYear()}-${twoDigits(date.getUTCMonth() + 1)}-${twoDigits(date.getUTCDate())}`;
-}
+export const dayOf = (instant) => utcDayOf(wallTime(instant));
 
 export function minuteOfDay(instant) {
 	const wall = wallTime(instant);
@@ -39,7 +58,7 @@ export function minutesApart(minuteA, minuteB) {
 	return Math.min(gap, DAY / MINUTE - gap);
 }
 
-export const wholeMinute = (instant) => Math.floor(+new Date(instant) / MINUTE) * MINUTE;
+export const wholeMinute = (instant) => Math.floor(timeOf(instant) / MINUTE) * MINUTE;
 
 export const shiftDay = (day, count) => utcDayOf(Date.parse(day) + count * DAY);
 
@@ -54,7 +73,6 @@ export const isDay = (text) =>
 	/^\d{4}-\d\d-\d\d$/.test(text) &&
 	text >= EARLIEST_DAY &&
 	text <= LATEST_DAY &&
-	!isNaN(Date.parse(text)) &&
 	utcDayOf(text) === text;
 
 /** How far the clocks went forward (positive) or back between two instants, in milliseconds. */

@@ -1,5 +1,30 @@
-/** Lets input and drawing in between the slices of a long job. */
-export const yieldToScreen = () => new Promise((resolve) => setTimeout(resolve, 0));
+// Well under the 50 ms at which a tap feels held up, also on a slower device.
+const LONGEST_TURN_MS = 16;
+const ITEMS_PER_LOOK = 64;
+
+let turnBegan = 0;
+
+/** Lets input and drawing in between the slices of a long job. A browser's timer would idle for 4 ms. */
+export async function yieldToScreen() {
+	await (globalThis.scheduler?.postTask(() => {}) ??
+		new Promise((resolve) => setTimeout(resolve, 0)));
+	turnBegan = performance.now();
+}
+
+/** Calls `visit(item, index)` over an iterable, and yields whenever it has had a long enough turn. */
+export async function forEachPaced(items, visit) {
+	const iterator = items[Symbol.iterator]();
+	let index = 0;
+	function takeTurn() {
+		for (let next = iterator.next(); !next.done; next = iterator.next()) {
+			visit(next.value, index++);
+			if (index % ITEMS_PER_LOOK === 0 && performance.now() - turnBegan > LONGEST_TURN_MS)
+				return true;
+		}
+		return false;
+	}
+	while (takeTurn()) await yieldToScreen();
+}
 
 /** Runs `work(slice, offset)` over `items`, `size` at a time, and reports progress from 0 to 1. */
 export async function inSlices(items, size, work, onProgress) {

@@ -1,6 +1,7 @@
 // The importer's way into the store.
 import { groupBy, sum } from '@/lib/collections';
 import { shiftDay, toIso } from '@/lib/days';
+import { idWithOrigin } from '@/lib/files/import/origins';
 import { planImport } from '@/lib/files/import/plan';
 import { openSheet } from '@/lib/files/import/sheet';
 import { inSlices } from '@/lib/slices';
@@ -78,7 +79,12 @@ export async function openImport(file) {
 		const { entries, steps } = planned.additions;
 		const now = toIso(Date.now());
 		const toEntry = (fields) =>
-			entrySchema.parse({ id: newId(), ...fields, createdAt: now, updatedAt: now });
+			entrySchema.parse({
+				id: idWithOrigin(newId(), fields.origin),
+				...fields,
+				createdAt: now,
+				updatedAt: now,
+			});
 		const toSteps = (day) => dailyStepsSchema.parse({ ...day, source: 'manual', syncedAt: null });
 
 		let doneCount = 0;

@@ -3,6 +3,7 @@ import { BEARABLE, longSheet, pickedFile } from '@/testing/csvFiles';
 import { simulateDiary } from '@/testing/diary';
 import { fieldsAt, sleepFields } from '@/testing/entries';
 import { emptyStore, readDiary, restoreRows, saveEntries } from '@/testing/storedDiary';
+import { setZone } from '@/testing/zone';
 import { buildCsv } from '../csvExport';
 import { openImport } from '../csvImport';
 import { eraseDiary } from '../erase';
@@ -21,6 +22,7 @@ const exported = async () =>
 	(await buildCsv({ categories: [...CATEGORY_KEYS, 'steps'] }, ignore)).file.text;
 
 beforeEach(emptyStore);
+beforeEach(() => setZone('Europe/Berlin'));
 
 describe('our own CSV', () => {
 	beforeEach(async () => {
@@ -77,6 +79,42 @@ test('our own CSV is known after a spreadsheet has saved it again', async () => 
 	);
 	expect(file.addedCount()).toBe(1);
 	expect((await readDiary()).dailySteps).toMatchObject([{ date: '2026-03-15', count: 7200 }]);
+});
+
+describe('our own CSV from another zone', () => {
+	const doses = (...times) =>
+		times.map((time) => fieldsAt(time, 'medication', { name: 'Aspirin' }));
+
+	test.each(['America/New_York', 'Asia/Kathmandu', 'Australia/Sydney', 'Africa/Lagos'])(
+		'adds nothing to the diary that wrote it, now in %s',
+		async (zone) => {
+			for (const day of ['2026-01-14', '2026-07-14']) {
+				await saveEntries([
+					...doses(`${day}T08:00`, `${day}T14:00`, `${day}T20:00`),
+					fieldsAt(`${day}T23:41:09`, 'food', { name: 'Figs' }),
+					sleepFields(`${day}T00:10`, `${day}T07:00`),
+				]);
+			}
+			const text = await exported();
+			setZone(zone);
+			expect((await imported(`${text}\n2026-07-20,09:00,food,Rice`)).addedCount()).toBe(1);
+		},
+	);
+
+	test('is not what evening doses are, beside the same ones in the morning', async () => {
+		const at = (clock) => doses(...[11, 12, 13, 14].map((date) => `2026-03-${date}T${clock}`));
+		await saveEntries(at('20:00'));
+		const text = await exported();
+		await emptyStore();
+		await saveEntries(at('08:00'));
+		expect((await imported(text)).addedCount()).toBe(4);
+	});
+});
+
+test('a file that was imported in one zone adds nothing in another', async () => {
+	await imported(BEARABLE);
+	setZone('Asia/Tokyo');
+	expect((await imported(BEARABLE)).addedCount()).toBe(0);
 });
 
 test('Undo removes what was added, and nothing that was here or came since', async () => {

@@ -1,82 +1,106 @@
 // Tells which of a file's entries the diary has already.
-import { DAY, MINUTE } from '../../../constants/time.js';
-import { groupBy } from '../../collections.js';
-import { wallTime } from '../../days.js';
-import { nameKey } from '../../diary/names.js';
+import { DAY } from '../../../constants/time.js';
+import { addToGroup, groupBy } from '../../collections.js';
+import { timeSpanOf } from '../../diary/episodes.js';
 import { isSleep, spanOf } from '../../diary/sleep.js';
-import { withoutFormulaGuard } from '../csv.js';
+import { forEachPaced } from '../../slices.js';
+import { isAlike, isIdentical, minuteOf, MOST_COMPARED } from './likeness.js';
+import { originOf } from './origins.js';
+import { zoneShifts } from './zoneShifts.js';
 
-// By the wall clock and to the minute, which is all that our own file says.
-const minuteOf = (entry) => Math.floor(wallTime(entry.occurredAt) / MINUTE);
-
-const folded = (text) => nameKey(withoutFormulaGuard(text ?? ''));
-const isSameText = (a, b) => a === b || folded(a) === folded(b);
-
-// The category is left aside, so that a name given another one last time is still known.
-const isSameEvent = (a, b) =>
-	a.intensity === b.intensity &&
-	a.durationMin === b.durationMin &&
-	isSleep(a) === isSleep(b) &&
-	isSameText(a.name, b.name) &&
-	isSameText(a.amount, b.amount) &&
-	isSameText(a.bodyArea, b.bodyArea);
-
-/** Whether one note is the other with more written in it since. */
-function isNoteExtended(a, b) {
-	const [one, other] = [folded(a.note), folded(b.note)];
-	return one.includes(other) || other.includes(one);
-}
-
-const isIdentical = (a, b) =>
-	a.name === b.name && a.note === b.note && a.category === b.category && isSameEvent(a, b);
+/**
+ * One way to tell that an entry of the file is a stored one: they have the same key and they `match`.
+ * @typedef {{ keyOf: Function, storedKeyOf?: Function, match: Function }} Pairing
+ */
 
 const fullKey = (entry) =>
 	`${entry.occurredAt}|${entry.category}|${entry.name}|${entry.amount}|${entry.intensity}|${entry.durationMin}|${entry.bodyArea}|${entry.note}`;
 
-// A file of nothing but one minute must not take quadratic time.
-const MOST_COMPARED = 100;
+const BY_ORIGIN = [(a, b) => a.occurredAt === b.occurredAt, () => true].map((match) => ({
+	keyOf: ({ origin }) => origin,
+	storedKeyOf: originOf,
+	match,
+}));
 
 // The closest likeness comes first. A full key is slow to make, so it is only for crowded instants.
-const PAIRINGS = [
-	[({ occurredAt }) => occurredAt, isIdentical],
-	[fullKey, isIdentical],
-	[minuteOf, (a, b) => isSameEvent(a, b) && isNoteExtended(a, b)],
+const BY_LIKENESS = [
+	{ keyOf: minuteOf, match: isIdentical },
+	{ keyOf: fullKey, match: isIdentical },
+	{ keyOf: minuteOf, match: isAlike },
 ];
 
-/** Takes out of `rivals` one that `matches` an entry, and says whether there was one. */
-function takeMatch(rivals = [], entry, matches) {
+const byShift = (minutes) => ({
+	keyOf: (entry) => minuteOf(entry) + minutes,
+	storedKeyOf: minuteOf,
+	match: isIdentical,
+});
+
+/** Takes out of `rivals` one that matches an entry, and says whether there was one. */
+function takeMatch(rivals = [], entry, match) {
 	for (let at = 0; at < Math.min(rivals.length, MOST_COMPARED); at++) {
-		if (!matches(rivals[at], entry)) continue;
+		if (!match(rivals[at], entry)) continue;
 		rivals.splice(at, 1);
 		return true;
 	}
 	return false;
 }
 
-/** Pairs each stored entry with at most one from the file, so that two equal rows stay two. */
-function unpaired(entries, stored) {
-	for (const [keyOf, matches] of PAIRINGS) {
-		if (entries.length === 0 || stored.length === 0) break;
-		const groups = groupBy(stored, keyOf);
-		entries = entries.filter((entry) => !takeMatch(groups.get(keyOf(entry)), entry, matches));
-		stored = [...groups.values()].flat();
-	}
-	return entries;
+/**
+ * What is left of both lists once they are paired one to one, so that two equal rows stay two.
+ * @param {Pairing[]} pairings
+ */
+async function unpaired({ entries, stored }, [pairing, ...others]) {
+	if (!pairing || entries.length === 0 || stored.length === 0) return { entries, stored };
+	const { keyOf, storedKeyOf = keyOf, match } = pairing;
+	const groups = new Map();
+	const left = { entries: [], stored: [] };
+	await forEachPaced(stored, (entry) => addToGroup(groups, storedKeyOf(entry), entry));
+	await forEachPaced(entries, (entry) => {
+		if (!takeMatch(groups.get(keyOf(entry)), entry, match)) left.entries.push(entry);
+	});
+	if (left.entries.length === entries.length) return unpaired({ entries, stored }, others);
+	for (const group of groups.values()) for (const entry of group) left.stored.push(entry);
+	return unpaired(left, others);
 }
 
 /** A sleep that lies mostly inside a stored one is the same night, typed or from another app. */
-function withoutCoveredSleeps(entries, stored) {
+function coveredSleepTest(stored) {
 	const dayNumber = ({ end }) => Math.floor(end / DAY);
 	const storedByDay = groupBy(stored.filter(isSleep).map(spanOf), dayNumber);
-	return entries.filter((entry) => {
-		if (!isSleep(entry)) return true;
-		const span = spanOf(entry);
+	return (sleep) => {
+		const span = spanOf(sleep);
 		const covers = ({ start, end }) =>
 			Math.min(end, span.end) - Math.max(start, span.start) > (span.end - span.start) / 2;
-		return ![-1, 0, 1].some((shift) => storedByDay.get(dayNumber(span) + shift)?.some(covers));
-	});
+		return [-1, 0, 1].some((shift) => storedByDay.get(dayNumber(span) + shift)?.some(covers));
+	};
 }
 
-/** @returns {Set} Those of `entries` that are not among the `stored` ones. */
-export const notYetHere = (entries, stored) =>
-	new Set(withoutCoveredSleeps(unpaired(entries, stored), stored));
+/** Another zone's midnights can cut a long attack into one piece more than was stored of it. */
+function sparePieceTest(stored) {
+	const piecesByOrigin = groupBy(
+		stored.filter(({ durationMin }) => durationMin),
+		originOf,
+	);
+	return (piece) => {
+		const spans = piecesByOrigin.get(piece.origin)?.map(timeSpanOf) ?? [];
+		const { end } = timeSpanOf(piece);
+		return spans.some((span) => span.end >= end) && spans.some(({ start }) => start < end - DAY);
+	};
+}
+
+/** @returns {Promise<Set>} Those of an app's `entries` that are not among the `stored` ones. */
+export async function notYetHere(entries, stored, app) {
+	const unknown = await unpaired({ entries, stored }, BY_ORIGIN);
+	const shifts = app.isExact ? await zoneShifts(unknown.entries, unknown.stored) : [];
+	const left = await unpaired(unknown, [...shifts.map(byShift), ...BY_LIKENESS]);
+
+	const [isCoveredSleep, isSparePiece] = [coveredSleepTest(stored), sparePieceTest(stored)];
+	const missing = new Set();
+	await forEachPaced(left.entries, (entry) => {
+		const isHere = isSleep(entry)
+			? isCoveredSleep(entry)
+			: entry.durationMin && isSparePiece(entry);
+		if (!isHere) missing.add(entry);
+	});
+	return missing;
+}

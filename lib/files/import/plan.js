@@ -1,9 +1,10 @@
 // What importing a sheet would do: the preview shows it, and the import carries it out.
 import { STEPS } from '../../../constants/categories.js';
+import { addToGroup } from '../../collections.js';
 import { dayOf } from '../../days.js';
 import { daysFrom } from '../../diary/day.js';
 import { isFineDayMark } from '../../diary/symptoms.js';
-import { yieldToScreen } from '../../slices.js';
+import { forEachPaced, yieldToScreen } from '../../slices.js';
 import { notYetHere } from './alreadyHere.js';
 import { readSheet } from './readSheet.js';
 import { symptomDays } from './wholeDays.js';
@@ -22,37 +23,39 @@ const PREVIEWED_ROWS = 100;
 
 const byText = (field) => (a, b) => (a[field] < b[field] ? -1 : Number(a[field] > b[field]));
 
-/** The first and last day that entries and step counts are on, or null when there are none. */
-function rangeOf(entries, days) {
-	const ends = (texts) =>
-		texts.length
-			? [texts.reduce((a, b) => (b < a ? b : a)), texts.reduce((a, b) => (b > a ? b : a))]
-			: [];
-	const [from, to] = ends([
-		...ends(entries.map(({ occurredAt }) => occurredAt)).map((time) => dayOf(time)),
-		...ends(days),
-	]);
-	return from ? { from, to } : null;
+/** Sorts a day at a time, since one sort of a long file would hold up the screen. */
+async function oldestFirst(entries) {
+	const [byDay, sorted] = [new Map(), []];
+	await forEachPaced(entries, (entry) => addToGroup(byDay, entry.occurredAt.slice(0, 10), entry));
+	await forEachPaced([...byDay.keys()].sort(), (day) => {
+		for (const entry of byDay.get(day).sort(byText('occurredAt'))) sorted.push(entry);
+	});
+	return sorted;
 }
 
-/** @returns {Additions} */
-function additionsOf(readings, fileEntries, diary) {
-	const missing = notYetHere(fileEntries, diary.entries);
+function rangeOf(days) {
+	const sorted = [...days].sort();
+	return sorted.length ? { from: sorted[0], to: sorted.at(-1) } : null;
+}
+
+/** @returns {Promise<Additions>} */
+async function additionsOf(readings, missing, diary) {
 	const countedDays = new Set(diary.dailySteps.map(({ date }) => date));
 	const stored = readings.some(({ fineMark }) => fineMark) ? diary.entries : [];
-	const [ratedDays, fineDays] = [stored, stored.filter(isFineDayMark)].map(symptomDays);
+	const ratedDays = await symptomDays(stored);
+	const fineDays = await symptomDays(stored.filter(isFineDayMark));
+	const freshSteps = new Map();
 
 	const additions = {
 		entries: [],
-		steps: [],
 		rows: { added: 0, here: 0, empty: 0 },
 		leftOut: [],
 		hasLongAttack: false,
 	};
-	for (const { source, problem, day, entries, steps, fineMark, partOf } of readings) {
+	await forEachPaced(readings, ({ source, problem, day, entries, steps, fineMark, partOf }) => {
 		if (problem) {
 			additions.leftOut.push({ line: source.line, cells: source.cells, reason: problem });
-			continue;
+			return;
 		}
 		// "No symptoms" is not said twice, nor of a day on which the diary has one.
 		const markedDay = fineMark && dayOf(fineMark.occurredAt);
@@ -66,26 +69,29 @@ function additionsOf(readings, fileEntries, diary) {
 		additions.hasLongAttack ||= fresh.some(
 			(entry) => entry.durationMin && entry.occurredAt !== own[0].occurredAt,
 		);
-		if (hasFreshSteps) additions.steps.push({ date: day, count: steps });
+		if (hasFreshSteps) freshSteps.set(day, { date: day, count: steps });
 
 		if (fresh.length || hasFreshSteps || (partOf && missing.has(partOf))) additions.rows.added++;
 		else if (own.length || steps !== undefined || partOf) additions.rows.here++;
 		else additions.rows.empty++;
-	}
-	additions.entries.sort(byText('occurredAt'));
-	additions.steps.sort(byText('date'));
-	return additions;
+	});
+	return {
+		...additions,
+		entries: await oldestFirst(additions.entries),
+		steps: [...freshSteps.values()].sort(byText('date')),
+	};
 }
 
 function summaryOf({ entries, steps }) {
 	const counts = { [STEPS.key]: steps.length };
 	for (const { category } of entries) counts[category] = (counts[category] ?? 0) + 1;
+	const ends = entries.length ? [entries[0], entries.at(-1)] : [];
 	return {
 		counts,
-		range: rangeOf(
-			entries,
-			steps.map(({ date }) => date),
-		),
+		range: rangeOf([
+			...ends.map(({ occurredAt }) => dayOf(occurredAt)),
+			...steps.map(({ date }) => date),
+		]),
 		firstDays: daysFrom({
 			entries: entries
 				.slice(0, PREVIEWED_ROWS)
@@ -105,11 +111,18 @@ export async function planImport({ sheet, choices, now, readDiary, onProgress })
 	const findings = { ...read, appName: sheet.app.name };
 	if (!readings) return { ...findings, additions: null };
 
-	const entries = readings.flatMap((reading) => reading.entries);
-	const stepDays = readings.filter(({ steps }) => steps !== undefined).map(({ day }) => day);
-	const range = rangeOf(entries, stepDays);
+	const [entries, days] = [[], new Set()];
+	await forEachPaced(readings, (reading) => {
+		if (reading.steps !== undefined) days.add(reading.day);
+		for (const entry of reading.entries) {
+			entries.push(entry);
+			days.add(entry.occurredAt.slice(0, 10));
+		}
+	});
+	const range = rangeOf(days);
 	const diary = range ? await readDiary(range) : { entries: [], dailySteps: [] };
+	const missing = await notYetHere(entries, diary.entries, sheet.app);
+	const additions = await additionsOf(readings, missing, diary);
 	await yieldToScreen();
-	const additions = additionsOf(readings, entries, diary);
 	return { ...findings, additions: { ...additions, ...summaryOf(additions) } };
 }

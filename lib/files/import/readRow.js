@@ -18,6 +18,7 @@ import { categoryOf } from './vocabulary.js';
  * @typedef {object} Reading
  * @property {string} day
  * @property {number} instant
+ * @property {boolean} isTimed
  * @property {object[]} entries Their fields
  * @property {number} [steps]
  * @property {boolean} isFine Whether it rates a symptom 0
@@ -134,5 +135,6 @@ export function readRow(written, start, context) {
 		refuseFuture(values.occurredAt + reach, values.start ?? start, context);
 		entries.push(...fittedEntries(values));
 	}
-	return { day: start.day, instant: start.instant, entries, steps, isFine, loneQuality };
+	const { day, instant, isTimed } = start;
+	return { day, instant, isTimed, entries, steps, isFine, loneQuality };
 }

@@ -1,14 +1,15 @@
 // Reads every row of a sheet under the person's choices.
 import { CATEGORIES } from '../../../constants/categories.js';
 import { LIMITS } from '../../../constants/limits.js';
-import { sum, unique } from '../../collections.js';
+import { sum } from '../../collections.js';
 import { dayOf } from '../../days.js';
 import { nameKey } from '../../diary/names.js';
 import { DiaryError } from '../../errors.js';
-import { inSlices } from '../../slices.js';
+import { forEachPaced, yieldToScreen } from '../../slices.js';
 import { formatCount } from '../../words.js';
 import { ratingIn } from './cells.js';
 import { settleDateOrder } from './dateOrder.js';
+import { markOrigins, rowChecksummer } from './origins.js';
 import { readRow } from './readRow.js';
 import { recordReader } from './records.js';
 import { likelySeverityTop, tableFacts } from './tableFacts.js';
@@ -26,7 +27,7 @@ import { settleDays } from './wholeDays.js';
  * @property {string} [defaultName] For symptoms that the file does not name
  */
 
-const ROWS_PER_SLICE = 2500;
+const ROWS_PER_REPORT = 500;
 const LONGEST_CELL = 100_000;
 
 /** Names and categories repeat all through a file, so each is worked out once. */
@@ -118,26 +119,32 @@ export async function readSheet({ app, tables: found }, choices, now, onProgress
 	const chosen = (column) => ({ ...column, role: choices.roles?.[column.id] ?? column.role });
 	const tables = found.map(({ rows, columns }) => ({ rows, columns: columns.map(chosen) }));
 	const columns = tables.flatMap((table) => table.columns);
+	await yieldToScreen();
 	const { order = choices.dateOrder, question: dateQuestion } = settleDateOrder(tables);
 	if (dateQuestion && !order) return { columns, dateQuestion, readings: null };
 
 	const { seen, ...applied } = applying(choices, app, columns);
 	const readings = [];
 	const rowCount = sum(tables.map(({ rows }) => rows.length));
-	for (const table of tables) {
+	const ignored = new Set();
+	for (const [index, table] of tables.entries()) {
 		const read = rowReader(table, { ...applied, app, order, now, today: dayOf(now) });
-		await inSlices(table.rows, ROWS_PER_SLICE, (rows) => {
-			readings.push(...rows.map(read));
-			onProgress?.(readings.length / rowCount);
+		const checksumOf = rowChecksummer(found[index].columns, app);
+		await forEachPaced(table.rows, (row) => {
+			const reading = read(row);
+			reading.checksum = checksumOf(row.cells);
+			if (reading.ignored) ignored.add(reading.ignored);
+			if (readings.push(reading) % ROWS_PER_REPORT === 0) onProgress?.(readings.length / rowCount);
 		});
 	}
-	settleDays(readings);
+	await settleDays(readings);
+	await forEachPaced(readings, markOrigins);
 	return {
 		...seen,
 		columns,
 		dateQuestion,
 		readings,
 		names: [...seen.names.values()].sort((a, b) => b.count - a.count),
-		ignored: unique(readings.map(({ ignored }) => ignored)).filter(Boolean),
+		ignored: [...ignored],
 	};
 }

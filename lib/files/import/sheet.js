@@ -64,7 +64,7 @@ const isOnItsSide = ({ columns }) =>
  * @returns {Promise<Sheet>}
  */
 export async function openSheet(file) {
-	const found = findTables(await textOf(file));
+	const found = await findTables(await textOf(file));
 	await yieldToScreen();
 	let columnCount = 0;
 	const tables = found.map((table, index) => {

@@ -1,7 +1,7 @@
 // Finds the tables in a file's text, among titles, comments and empty rows.
 import Papa from 'papaparse';
-import { sum } from '../../collections.js';
 import { DiaryError } from '../../errors.js';
+import { forEachPaced } from '../../slices.js';
 import { formatCount } from '../../words.js';
 import { wordsOf } from './cells.js';
 import { momentIn } from './moments.js';
@@ -18,6 +18,7 @@ const SEPARATORS = [',', ';', '\t', '|'];
 // More than this would not fit in a phone's memory.
 const MOST_ROWS = 500_000;
 const SAMPLE_LENGTH = 30_000;
+const ROWS_PER_PARSE = 2000;
 const LONGEST_PREAMBLE = 10;
 const COMMENT = /^#+ \S/;
 
@@ -25,22 +26,36 @@ const COMMENT = /^#+ \S/;
  * papaparse takes one kind of line end, misses a quote that follows a space, and lets a stray quote
  * swallow the rows below it. This leaves it none of those.
  */
-function wellFormed(text, separator) {
+async function wellFormed(text, separator) {
 	const edge = `${separator}\\r\\n`;
 	const quoted = `("[^"]*(?:""[^"]*)*") *(?=[${edge}]|$)`;
 	const pattern = new RegExp(
 		`(^|\\r\\r?\\n|[${edge}]) *(?:${quoted}|("[^${edge}]*))|\\r\\r?\\n|\\r`,
 		'g',
 	);
-	return text.replace(pattern, (_, before = '\n', cell = '', stray) => {
+	const parts = [];
+	let end = 0;
+	await forEachPaced(text.matchAll(pattern), (match) => {
+		const { 0: whole, 1: before = '\n', 2: cell = '', 3: stray, index } = match;
 		const mended = stray ? `"${stray.replaceAll('"', '""')}"` : cell;
-		return (before[0] === '\r' ? '\n' : before) + mended;
+		parts.push(text.slice(end, index), (before[0] === '\r' ? '\n' : before) + mended);
+		end = index + whole.length;
 	});
+	parts.push(text.slice(end));
+	return parts.join('');
 }
 
-const cellsOf = (text, delimiter) =>
-	Papa.parse(wellFormed(text, delimiter), { delimiter, newline: '\n', preview: MOST_ROWS + 1 })
-		.data;
+function* parsedRows(text, delimiter) {
+	// Its fast mode would split the whole of the rest each time.
+	const options = { delimiter, newline: '\n', preview: ROWS_PER_PARSE, fastMode: false };
+	for (let rest = text; rest;) {
+		const { data, meta } = Papa.parse(rest, options);
+		yield* data;
+		rest = meta.truncated && rest.slice(meta.cursor);
+	}
+}
+
+const cellsOf = async (text, separator) => parsedRows(await wellFormed(text, separator), separator);
 
 const hasDate = (cells) => cells.some((cell) => momentIn(cell)?.date);
 const mentionsDate = (cells) => cells.some((cell) => HEADINGS.when.test(wordsOf(cell)));
@@ -54,31 +69,36 @@ function best(items, score) {
 }
 
 // papaparse's own guess is misled by title rows and by lists inside cells.
-const separatorOf = (text) =>
-	best(SEPARATORS, (separator) => {
-		const rows = cellsOf(text.slice(0, SAMPLE_LENGTH), separator);
-		return sum(rows.map((cells) => (cells.length > 1) + 2 * hasDate(cells)));
-	});
-
-/** @returns {SourceRow[]} */
-function rowsOf(text) {
-	const all = cellsOf(text, separatorOf(text));
-	if (all.length > MOST_ROWS) {
-		throw new DiaryError(
-			`This file has more than ${formatCount(MOST_ROWS)} rows. Save it as several smaller files.`,
-		);
+async function separatorOf(text) {
+	const scores = {};
+	for (const separator of SEPARATORS) {
+		scores[separator] = 0;
+		await forEachPaced(await cellsOf(text.slice(0, SAMPLE_LENGTH), separator), (cells) => {
+			scores[separator] += (cells.length > 1) + 2 * hasDate(cells);
+		});
 	}
+	return best(SEPARATORS, (separator) => scores[separator]);
+}
+
+/** @returns {Promise<SourceRow[]>} */
+async function rowsOf(text) {
 	const rows = [];
 	let [line, followsGap] = [1, false];
-	for (const written of all) {
-		const cells = written.map((cell) => cell.trim());
+	await forEachPaced(await cellsOf(text, await separatorOf(text)), (cells, index) => {
+		if (index === MOST_ROWS) {
+			throw new DiaryError(
+				`This file has more than ${formatCount(MOST_ROWS)} rows. Save it as several smaller files.`,
+			);
+		}
+		const row = { line: line++, cells, followsGap };
+		cells.forEach((cell, at) => {
+			if (cell.includes('\n')) line += cell.split('\n').length - 1;
+			cells[at] = cell.trim();
+		});
 		const isComment = COMMENT.test(cells[0]) && !(cells[1] && mentionsDate(cells.slice(0, 1)));
-		const isEmpty = isComment || !cells.some(Boolean);
-		if (!isEmpty) rows.push({ line, cells, followsGap });
-		followsGap = isEmpty;
-		for (const cell of written) if (cell.includes('\n')) line += cell.split('\n').length - 1;
-		line++;
-	}
+		followsGap = isComment || !cells.some(Boolean);
+		if (!followsGap) rows.push(row);
+	});
 	return rows;
 }
 
@@ -110,19 +130,19 @@ function headerAmong(wordRows, table, next) {
 	return isFirst || isNewShape || header.cells.some(isDateHeading) ? header : undefined;
 }
 
-/** @returns {{ headings: string[], rows: SourceRow[] }[]} `headings` is empty where there are none. */
-export function findTables(text) {
+/** @returns {Promise<{ headings: string[], rows: SourceRow[] }[]>} `headings` may be empty. */
+export async function findTables(text) {
 	const tables = [{ headings: [], rows: [] }];
 	let wordRows = [];
 	function keepAsRows(rows) {
 		for (const row of rows) tables.at(-1).rows.push(row);
 	}
 
-	for (const row of rowsOf(text)) {
+	await forEachPaced(await rowsOf(text), (row) => {
 		const table = tables.at(-1);
 		if (!holdsValue(row)) {
 			if (String(row.cells) !== String(table.headings)) wordRows.push(row);
-			continue;
+			return;
 		}
 		const header = wordRows.length ? headerAmong(wordRows, table, row) : undefined;
 		if (header) {
@@ -137,7 +157,7 @@ export function findTables(text) {
 		const isTitle = !header && table.rows.length === 0;
 		keepAsRows(isTitle ? [row] : [...wordRows, row]);
 		wordRows = [];
-	}
+	});
 	keepAsRows(wordRows);
 	return tables;
 }

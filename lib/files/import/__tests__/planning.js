@@ -1,16 +1,20 @@
+import { randomUUID } from 'node:crypto';
 import { clockOf, dayOf } from '@/lib/days';
 import { sleepHours } from '@/lib/diary/sleep';
 import { pickedFile } from '@/testing/csvFiles';
+import { idWithOrigin } from '../origins';
 import { planImport } from '../plan';
 import { openSheet } from '../sheet';
 
+const withId = (fields) => ({ id: idWithOrigin(randomUUID(), fields.origin ?? 0), ...fields });
+
 /** The plan for a file at 10:00 on 6 January 2027, against a diary of `entries` and `dailySteps`. */
-export const planOf = async (content, choices = {}, diary = {}) =>
+export const planOf = async (content, choices = {}, { entries = [], dailySteps = [] } = {}) =>
 	planImport({
 		sheet: await openSheet(pickedFile(content)),
 		choices,
 		now: new Date('2027-01-06T10:00').getTime(),
-		readDiary: async () => ({ entries: [], dailySteps: [], ...diary }),
+		readDiary: async () => ({ entries: entries.map(withId), dailySteps }),
 	});
 
 const entryLine = (entry) =>

@@ -319,3 +319,16 @@ test.each([
 	expect(additions.leftOut).toMatchObject([{ line: 3, reason }]);
 	expect(additions.entries).toHaveLength(2);
 });
+
+test.each([
+	['each for a part of the day are added up', [900, 4000, 300], 5200, 3],
+	['that are the total so far give the last', [900, 4000, 4300], 4300, 1],
+])('step counts %s', async (_, counts, count, added) => {
+	const rows = counts.map((steps, at) => `2026-03-14,${8 + 5 * at}:00,${steps}`);
+	expect((await planOf(['Date,Time,Steps', ...rows.reverse()].join('\n'))).additions).toMatchObject(
+		{
+			steps: [{ date: '2026-03-14', count }],
+			rows: { added },
+		},
+	);
+});
