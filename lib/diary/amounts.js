@@ -1,4 +1,5 @@
 // One dose is typed in many ways: "0.5 mg", "0,5mg", "500 mcg", "500 micrograms".
+import { remembering } from '../remembering.js';
 import { foldText } from '../text.js';
 
 const THOUSANDS_COMMA = /(^|[^\d.,])([1-9]\d{0,2}),(\d{3})(?!\d)/g;
@@ -18,11 +19,12 @@ function plainQuantity(_, number, word) {
 }
 
 /** Equal for amounts that are one dose, however each was typed. */
-export const amountKey = (amount) =>
+export const amountKey = remembering((amount) =>
 	foldText(amount)
 		.replace(THOUSANDS_COMMA, '$1$2$3')
 		.replace(QUANTITY, plainQuantity)
-		.replace(/[\s.]/g, '');
+		.replace(/[\s.]/g, ''),
+);
 
 /** The first quantity in an amount, to set it against others of its kind. It is 0 if there is none. */
 export const sizeOf = (amount) => parseFloat(amountKey(amount).split('(')[1]) || 0;

@@ -1,5 +1,6 @@
 // The dock's chips, packed into pages of two rows, with the likeliest on the first.
 import { sum } from '../collections.js';
+import { remembering } from '../remembering.js';
 import { medicineLines } from './faces.js';
 import { rankedBy } from './uses.js';
 
@@ -23,7 +24,9 @@ const LETTER_WIDTHS = [
 	[/[A-Z]/, 0.7],
 	[/[\u2e80-\uffff]/, 1.05],
 ];
-const letterWidth = (letter) => LETTER_WIDTHS.find(([kind]) => kind.test(letter))?.[1] ?? 0.61;
+const letterWidth = remembering(
+	(letter) => LETTER_WIDTHS.find(([kind]) => kind.test(letter))?.[1] ?? 0.61,
+);
 const emsOf = (text) => sum([...text].map(letterWidth));
 
 /** Room for what it says now and once it is tapped, so that logging a dose moves no chip. */

@@ -40,6 +40,8 @@ const SAME_ROUND = 12 * HOUR;
 
 const wasJustLogged = (uses, now) => now - uses.at(-1).time < JUST_LOGGED;
 
+const latestTimes = (uses) => uses.slice(-JUDGED_SITTINGS).map(({ time }) => time);
+
 /** Counts only days with entries, so that a break from the diary stops no medicine. */
 function startOfLatestDays(entries) {
 	const days = new Set();
@@ -50,14 +52,17 @@ function startOfLatestDays(entries) {
 }
 
 function habitItem([key, uses], { weightOf, now }) {
-	const [likeliest] = rankedBy(uses, weightOf);
+	const weights = uses.map(weightOf);
+	const likeliest = uses[weights.indexOf(Math.max(...weights))];
 	const isDone = wasJustLogged(uses, now);
 	return {
 		key,
 		kind: 'habit',
 		entries: uses.at(-1).entries.slice(-1),
-		score: sum(uses.map(weightOf)) * (isDone ? DEMOTION : 1),
-		sittings: uses.filter(({ minute }) => minutesApart(minute, likeliest.minute) <= SPREAD_MINUTES),
+		score: sum(weights) * (isDone ? DEMOTION : 1),
+		sittings: latestTimes(
+			uses.filter(({ minute }) => minutesApart(minute, likeliest.minute) <= SPREAD_MINUTES),
+		),
 		// Once part of a meal is logged, the rest must be reachable without logging that part twice.
 		company: `habit ${isDone}`,
 	};
@@ -78,7 +83,7 @@ function medicineItem([key, medicine], { weightOf, now, leftOutSince, earlierAtt
 		entries: [...(taken?.entries ?? []), ...next],
 		score: weight * (next.length === 0 || isStopped ? DEMOTION : DOSE_WEIGHT),
 		keepsPlace: isDue,
-		sittings: taken ? doses.slice(0, -1) : doses,
+		sittings: latestTimes(taken ? doses.slice(0, -1) : doses),
 		company: isInDoubt
 			? key
 			: `medicine ${medicine.isDaily} ${isExpected} ${medicine.schedule?.shortest}`,
@@ -101,12 +106,17 @@ function symptomItem([key, uses], { weightOf }) {
 /** Whether two items of the same `company` were logged together at two of their last three sittings. */
 function goTogether(a, b) {
 	if (a.company !== b.company) return false;
-	const [ours, theirs] = [a, b].map(({ sittings }) => sittings.slice(-JUDGED_SITTINGS));
-	const gap = (one, other) => Math.abs(one.time - other.time);
-	const shared = ours.filter((one) => theirs.some((other) => gap(one, other) <= SITTING));
-	if (shared.length < FEWEST_SHARED_SITTINGS) return false;
+	let shared = 0;
+	// Every pair of items comes here, on an engine with no JIT, hence the plain loops.
+	for (let ours = 0; ours < a.sittings.length; ours++) {
+		for (let theirs = 0; theirs < b.sittings.length; theirs++) {
+			const gap = a.sittings[ours] - b.sittings[theirs];
+			if (gap <= SITTING && gap >= -SITTING) shared++;
+		}
+	}
+	if (shared < FEWEST_SHARED_SITTINGS) return false;
 	// A medicine that was lately left out may have been stopped, or cut to alternate days.
-	const wereBothTaken = (back) => gap(ours.at(back), theirs.at(back)) < SAME_ROUND;
+	const wereBothTaken = (back) => Math.abs(a.sittings.at(back) - b.sittings.at(back)) < SAME_ROUND;
 	return a.kind !== 'medicine' || [-1, -2].every(wereBothTaken);
 }
 

@@ -2,6 +2,7 @@ import { DAY, MINUTE } from '../../constants/time.js';
 import { minuteOfDay, minutesApart } from '../days.js';
 import { isTooFarAhead } from '../diary/entries.js';
 import { itemKey } from '../diary/names.js';
+import { remembering } from '../remembering.js';
 
 /**
  * One occasion on which an item was logged. Two tablets of a medicine are one use.
@@ -21,12 +22,10 @@ export function happenedBy(entries, now) {
 
 /** @returns {Map<string, Use[]>} By `itemKey`. Named entries go in, and uses come out, oldest first. */
 export function usesByItem(entries) {
-	const keys = new Map();
+	const keysIn = remembering((category) => remembering((name) => itemKey({ category, name })));
 	const items = new Map();
 	for (const entry of entries) {
-		const spelling = `${entry.category}:${entry.name}`;
-		if (!keys.has(spelling)) keys.set(spelling, itemKey(entry));
-		const key = keys.get(spelling);
+		const key = keysIn(entry.category)(entry.name);
 		const uses = items.get(key) ?? items.set(key, []).get(key);
 		const time = Date.parse(entry.occurredAt);
 		if (time - uses.at(-1)?.time <= ONE_USE) uses.at(-1).entries.push(entry);
