@@ -55,7 +55,7 @@ export function* byHour(diary, outcome, hours) {
 
 	const knownDays = isKnown.filter(Boolean).length;
 	const { cases, read } = yield* windowsBefore(diary, { onsets, timed, isKnown }, hours);
-	const inAll = read({ takings }, true);
+	let inAll;
 	const onTheDay = {
 		hits: cases.map(({ written }) => written),
 		chances: cases.map(({ usuallyWritten }) => usuallyWritten),
@@ -75,6 +75,7 @@ export function* byHour(diary, outcome, hours) {
 
 	/** How much more of everything else was logged before the onsets, or on their days, than usual. */
 	function fullnessBeside(factor, chances) {
+		inAll ??= read({ takings }, true);
 		const own = read(factor, true);
 		function ratioIn(all) {
 			const others = (field) =>

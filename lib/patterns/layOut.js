@@ -1,13 +1,14 @@
 // Lays a diary's rows out on one line of days. From here on a `day` is an index into that line, a
 // `clock` is minutes since midnight, and other times are minutes since the line began.
 import { STEPS } from '../../constants/categories.js';
-import { HOUR, MINUTE } from '../../constants/time.js';
+import { DAY, HOUR, MINUTE } from '../../constants/time.js';
 import { groupBy } from '../collections.js';
-import { dayOf, daysBetween, minuteOfDay, shiftDay } from '../days.js';
+import { daysBetween, shiftDay, utcDayOf, wallTime } from '../days.js';
 import { episodesOf } from '../diary/episodes.js';
 import { nameKey } from '../diary/names.js';
-import { isSleep, lengthOf, SHORTEST_NIGHT, sleepHours, spanOf } from '../diary/sleep.js';
+import { coveredHours, isSleep, lengthOf, SHORTEST_NIGHT, spanOf } from '../diary/sleep.js';
 import { isFineDayMark, isSymptom } from '../diary/symptoms.js';
+import { remembering } from '../remembering.js';
 import { markKeptDays } from './keptDays.js';
 import { lastLoggedYear, LONGEST_BREAK } from './span.js';
 import { DAY_MINUTES } from './thresholds.js';
@@ -48,46 +49,52 @@ const LONGEST_WAKING = 3 * HOUR;
 const ROWS_PER_STEP = 250;
 
 // A time written with an offset is the sender's wall time, whatever zone this runs in.
-const isStored = (time) => time.endsWith('Z');
-const dateOf = (time) => (isStored(time) ? dayOf(time) : time.slice(0, 10));
-const clockIn = (time) =>
-	isStored(time) ? minuteOfDay(time) : time.slice(11, 13) * 60 + Number(time.slice(14, 16));
+const wallTimeOf = (time) =>
+	time.endsWith('Z') ? wallTime(Date.parse(time)) : Date.parse(`${time.slice(0, 16)}Z`);
 
-function placed(entry, day) {
-	const clock = clockIn(entry.occurredAt);
-	const at = day * DAY_MINUTES + clock;
-	return { entry, index: 0, day, clock, at, isUntimed: false, isRemedy: false, terms: null };
-}
+/** A row that has its clock, and as yet no place on the line. */
+const rowFrom = (entry, clock) => ({
+	entry,
+	index: 0,
+	day: 0,
+	clock,
+	at: 0,
+	isUntimed: false,
+	isRemedy: false,
+	terms: null,
+});
 
 const inOrder = (a, b) =>
-	a.at - b.at || (a.entry.name > b.entry.name) - (a.entry.name < b.entry.name);
+	a.clock - b.clock || (a.entry.name > b.entry.name) - (a.entry.name < b.entry.name);
 
 /** The main sleep with any parts close to it. A later nap may be the symptom's doing. */
 function nightIn(rows) {
-	const sleeps = rows.flatMap((row) =>
-		isSleep(row.entry) ? { ...row, ...spanOf(row.entry) } : [],
-	);
+	const sleeps = rows
+		.filter(({ entry }) => isSleep(entry))
+		.map(({ entry, clock }) => ({ entry, clock, ...spanOf(entry) }));
 	const [main] = sleeps
 		.filter((sleep) => sleep.clock <= NOON || lengthOf(sleep) >= SHORTEST_NIGHT)
 		.sort((a, b) => lengthOf(b) - lengthOf(a));
-	const night = sleeps.flatMap(({ entry, start }) =>
-		start < main?.end + LONGEST_WAKING ? entry : [],
-	);
-	return { night, sleepHours: sleepHours(night), sleepQuality: main?.entry.sleepQuality ?? null };
+	const parts = sleeps.filter(({ start }) => start < main?.end + LONGEST_WAKING);
+	return {
+		night: parts.map(({ entry }) => entry),
+		sleepHours: main ? coveredHours(parts) : null,
+		sleepQuality: main?.entry.sleepQuality ?? null,
+	};
 }
 
 function dayFrom(date, rows, steps) {
-	const entries = rows.map(({ entry }) => entry);
+	const symptoms = rows.map(({ entry }) => entry).filter(isSymptom);
 	const weekday = (new Date(date).getUTCDay() + 6) % 7;
 	return {
 		date,
 		weekday,
 		isWeekend: weekday >= 5,
-		isLogged: entries.length > 0,
-		isReported: entries.some(isSymptom),
+		isLogged: rows.length > 0,
+		isReported: symptoms.length > 0,
 		isKept: false,
 		isWatched: false,
-		isMarkedFine: entries.some(isFineDayMark),
+		isMarkedFine: symptoms.some(isFineDayMark),
 		takings: rows.filter(({ entry }) => TAKEN.includes(entry.category)),
 		...nightIn(rows),
 		steps: steps.get(date) ?? null,
@@ -126,6 +133,7 @@ function symptomFrom(key, rows, days) {
 export function* layOut(items, dailySteps) {
 	const steps = new Map(dailySteps.map(({ date, count }) => [date, count]));
 	const byDate = new Map();
+	const dateFrom = remembering(utcDayOf);
 	for (let index = 0; index < items.length; index++) {
 		const item = items[index];
 		if (index % ROWS_PER_STEP === 0) yield;
@@ -133,18 +141,22 @@ export function* layOut(items, dailySteps) {
 			steps.set(item.date, item.count);
 			continue;
 		}
-		const date = dateOf(item.occurredAt);
+		const wall = wallTimeOf(item.occurredAt);
+		const midnight = Math.floor(wall / DAY) * DAY;
+		const date = dateFrom(midnight);
 		if (!byDate.has(date)) byDate.set(date, []);
-		byDate.get(date).push(item);
+		byDate.get(date).push(rowFrom(item, Math.floor((wall - midnight) / MINUTE)));
 	}
 
 	const days = [];
 	const symptomRows = [];
 	const medicines = new Set();
 	for (const date of lineOf(lastLoggedYear([...byDate.keys()].sort().reverse()).reverse())) {
-		const rows = (byDate.get(date) ?? []).map((entry) => placed(entry, days.length)).sort(inOrder);
+		const rows = (byDate.get(date) ?? []).sort(inOrder);
 		for (const row of rows) {
-			if (isSymptom(row.entry)) symptomRows.push({ ...row, key: nameKey(row.entry.name) });
+			row.day = days.length;
+			row.at = row.day * DAY_MINUTES + row.clock;
+			if (isSymptom(row.entry)) symptomRows.push(row);
 			if (row.entry.category === 'medication') medicines.add(row.entry.name);
 		}
 		days.push(dayFrom(date, rows, steps));
@@ -157,7 +169,7 @@ export function* layOut(items, dailySteps) {
 	yield;
 
 	const symptoms = [];
-	for (const [key, rows] of groupBy(symptomRows, (row) => row.key)) {
+	for (const [key, rows] of groupBy(symptomRows, ({ entry }) => nameKey(entry.name))) {
 		if (!isFineDayMark(rows[0].entry)) symptoms.push(symptomFrom(key, rows, days));
 		yield;
 	}

@@ -30,6 +30,8 @@ const isUnordered = (taking, start) =>
 export function sameDay(diary, outcome, { countsFrom, admitsUntimed }) {
 	const { days } = diary;
 	const starts = days.map((_, day) => outcome.startOn(day));
+	const isInDoubt = (taking) => starts[taking.day] && isUnordered(taking, starts[taking.day]);
+	if (admitsUntimed && !diary.takings.some(isInDoubt)) return null;
 	const tableOf = (isKnown) => comparableDays(diary, outcome, 0, isKnown);
 	const attended = tableOf(
 		(day, index) => day.isKept && isAttended(day) && (admitsUntimed || !starts[index]?.isUntimed),
@@ -45,9 +47,6 @@ export function sameDay(diary, outcome, { countsFrom, admitsUntimed }) {
 	rows.filter((day) => !starts[day]).forEach((day, at) => (moments[day] = own[at % own.length]));
 
 	const isCounted = diary.takings.map((taking) => countsFrom(taking) < moments[taking.day]);
-	const isInDoubt = diary.takings.map(
-		(taking) => starts[taking.day] && isUnordered(taking, starts[taking.day]),
-	);
 	const counted = (takings) => takings.filter(({ index }) => isCounted[index]);
 
 	function daysTouched({ takings }) {
@@ -123,7 +122,7 @@ export function sameDay(diary, outcome, { countsFrom, admitsUntimed }) {
 		daysTouched,
 		tally,
 		glance(factor) {
-			if (admitsUntimed && !factor.takings.some(({ index }) => isInDoubt[index])) return null;
+			if (admitsUntimed && !factor.takings.some(isInDoubt)) return null;
 			const present = rowsOf(daysTouched(factor));
 			if (!isEnough(present)) return null;
 			const belongs =
