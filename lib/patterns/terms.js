@@ -78,6 +78,8 @@ const runsOf = (name) =>
 /** A name's meaningful words, each as `{ key, text }`. Equal keys are the same thing. */
 export const wordsOf = (name) => runsOf(name).flat();
 
+export const keysOf = (name) => wordsOf(name).map(({ key }) => key);
+
 /** A name in lower case from its first meaningful word to its last: "acme - oats". */
 export function withoutAmounts(name) {
 	const [lower, words] = [name.trim().toLowerCase(), wordsOf(name)];
