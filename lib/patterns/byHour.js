@@ -3,7 +3,7 @@
 // therefore never look linked.
 import { groupBy, sum, unique } from '../collections.js';
 import { sideOf } from './byDay.js';
-import { isAttended } from './keptDays.js';
+import { isFull } from './keptDays.js';
 import { countBelow, middleOf } from './statistics.js';
 import {
 	DAY_MINUTES,
@@ -44,9 +44,7 @@ function sideOfShares(shares) {
 export function* byHour(diary, outcome, hours) {
 	const { days, takings } = diary;
 	const { onsets } = outcome;
-	const isKnown = days.map(
-		(day, index) => day.isKept && isAttended(day) && outcome.intensities[index] !== null,
-	);
+	const isKnown = days.map((day, index) => isFull(day) && outcome.intensities[index] !== null);
 	for (const { day, isUntimed } of onsets) if (isUntimed) isKnown[day] = false;
 	const timed = onsets.filter(({ day }) => isKnown[day]);
 	const isDailyRating = outcome.isDaily && onsets.length < 1.1 * outcome.byDay.size;

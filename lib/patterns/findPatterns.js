@@ -31,7 +31,7 @@ function* examine({ entries, dailySteps = [], groups = [], dayTags = [] }) {
 	const factors = yield* factorsIn(diary, { groups, dayTags });
 	const questions = yield* questionsAbout(diary, factors);
 	const { links, compared } = yield* linksAmong(questions, factors);
-	const summaries = yield* summariesOf(diary, compared);
+	const summaries = yield* summariesOf(diary, factors, compared);
 	const bySymptom = groupBy(links, ({ outcome }) => outcome);
 	const isAmongSurest = (link) => bySymptom.get(link.outcome).indexOf(link) < FINDINGS_PER_SYMPTOM;
 	const patterns = {

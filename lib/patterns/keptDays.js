@@ -25,3 +25,6 @@ export function markKeptDays(days) {
 
 /** Whether the person was writing more that day than a pill or a night's sleep. */
 export const isAttended = (day) => day.isReported || (day.isKept && day.takings.length > 0);
+
+/** Whether a day can show what did and did not come before a symptom. */
+export const isFull = (day) => day.isKept && isAttended(day);

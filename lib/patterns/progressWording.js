@@ -3,13 +3,15 @@ import { isolated } from '../direction.js';
 import { countOf } from '../words.js';
 import { MIN_DAYS, SETTLED_DAYS } from './thresholds.js';
 
+export const LOG_FINE_DAYS = `When a day is fine, tap "${NO_SYMPTOMS}" on Today and log what you eat, drink and do.`;
+
 /** The summary of a symptom, which may not have come in these months, or of all for a null key. */
 export const summaryFor = ({ overall, symptoms }, symptomKey) =>
 	[overall, ...symptoms].find(({ key }) => key === symptomKey) ?? { days: 0 };
 
 /** Whether `wordProgress` has something to say even beside findings. */
-export const isTooThin = ({ loggedDays, hasOnlyBadDays }) =>
-	hasOnlyBadDays || loggedDays < SETTLED_DAYS;
+export const isTooThin = ({ loggedDays, hasOnlyBadDays }, { fullDaysLacking }) =>
+	hasOnlyBadDays || fullDaysLacking > 0 || loggedDays < SETTLED_DAYS;
 
 /**
  * What to say where there is no finding: the plain counts, and whether anything could be tested.
@@ -17,7 +19,8 @@ export const isTooThin = ({ loggedDays, hasOnlyBadDays }) =>
  * @param {import('./summaries.js').Summary} summary
  * @returns {{ title: string, detail: string, progress?: { share: number, figure: string } }}
  */
-export function wordProgress({ loggedDays, hasOnlyBadDays }, { name, days, freeDays, compared }) {
+export function wordProgress({ loggedDays, hasOnlyBadDays }, summary) {
+	const { name, days, freeDays, compared, fullDaysLacking } = summary;
 	const counts = `${isolated(name) ?? 'Symptoms'} on ${days} of ${countOf(loggedDays, 'logged day')}.`;
 	if (days === 0) {
 		return {
@@ -29,7 +32,7 @@ export function wordProgress({ loggedDays, hasOnlyBadDays }, { name, days, freeD
 	if (hasOnlyBadDays) {
 		return {
 			title: 'Only bad days are logged',
-			detail: `${counts} What you ate or did on them may be just as common on good days. When a day is fine, tap "${NO_SYMPTOMS}" on Today and log it as usual.`,
+			detail: `${counts} What you ate or did on them may be just as common on good days. ${LOG_FINE_DAYS}`,
 		};
 	}
 	if (loggedDays < SETTLED_DAYS) {
@@ -46,6 +49,12 @@ export function wordProgress({ loggedDays, hasOnlyBadDays }, { name, days, freeD
 		return {
 			title: 'Too little to tell',
 			detail: `${counts} Nothing is compared until there are ${MIN_DAYS} such days.`,
+		};
+	}
+	if (fullDaysLacking > 0) {
+		return {
+			title: 'Good days hold too little',
+			detail: `${counts} Links on the same day could not all be tested: that takes ${countOf(fullDaysLacking, 'more good day')} logged in full. ${LOG_FINE_DAYS}`,
 		};
 	}
 	if (compared === 0) {

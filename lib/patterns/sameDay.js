@@ -2,7 +2,7 @@
 // that time from a day with it, so that both kinds of day are read up to the same hours.
 import { groupBy } from '../collections.js';
 import { comparableDays, tallyDays } from './byDay.js';
-import { isAttended } from './keptDays.js';
+import { isFull } from './keptDays.js';
 import { ascending, countBelow, middleOf } from './statistics.js';
 import { DAY_MINUTES, FULLNESS_MARGIN, TOGETHER_MINUTES } from './thresholds.js';
 
@@ -34,7 +34,7 @@ export function sameDay(diary, outcome, { countsFrom, admitsUntimed }) {
 	if (admitsUntimed && !diary.takings.some(isInDoubt)) return null;
 	const tableOf = (isKnown) => comparableDays(diary, outcome, 0, isKnown);
 	const attended = tableOf(
-		(day, index) => day.isKept && isAttended(day) && (admitsUntimed || !starts[index]?.isUntimed),
+		(day, index) => isFull(day) && (admitsUntimed || !starts[index]?.isUntimed),
 	);
 	// Days with only a pill prove little, but they can show that two things are always logged as one.
 	const table = attended ?? (admitsUntimed && tableOf((day) => day.isKept));

@@ -1,9 +1,11 @@
 // Plain descriptions of a diary. None of them is a test.
 import { unique } from '../collections.js';
 import { dayVerdict } from '../diary/symptoms.js';
+import { remembering } from '../remembering.js';
 import { sideOf } from './byDay.js';
+import { fullDaysLacking } from './fullDays.js';
 import { meanOf } from './statistics.js';
-import { DAY_MINUTES } from './thresholds.js';
+import { DAY_MINUTES, MIN_DAYS } from './thresholds.js';
 
 /**
  * @typedef {{ count: number, hits: number, mean: ?number }} Side Days or occasions, how many had
@@ -16,6 +18,7 @@ import { DAY_MINUTES } from './thresholds.js';
  * @property {number} days Those with it
  * @property {number} freeDays Those known to be without it
  * @property {number} compared How many things could be tested against it
+ * @property {number} fullDaysLacking Before every food, drink and activity can be tested on its own day
  * @property {boolean} isRated Where a symptom is not, every day with it counts as bad
  * @property {number[]} quarters Timed onsets in each six hours from midnight
  * @property {Side[]} weekdays From Monday
@@ -38,7 +41,7 @@ function kindOfDay(days) {
 	};
 }
 
-function summaryOf(days, outcomes, compared, { key = null, name = null }) {
+function summaryOf(days, outcomes, { compared, lackingFor }, { key = null, name = null }) {
 	const quarters = [0, 0, 0, 0];
 	for (const { clock, isUntimed } of outcomes.flatMap(({ onsets }) => onsets)) {
 		if (!isUntimed) quarters[Math.floor((clock * quarters.length) / DAY_MINUTES)]++;
@@ -62,6 +65,7 @@ function summaryOf(days, outcomes, compared, { key = null, name = null }) {
 		days: hits,
 		freeDays: count - hits,
 		compared: unique(outcomes.flatMap((outcome) => [...(compared.get(outcome) ?? [])])).length,
+		fullDaysLacking: Math.max(0, ...outcomes.map(lackingFor)),
 		isRated: outcomes.every(({ isRated }) => isRated),
 		quarters,
 		weekdays: weekdays.map(sideOf),
@@ -70,11 +74,17 @@ function summaryOf(days, outcomes, compared, { key = null, name = null }) {
 }
 
 /** @returns {Generator<void, { overall: Summary, symptoms: Summary[] }>} */
-export function* summariesOf({ days, outcomes }, compared) {
+export function* summariesOf(diary, factors, compared) {
+	const { days, outcomes } = diary;
+	const items = factors.filter(({ kind }) => kind === 'item');
+	const lackingFor = remembering((outcome) =>
+		outcome.byDay.size < MIN_DAYS ? 0 : fullDaysLacking(diary, outcome, items),
+	);
+	const testing = { compared, lackingFor };
 	const symptoms = [];
 	for (const outcome of outcomes) {
-		symptoms.push(summaryOf(days, [outcome], compared, outcome));
+		symptoms.push(summaryOf(days, [outcome], testing, outcome));
 		yield;
 	}
-	return { overall: summaryOf(days, outcomes, compared, {}), symptoms };
+	return { overall: summaryOf(days, outcomes, testing, {}), symptoms };
 }

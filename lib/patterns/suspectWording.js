@@ -1,6 +1,6 @@
-import { NO_SYMPTOMS } from '../diary/symptoms.js';
 import { isolated } from '../direction.js';
 import { capitalised, countOf, formatTenths, listOf } from '../words.js';
+import { LOG_FINE_DAYS } from './progressWording.js';
 
 const VERDICTS = { linked: 'Linked', noLink: 'No link seen', unsure: 'Too little to tell' };
 
@@ -20,8 +20,6 @@ function stretchOf(days) {
 
 const needs = (days, which) => `Comparing needs ${countOf(days, 'more day')} ${which}.`;
 
-const MARK_FINE_DAYS = `When a day is fine, tap "${NO_SYMPTOMS}" on Today.`;
-
 const LACKS = {
 	entries: ({ suspect, days }) =>
 		`No food, drink or activity in these months has this name. Try the word that you log it under, or log ${countOf(days, 'more day')} with ${suspect}.`,
@@ -31,9 +29,9 @@ const LACKS = {
 	with: ({ suspect, days }) => needs(days, `with ${suspect}`),
 	without: ({ suspect, days }) => needs(days, `without ${suspect}`),
 	symptomDays: ({ symptom, days }) => needs(days, `with ${symptom}`),
-	freeDays: ({ symptom, days }) => `${needs(days, `without ${symptom}`)} ${MARK_FINE_DAYS}`,
+	freeDays: ({ symptom, days }) => `${needs(days, `without ${symptom}`)} ${LOG_FINE_DAYS}`,
 	fullDays: ({ suspect, days }) =>
-		`${needs(days, `without ${suspect}, and with more than sleep or medicine logged`)} ${MARK_FINE_DAYS}`,
+		`${needs(days, `without ${suspect}, logged in full`)} ${LOG_FINE_DAYS}`,
 	length: ({ days }) =>
 		`The diary can neither show a link nor rule one out. About ${stretchOf(days)} of logging may settle it.`,
 	weekdays: ({ suspect }) =>

@@ -5,8 +5,8 @@ import { nameKey } from '../diary/names.js';
 import { byDay } from './byDay.js';
 import { extremesOf, factorFrom, MEASURED, waysToCount } from './factors.js';
 import { findingOf } from './finding.js';
-import { isAttended } from './keptDays.js';
-import { wordsOf } from './terms.js';
+import { fullDaysLacking } from './fullDays.js';
+import { keysOf } from './terms.js';
 import { MIN_DAYS, SETTLED_DAYS } from './thresholds.js';
 
 /**
@@ -36,7 +36,6 @@ const [LEANING, CONVINCING, UPPER_LIMIT] = [2.4, 4, 1.645];
 // A diary that leaves room for more than this has ruled out nothing worth saying.
 const WIDEST_DOUBT = { onset: 0.45, intensity: 2.5 };
 
-const keysOf = (name) => wordsOf(name).map(({ key }) => key);
 const holdsAll = (keys, wanted) => wanted.length > 0 && wanted.every((key) => keys.includes(key));
 
 function isAbout(link, { name, kind, takings }) {
@@ -86,22 +85,21 @@ function foundAbout({ links }, outcome, suspect) {
 	return { ...answer, finding: findingOf(link) };
 }
 
-/** Why something that shares its days with a symptom, and yet is no finding, cannot be cleared. */
-function doubtOfSharedDays(diary, outcome, factor, links) {
-	if (factor.kind in MEASURED) return null;
+/** What shares its days with a symptom, and yet is no finding, cannot be cleared. */
+function sharesDays(diary, outcome, factor, links) {
 	const wholeDays = byDay(diary, outcome, { lag: 0, source: 'takings' });
-	if (!(wholeDays?.fit(factor, links)?.z > LEANING)) return null;
-	const without = diary.days.filter((day, at) => isAttended(day) && !factor.days.includes(at));
-	return firstLack([unsure('fullDays', MIN_DAYS - without.length)]) ?? unsure('times');
+	return wholeDays?.fit(factor, links)?.z > LEANING;
 }
 
-function judge({ diary, questions, links }, outcome, { factors, sides }) {
+function judge({ diary, questions, links }, outcome, { kind, factors, sides }) {
+	const isItem = !(kind in MEASURED);
 	const knownDays = knownDaysOf(outcome);
 	const freeDays = outcome.values.filter((value) => value === 0).length;
 	const lacking = firstLack([
 		unsure('symptomDays', MIN_DAYS - (knownDays - freeDays)),
 		unsure('freeDays', diary.hasOnlyBadDays ? MIN_DAYS : 0),
-		unsure('freeDays', outcome.measure === 'onset' ? MIN_DAYS - freeDays : 0),
+		unsure('fullDays', isItem ? fullDaysLacking(diary, outcome, [factors[0]]) : 0),
+		unsure('freeDays', outcome.measure === 'onset' || !outcome.isDaily ? MIN_DAYS - freeDays : 0),
 		unsure('length', SETTLED_DAYS - 1 - knownDays),
 	]);
 	if (lacking) return lacking;
@@ -122,8 +120,7 @@ function judge({ diary, questions, links }, outcome, { factors, sides }) {
 
 	const lean = Math.max(...tests.map(({ z, shares }) => (shares.less ? Math.abs(z) : z)));
 	if (lean > LEANING) return unsure('length', daysToGrow(knownDays, CONVINCING / lean));
-	const doubt = doubtOfSharedDays(diary, outcome, factors[0], sure);
-	if (doubt) return doubt;
+	if (isItem && sharesDays(diary, outcome, factors[0], sure)) return unsure('times');
 
 	const { measure } = outcome;
 	const hidden = Math.max(

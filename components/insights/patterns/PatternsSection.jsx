@@ -16,8 +16,8 @@ import { FindingButton } from './Finding';
 
 const FINDINGS_AT_ONCE = 2;
 
-function Outlook({ patterns, symptomKey }) {
-	const { title, detail, progress } = wordProgress(patterns, summaryFor(patterns, symptomKey));
+function Outlook({ patterns, summary }) {
+	const { title, detail, progress } = wordProgress(patterns, summary);
 	return (
 		<View className="gap-1.5 border-t border-line py-3">
 			<Text>{title}</Text>
@@ -49,6 +49,7 @@ function PageLink({ label, icon, onPress }) {
 }
 
 function Findings({ patterns, symptomKey }) {
+	const summary = summaryFor(patterns, symptomKey);
 	const findings = patterns.findings.filter(
 		(finding) => symptomKey === null || finding.symptomKey === symptomKey,
 	);
@@ -64,10 +65,10 @@ function Findings({ patterns, symptomKey }) {
 					{NOT_A_CAUSE}
 				</Text>
 			)}
-			{(findings.length === 0 || isTooThin(patterns)) && (
-				<Outlook patterns={patterns} symptomKey={symptomKey} />
+			{(findings.length === 0 || isTooThin(patterns, summary)) && (
+				<Outlook patterns={patterns} summary={summary} />
 			)}
-			{summaryFor(patterns, symptomKey).days > 0 && (
+			{summary.days > 0 && (
 				<>
 					<PageLink label="Check a suspect" icon="search-outline" onPress={openSuspects} />
 					<PageLink label="When it happens" icon="time-outline" onPress={openRhythms} />

@@ -1,4 +1,5 @@
 import { diaryOf, garlicDiary, someDays } from '../../../testing/patternDiary.js';
+import { dayOf } from '../../days.js';
 import { findPatterns } from '../findPatterns.js';
 import { observationsOf, wordFinding } from '../wording.js';
 
@@ -314,7 +315,7 @@ describe('what a model adds', () => {
 	test('a tag from the notes is never above low', () => {
 		const diary = diaryOf(90, markedPain);
 		const days = diary.entries.flatMap(({ intensity, occurredAt }) =>
-			intensity > 1 ? occurredAt.slice(0, 10) : [],
+			intensity > 1 ? dayOf(occurredAt) : [],
 		);
 		const { findings } = findPatterns({ ...diary, dayTags: [{ label: 'stress', days }] });
 		expect(findings).toMatchObject([{ factor: 'stress', confidence: 'low', fromNotes: true }]);
@@ -378,6 +379,24 @@ describe('the plain counts', () => {
 			'Too little to tell',
 			60,
 			(day, i) => [day.meals, i % 20 === 0 && day.symptom('10:00', 'Pain', 8)],
+		],
+		[
+			'Good days hold too little',
+			90,
+			(day, i) => [
+				day.pill('07:00', 'Vitamin D'),
+				isMarked(i) && [day.meals, day.symptom('18:00', 'Pain', i % 3 ? 2 : 7)],
+				isMarked(i) && i % 2 && day.drink('09:00', 'Milk'),
+			],
+		],
+		[
+			'Good days hold too little',
+			80,
+			(day, i) => [
+				day.sleep(6 + (i % 3)),
+				(isMarked(i) || isOther(i)) && day.drink('09:00', 'Milk'),
+				isMarked(i) && day.symptom('18:00', 'Pain', 7),
+			],
 		],
 		['Nothing could be compared yet', 60, (day, i) => [day.meals, markedPain(day, i)]],
 		[

@@ -53,8 +53,15 @@ test.each([
 		(day, i) => [day.meals, day.weekday % 6 === 0 && coffee(day), attack(day, i)],
 	],
 	[
-		'5 more days without coffee, and with more than sleep',
+		'5 more days without coffee, logged in full',
 		(day, i) => [day.sleep(8), isMarked(i) && coffee(day), i % 3 > 0 && attack(day, i)],
+	],
+	[
+		'logged in full. When a day is fine',
+		(day, i) =>
+			isMarked(i)
+				? [day.meals, isOther(i) && coffee(day), attack(day, i)]
+				: day.symptom('20:00', 'No symptoms', 0),
 	],
 	[
 		'does not show that coffee comes first',
