@@ -17,6 +17,7 @@ const UNUSED_PERMISSIONS = [
 	'READ_EXTERNAL_STORAGE',
 	'SCHEDULE_EXACT_ALARM',
 	'SYSTEM_ALERT_WINDOW',
+	'VIBRATE',
 	'WRITE_EXTERNAL_STORAGE',
 ];
 
@@ -49,7 +50,8 @@ export default {
 	web: { output: 'single', favicon: './assets/favicon.png', themeColor: THEME_COLORS.dark.page },
 	plugins: [
 		['expo-router', { sitemap: false }],
-		'expo-localization',
+		// The app is in English, and a mirrored slider would save 8 for a touch on 2.
+		['expo-localization', { supportsRTL: false }],
 		[
 			'expo-splash-screen',
 			{

@@ -3,7 +3,7 @@ import expo from 'expo/config-plugins.js';
 const { assignStylesValue, getAppThemeGroup } = expo.AndroidConfig.Styles;
 
 /**
- * Android's date and time dialogs follow the app's dark theme, and take its accent from here. The
+ * Android's date and time dialogs follow the app's theme, and take its accent from here. The
  * picker's own plugin is not used because its styles inherit from a light theme.
  */
 export const withPickerAccent = (config) =>

@@ -51,6 +51,11 @@ test.each([
 	);
 });
 
+test('a phone set to a right-to-left language does not mirror the app', () => {
+	expect(read(`${MAIN}/res/values/strings.xml`)).toMatch(/_supportsRTL[^>]*>false</);
+	expect(read(`${IOS}/Info.plist`)).toMatch(/_supportsRTL<\/key>\s*<false\/>/);
+});
+
 describe('Android', () => {
 	const manifest = () => read(`${MAIN}/AndroidManifest.xml`);
 	const notifeeRepository = () =>
@@ -80,7 +85,6 @@ describe('Android', () => {
 				'INTERNET',
 				'POST_NOTIFICATIONS',
 				'RECEIVE_BOOT_COMPLETED',
-				'VIBRATE',
 				'WAKE_LOCK',
 				'health.READ_STEPS',
 			]),
