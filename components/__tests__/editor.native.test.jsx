@@ -1,5 +1,8 @@
-import { notificationAsync } from 'expo-haptics';
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { notificationAsync, performAndroidHapticsAsync } from 'expo-haptics';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { Platform, ScrollView } from 'react-native';
+import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 import { fieldsAt, manualSteps, sleepFields } from '@/testing/entries';
 import { launch, openPicker, pick, resetPhone, settle, tap, type } from '@/testing/phoneApp';
 import { readDiary, saveEntries } from '@/testing/storedDiary';
@@ -9,6 +12,7 @@ import { setZone } from '@/testing/zone';
 jest.mock('expo-haptics', () => ({
 	...jest.requireActual('expo-haptics'),
 	notificationAsync: jest.fn(async () => {}),
+	performAndroidHapticsAsync: jest.fn(async () => {}),
 }));
 
 const entries = async () => (await readDiary()).entries;
@@ -31,7 +35,22 @@ test('a pain is saved with a picked date and time, a haptic and a toast', async 
 	]);
 	expect(screen).toHavePathname('/');
 	expect(screen.getByText(/^Saved Pain .* Yesterday/)).toBeOnTheScreen();
-	expect(notificationAsync).toHaveBeenCalledTimes(1);
+	if (Platform.OS === 'ios') expect(notificationAsync).toHaveBeenCalledTimes(1);
+	else expect(performAndroidHapticsAsync).toHaveBeenLastCalledWith('virtual-key');
+});
+
+test('a drag on the slider is taken before the form can scroll, and rates where it ends', async () => {
+	await launch();
+	await tap('Add Symptom/Pain');
+	const form = screen.UNSAFE_getByType(GestureHandlerRootView).findByType(ScrollView);
+	fireEvent(screen.getByLabelText('Intensity'), 'layout', {
+		nativeEvent: { layout: { width: 330 } },
+	});
+	const [drag] = form.findByType(GestureDetector).props.gesture.toGestureArray();
+	await settle();
+	act(() => fireGestureHandler(drag, [{ x: 20 }, { x: 100 }, { x: 225 }]));
+	await tap('Save');
+	expect(await entries()).toMatchObject([{ intensity: 7 }]);
 });
 
 test('a sleep from 23:00 to 06:30 shows on its wake day with 7.5 h', async () => {

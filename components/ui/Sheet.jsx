@@ -1,6 +1,7 @@
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
+import { GestureRoot } from './GestureRoot';
 import { TapShield } from './TapShield';
 import { TitleBar } from './TitleBar';
 import { useSheetFocus } from './useSheetFocus';
@@ -20,15 +21,17 @@ export function Sheet({ title, onClose, children }) {
 			onAccessibilityEscape={onClose}
 			className="flex-1 bg-page web:outline-none"
 		>
-			<KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={FILL}>
-				<View className="flex-1" style={{ paddingTop: top, paddingBottom: bottom }}>
-					<TitleBar
-						title={title}
-						left={<IconButton label="Close" icon="close" tint="muted" onPress={onClose} />}
-					/>
-					{children}
-				</View>
-			</KeyboardAvoidingView>
+			<GestureRoot>
+				<KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={FILL}>
+					<View className="flex-1" style={{ paddingTop: top, paddingBottom: bottom }}>
+						<TitleBar
+							title={title}
+							left={<IconButton label="Close" icon="close" tint="muted" onPress={onClose} />}
+						/>
+						{children}
+					</View>
+				</KeyboardAvoidingView>
+			</GestureRoot>
 			<TapShield />
 		</View>
 	);

@@ -1,0 +1,2 @@
+// A browser's slider uses pointer events, which need no root.
+export { Fragment as GestureRoot } from 'react';
