@@ -24,10 +24,7 @@ export const read = (keys) => inTurn(() => copies.read(keys));
 export const listKeys = () => inTurn(copies.listKeys);
 
 export const lastKeys = async (prefix, count) =>
-	(await listKeys())
-		.filter((key) => key.startsWith(prefix))
-		.sort()
-		.slice(-count);
+	(await listKeys()).filter((key) => key.startsWith(prefix)).slice(-count);
 
 export const update = (keys, decide) => inTurn(() => copies.update(keys, decide));
 

@@ -266,3 +266,18 @@ test('the second copy is in a folder that cloud backups leave out', () => {
 		/NSLibraryDirectory[^]*@"mmkv"[^]*rootDir[^]*NSURLIsExcludedFromBackupKey/,
 	);
 });
+
+test('the keys are listed from the files again only once one has come or gone', async () => {
+	const listings = jest.spyOn(disk.values, 'keys');
+	expect(await store.listKeys()).toEqual(['monday', 'sunday']);
+	await putRaw({ monday: 'two headaches' });
+	expect(await store.lastKeys('', 1)).toEqual(['sunday']);
+	expect(listings).toHaveBeenCalledTimes(1);
+
+	await putRaw({ friday: 'tea' });
+	expect(await store.listKeys()).toEqual(['friday', 'monday', 'sunday']);
+	await putRaw({ sunday: null });
+	expect(await store.listKeys()).toEqual(['friday', 'monday']);
+	await store.replaceAll({ settings: '{}' });
+	expect(await store.listKeys()).toEqual(['settings']);
+});

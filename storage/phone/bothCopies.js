@@ -19,7 +19,8 @@ const isDiaryKey = (key) => !COUNTS.includes(key);
 const countIn = (text) => Number(text) || 0;
 const readMainCount = () => countIn(main.read([WRITE_COUNT])[0]);
 
-// `{ count, isMainBehind, isSecondWhole, isStructureSound, areAlike }`, or null until it is read.
+// `{ count, isMainBehind, isSecondWhole, isStructureSound, areAlike, keys }`, or null until it is
+// read. Any fault drops it, so nothing that it remembers outlives one.
 let standing = null;
 let repairs = { recoveredKeys: new Set(), isSecondCopyMended: false };
 
@@ -68,8 +69,10 @@ async function compare(keys) {
 	});
 }
 
+const valuesIn = (found) => Object.fromEntries(found.map(({ key, text }) => [key, text]));
+
 async function writeTo(copy, found) {
-	if (found.length) await copy.write(Object.fromEntries(found.map(({ key, text }) => [key, text])));
+	if (found.length) await copy.write(valuesIn(found));
 }
 
 const missingFromMain = (found) => found.filter(({ isInMain }) => !isInMain);
@@ -144,11 +147,22 @@ async function listKeysOfBoth() {
 	return [...inMain, ...(await second.withoutRemoved(others))];
 }
 
-export const listKeys = async () =>
-	(await reading(main.listKeys, listKeysOfBoth)).filter(isDiaryKey);
+/** In sorted order. A long diary has thousands, so they are remembered until one comes or goes. */
+export async function listKeys() {
+	if (standing?.keys) return [...standing.keys];
+	const keys = (await reading(main.listKeys, listKeysOfBoth)).filter(isDiaryKey).sort();
+	if (standing) standing.keys = new Set(keys);
+	return keys;
+}
+
+function forgetOutdatedKeys(current, values) {
+	const isListedRight = ([key, text]) => current.keys?.has(key) === (text !== null);
+	if (!Object.entries(values).every(isListedRight)) current.keys = null;
+}
 
 async function commit(current, values) {
 	const counted = { ...values, [WRITE_COUNT]: `${current.count + 1}` };
+	forgetOutdatedKeys(current, values);
 	await second.write(counted);
 	current.count += 1;
 	try {
@@ -199,8 +213,9 @@ export const startComparison = () =>
 	});
 
 export const mend = (keys) =>
-	withCopies(async () => {
+	withCopies(async (current) => {
 		const found = await compareWarily(keys);
+		forgetOutdatedKeys(current, valuesIn(found));
 		await writeTo(main, missingFromMain(found));
 		const lacking = missingFromSecond(found);
 		await writeTo(second, lacking);
