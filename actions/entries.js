@@ -1,6 +1,7 @@
+import { readClockSettings } from '@/device/clock';
 import { hapticSuccess } from '@/device/haptics';
 import { unique } from '@/lib/collections';
-import { dayOf } from '@/lib/days';
+import { dayOf, toIso, wholeMinute } from '@/lib/days';
 import { figureOf, titleOf, withAmount } from '@/lib/diary/describe';
 import { isMedicine } from '@/lib/diary/medicines';
 import { joinPieces } from '@/lib/diary/rows';
@@ -8,6 +9,8 @@ import { isSleep } from '@/lib/diary/sleep';
 import { formatDay } from '@/lib/format';
 import { countOf, listOf } from '@/lib/words';
 import { replaceEntries } from '@/storage/entries';
+import { readSettings, updateSettings } from '@/storage/settings';
+import { attempt } from './attempt';
 import { settleBedtime } from './bedtime';
 import { offerToRenameAll } from './names';
 
@@ -33,15 +36,26 @@ function savedText(entries, existing, shownDay) {
 	return `${existing ? 'Moved' : 'Saved'} ${names} to ${formatDay(day, today)}`;
 }
 
+/** Entries keep no time zone, so this is how the chips learn of a journey. */
+async function noteDoseZone(now) {
+	const { zone } = readClockSettings();
+	const { doseZone } = await readSettings();
+	if (doseZone?.zone === zone) return;
+	await updateSettings({ doseZone: { zone, since: doseZone && toIso(now) } });
+}
+
 /**
  * Saves entries, in the place of any that are `stored`, and resolves to the notice to show for it,
  * or null if nothing changed. The text names the day when an edit moved to it, or when a new entry is
  * not on `expectedDay`, which is today unless given. `isUp` is for a sleep ended by "I'm up".
  */
 export async function recordEntries(fieldSets, { stored = [], expectedDay, isUp } = {}) {
+	const now = wholeMinute(Date.now());
 	const { entries, undo } = await replaceEntries(stored, fieldSets);
 	if (!undo) return null;
 	hapticSuccess();
+	// The dose is saved by now. Reporting a failure here would invite a second one.
+	if (entries.some(isMedicine)) await attempt(() => noteDoseZone(now));
 	const restoreBedtime = isSleep(entries[0]) ? await settleBedtime(entries[0], isUp) : null;
 	return {
 		text: savedText(entries, stored[0], expectedDay),

@@ -1,32 +1,19 @@
-import { readClockSettings } from '@/device/clock';
-import { atClock, dayOf, shiftDay, toIso } from '@/lib/days';
+import { atClock, dayOf, shiftDay } from '@/lib/days';
 import { entryFields } from '@/lib/diary/entries';
 import { isMedicine } from '@/lib/diary/medicines';
 import { repeatOf } from '@/lib/diary/names';
 import { NO_SYMPTOMS } from '@/lib/diary/symptoms';
 import { justLogged } from '@/lib/logAgain/doses';
 import { readDays } from '@/storage/days';
-import { readSettings, updateSettings } from '@/storage/settings';
 import { attempt } from './attempt';
 import { recordEntries } from './entries';
 import { notify, reportingFailure } from './notices';
 
-/** Entries keep no time zone, so this is how the chips learn of a journey. */
-async function noteDoseZone(now) {
-	const { zone } = readClockSettings();
-	const { doseZone } = await readSettings();
-	if (doseZone?.zone === zone) return;
-	await updateSettings({ doseZone: { zone, since: doseZone && toIso(now) } });
-}
-
 /** Saves entries again at this moment. Resolves to the `{ text, undo }` to show. */
-export async function recordRepeats(entries, intensity = null) {
+export function recordRepeats(entries, intensity = null) {
 	const now = Date.now();
 	const fieldSets = entries.map((entry) => ({ ...repeatOf(entry, now), intensity }));
-	const notice = await recordEntries(fieldSets, { expectedDay: dayOf(now) });
-	// The dose is saved by now. Reporting a failure here would invite a second one.
-	if (entries.some(isMedicine)) await attempt(() => noteDoseZone(now));
-	return notice;
+	return recordEntries(fieldSets, { expectedDay: dayOf(now) });
 }
 
 export const logAgainNow = reportingFailure(async (entries, intensity) => {
