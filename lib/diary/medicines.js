@@ -3,7 +3,7 @@ import { groupBy } from '../collections.js';
 import { daysBetween, minuteOfDay, minutesApart } from '../days.js';
 import { amountKey } from './amounts.js';
 import { nameKey } from './names.js';
-import { daysOf, scheduleOf } from './schedules.js';
+import { daysOf, doseDay, scheduleOf } from './schedules.js';
 import { isRealSymptom } from './symptoms.js';
 
 const WEEK = 7;
@@ -13,6 +13,8 @@ const SHARE_OF_LOGGED_DAYS_IF_DAILY = 0.8;
 // A bad spell can fill a week with painkillers too, but at any hour.
 const LONGEST_BAD_SPELL_DAYS = 9;
 const SAME_HOUR_MINUTES = 90;
+const DOSES_TIMED = 24;
+const FEWEST_SKIPPED_DAYS = 4;
 // People often take the tablet first, and log the symptom when they can.
 const RELIEF_WINDOW = { before: 12 * HOUR, after: HOUR };
 const MOST = 0.6;
@@ -39,23 +41,39 @@ const daysInFullWeeks = (days) =>
 
 const timeOf = (entry) => Date.parse(entry.occurredAt);
 
-const countDuring = (days, others) =>
-	others.filter((day) => day >= days[0] && day <= days.at(-1)).length;
+const during = (days, others) => others.filter((day) => day >= days[0] && day <= days.at(-1));
 
 /** Whether there is a time of day at which it was taken on most of its days. */
-function keepsAnHour(doses, days) {
-	const minuteOf = (dose) => minuteOfDay(dose.occurredAt);
+function keepsAnHour(doses) {
+	const taken = doses
+		.map(timeOf)
+		.map((time) => ({ day: doseDay(time), minute: minuteOfDay(time) }));
+	const dayCount = (some) => new Set(some.map(({ day }) => day)).size;
 	const around = (one) =>
-		doses.filter((dose) => minutesApart(minuteOf(dose), minuteOf(one)) <= SAME_HOUR_MINUTES);
-	return doses.some((dose) => daysOf(around(dose)).length > days.length / 2);
+		taken.filter(({ minute }) => minutesApart(minute, one.minute) <= SAME_HOUR_MINUTES);
+	return taken.some((dose) => dayCount(around(dose)) > dayCount(taken) / 2);
 }
 
-function looksDaily(doses, days, loggedDays) {
+const attacksIn = (entries) =>
+	entries.filter((entry) => isRealSymptom(entry) && entry.intensity !== 0);
+
+/** Someone who hurts on most days takes a painkiller on most, but not on the others. */
+function skipsFineDays(days, entries, loggedDays) {
+	const [taken, felt] = [new Set(days), new Set(daysOf(attacksIn(entries)))];
+	if (days.filter((day) => felt.has(day)).length <= MOST * days.length) return false;
+	const fine = during(days, loggedDays()).filter((day) => !felt.has(day));
+	const skipped = fine.filter((day) => !taken.has(day)).length;
+	return skipped >= FEWEST_SKIPPED_DAYS && skipped > MOST * fine.length;
+}
+
+function looksDaily(doses, days, entries, loggedDays) {
 	const regular = daysInFullWeeks(days).size;
 	if (regular === 0) return false;
-	if (days.length <= LONGEST_BAD_SPELL_DAYS && !keepsAnHour(doses, days)) return false;
+	const mayBeRelief = () =>
+		days.length <= LONGEST_BAD_SPELL_DAYS || skipsFineDays(days, entries, loggedDays);
+	if (!keepsAnHour(doses.slice(-DOSES_TIMED)) && mayBeRelief()) return false;
 	if (regular >= days.length / 2) return true;
-	return days.length >= countDuring(days, loggedDays()) * SHARE_OF_LOGGED_DAYS_IF_DAILY;
+	return days.length >= during(days, loggedDays()).length * SHARE_OF_LOGGED_DAYS_IF_DAILY;
 }
 
 /**
@@ -63,8 +81,8 @@ function looksDaily(doses, days, loggedDays) {
  * that is there on most days precedes any dose, and says nothing.
  */
 function followsAttacks(doses, days, entries) {
-	const attacks = entries.filter((entry) => isRealSymptom(entry) && entry.intensity !== 0);
-	if (countDuring(days, daysOf(attacks)) > MOST * daysBetween(days[0], days.at(-1))) return false;
+	const attacks = attacksIn(entries);
+	if (during(days, daysOf(attacks)).length > MOST * daysBetween(days[0], days.at(-1))) return false;
 	const onsets = attacks.map(timeOf);
 	const isRelief = (time) =>
 		onsets.some(
@@ -92,7 +110,8 @@ export function medicineKinds(entries, corrections = {}) {
 	const loggedDays = () => (logged ??= daysOf(entries));
 	function kindOf(doses) {
 		const days = daysOf(doses);
-		const isRegular = looksDaily(doses, days, loggedDays) || looksScheduled(doses, days, entries);
+		const isRegular =
+			looksDaily(doses, days, entries, loggedDays) || looksScheduled(doses, days, entries);
 		return isRegular ? 'daily' : 'asNeeded';
 	}
 	const corrected = new Map(Object.entries(corrections));

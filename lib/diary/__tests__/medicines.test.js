@@ -56,6 +56,22 @@ test('a painkiller taken at all hours through a bad week is not daily', () => {
 	expect(medicineKinds(entries).get('pill')).toBe('asNeeded');
 });
 
+const MOST_DAYS = upTo(60).filter((day) => day % 7 < 6);
+const anyHour = (day) => `${10 + ((day * 5) % 13)}:00`;
+
+test.each([
+	['at any hour, and only on those days', MOST_DAYS, anyHour, 'asNeeded'],
+	['at any hour, on fine days too', upTo(60), anyHour, 'daily'],
+	['at breakfast, and not logged on fine days', MOST_DAYS, () => '08:00', 'daily'],
+])('with pain on six days a week, a medicine taken %s', (_, taken, clockOn, kind) => {
+	const entries = [
+		...on(upTo(60), 'food', 'Toast'),
+		...on(MOST_DAYS, 'symptom', 'Pain'),
+		...taken.flatMap((day) => on([day], 'medication', 'Pill', clockOn(day))),
+	];
+	expect(medicineKinds(entries).get('pill')).toBe(kind);
+});
+
 test("the person's correction wins either way", () => {
 	expect(kindOf(YEAR, YEAR, { pill: 'asNeeded' })).toBe('asNeeded');
 	expect(kindOf([0], YEAR, { pill: 'daily' })).toBe('daily');
