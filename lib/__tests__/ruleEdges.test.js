@@ -68,8 +68,8 @@ describe('Log again', () => {
 		expect(choices.map(({ entries }) => entries[0].amount)).toEqual(amounts);
 	});
 
-	test('takes one change on the second day as a change, not as alternating', () => {
-		expect(standingAt('08:00', mornings(['20 mg', '10 mg']))).toMatchObject({
+	test('takes a change on the second day, once repeated, as a change, not as alternating', () => {
+		expect(standingAt('08:00', mornings(['20 mg', '10 mg', '10 mg']))).toMatchObject({
 			next: [{ amount: '10 mg' }],
 			isInDoubt: false,
 		});

@@ -66,7 +66,8 @@ export function standingOf(medicine, now) {
 	const isOnCourse = isDaily && now - last.time < STOPPED_AFTER && !isRestDay(medicine.days, now);
 	const isKeptUp = isOnCourse || daysSince(last.time, now) <= schedule?.longest;
 	const isGuess = slot ? isSlotInDoubt(slot, { slots, extras }, moment) : isInDoubtAtAnyHour(doses);
-	const wasLeftOut = daysSince(doses.at(-1).time, now) > 1;
+	const [before] = doses.slice(taken ? -2 : -1);
+	const wasLeftOut = daysSince(before.time, taken?.time ?? now) > 1;
 	return {
 		last,
 		doses,

@@ -27,7 +27,7 @@ const LETTER_WIDTHS = [
 const letterWidth = remembering(
 	(letter) => LETTER_WIDTHS.find(([kind]) => kind.test(letter))?.[1] ?? 0.61,
 );
-const emsOf = (text) => sum([...text].map(letterWidth));
+const emsOf = remembering((text) => sum([...text].map(letterWidth)));
 
 /** Room for what it says now and once it is tapped, so that logging a dose moves no chip. */
 function widthOf(chip, face, textScale) {

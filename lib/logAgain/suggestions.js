@@ -103,18 +103,22 @@ function symptomItem([key, uses], { weightOf }) {
 	};
 }
 
+/** How many sittings are in both of two lists of times, in order. Every pair of items comes here. */
+function countShared(ours, theirs) {
+	let shared = 0;
+	for (let one = 0, other = 0; one < ours.length && other < theirs.length;) {
+		const gap = ours[one] - theirs[other];
+		if (gap > SITTING) other++;
+		else one++;
+		if (gap <= SITTING && gap >= -SITTING) shared++;
+	}
+	return shared;
+}
+
 /** Whether two items of the same `company` were logged together at two of their last three sittings. */
 function goTogether(a, b) {
 	if (a.company !== b.company) return false;
-	let shared = 0;
-	// Every pair of items comes here, on an engine with no JIT, hence the plain loops.
-	for (let ours = 0; ours < a.sittings.length; ours++) {
-		for (let theirs = 0; theirs < b.sittings.length; theirs++) {
-			const gap = a.sittings[ours] - b.sittings[theirs];
-			if (gap <= SITTING && gap >= -SITTING) shared++;
-		}
-	}
-	if (shared < FEWEST_SHARED_SITTINGS) return false;
+	if (countShared(a.sittings, b.sittings) < FEWEST_SHARED_SITTINGS) return false;
 	// A medicine that was lately left out may have been stopped, or cut to alternate days.
 	const wereBothTaken = (back) => Math.abs(a.sittings.at(back) - b.sittings.at(back)) < SAME_ROUND;
 	return a.kind !== 'medicine' || [-1, -2].every(wereBothTaken);

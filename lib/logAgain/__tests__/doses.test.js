@@ -121,6 +121,7 @@ cases('it asks instead of guessing', [
 cases('a set', [
 	['holds medicines that are taken together', three, '08:00', 'A 1, B 1 and C 1. Not yet taken'],
 	['asks once it is taken', () => [...three(), [...'ABC'].map((name) => take(TODAY, '08:00', '1', name))], '08:00', 'Asks: A 1, B 1 and C 1. Taken 08:00'],
+	['holds together after a day off', () => [...three().map(butYesterday), take(TODAY, '05:30', '1', 'A')], '08:00', 'B 1 and C 1. A taken 05:30'],
 	['holds no food', () => [week('08:00', '5'), daily('08:00', 'food', 'Toast')], '08:00', 'M 5. Not yet taken', 'Toast'],
 	['drops a medicine as soon as it is left out', () => [week('08:00', '1', 'A'), butYesterday(week('08:00', '5'))], '08:00', 'A 1. Not yet taken', 'M 5. Last taken Wed 13 Jan'],
 	['holds no dose that is in doubt', () => [week('08:00', '1', 'A'), untilYesterday('08:00', [5, 7, 5, 7, 5])], '08:00', 'A 1. Not yet taken', 'Asks: M 5 or 7. Not yet taken'],
