@@ -38,15 +38,20 @@ const inDiarySpan = (schema) =>
 
 export const localDate = inDiarySpan(z.iso.date('Enter a date as YYYY-MM-DD'));
 
-export const zonedTime = inDiarySpan(
-	z.iso.datetime({ offset: true, error: 'Enter a date and time' }),
-);
+const NOT_A_TIME = 'Enter a date and time';
+const isoTime = z.iso.datetime({ offset: true, error: NOT_A_TIME });
+
+export const zonedTime = inDiarySpan(isoTime);
+
+const isInStoredForm = (time) => time.length === 24 && time[10] === 'T' && time[23] === 'Z';
 
 // Databases and scripts write a space before the time, or an offset without its colon.
 const withIsoPunctuation = (time) =>
-	typeof time === 'string' ? time.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2') : time;
+	isInStoredForm(time) ? time : time.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
 
-/** Accepts any offset and gives UTC, the form in which times are stored. */
-export const utcTime = z
-	.preprocess(withIsoPunctuation, zonedTime)
-	.transform((time) => new Date(time).toISOString());
+const inUtc = (time) => (isInStoredForm(time) ? time : (new Date(time).toJSON() ?? time));
+
+/** Accepts any offset and gives UTC, the form in which times are stored. Pipes would be slower. */
+export const utcTime = inDiarySpan(
+	z.string(NOT_A_TIME).overwrite(withIsoPunctuation).check(isoTime),
+).overwrite(inUtc);

@@ -1,16 +1,18 @@
 import { BACKUP_SCHEMAS, backupFile } from '@/lib/files/backupFile';
 import { choicesIn } from '@/lib/files/choices';
+import { forEachPaced } from '@/lib/slices';
 import { locateDamage } from './damage';
 import { readSettings } from './settings';
 import { checkAllBuckets, identityOf } from './tables';
 
 // An id that is stored twice, as in upper and lower case, would get the file refused.
-function latestOfEach(table, rows) {
+async function latestOfEach(table, buckets) {
 	const latest = new Map();
-	for (const row of rows) {
+	const rows = buckets.flatMap((bucket) => (bucket.table === table ? bucket.sound : []));
+	await forEachPaced(rows, (row) => {
 		const id = identityOf(table, row);
 		if (!latest.has(id) || row.updatedAt > latest.get(id).updatedAt) latest.set(id, row);
-	}
+	});
 	return [...latest.values()];
 }
 
@@ -22,13 +24,11 @@ export async function buildBackup(onProgress) {
 	const choices = choicesIn(await readSettings());
 	const buckets = await checkAllBuckets(onProgress);
 	const madeAt = Date.now();
-	const rowsOf = (table) =>
-		buckets.flatMap((bucket) => (bucket.table === table ? bucket.sound : []));
-	const tables = Object.fromEntries(
-		Object.keys(BACKUP_SCHEMAS).map((table) => [table, latestOfEach(table, rowsOf(table))]),
-	);
+	const tables = {};
+	for (const table of Object.keys(BACKUP_SCHEMAS))
+		tables[table] = await latestOfEach(table, buckets);
 	return {
-		file: backupFile({ ...tables, choices }, madeAt),
+		file: await backupFile({ ...tables, choices }, madeAt),
 		madeAt,
 		entryCount: tables.entries.length,
 		...locateDamage(buckets),

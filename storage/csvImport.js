@@ -4,7 +4,7 @@ import { shiftDay, toIso } from '@/lib/days';
 import { idWithOrigin } from '@/lib/files/import/origins';
 import { planImport } from '@/lib/files/import/plan';
 import { openSheet } from '@/lib/files/import/sheet';
-import { inSlices } from '@/lib/slices';
+import { forEachPaced, inSlices } from '@/lib/slices';
 import { dailyStepsSchema } from '@/schemas/dailySteps';
 import { entrySchema } from '@/schemas/entry';
 import { editsUntilErased, listSuffixes } from './buckets';
@@ -13,15 +13,15 @@ import { newId } from './ids';
 import { walkBuckets } from './scan';
 import { DAILY_STEPS } from './steps';
 
-const ROWS_PER_WRITE = 2000;
+const ROWS_PER_WRITE = 1000;
 const SHARE_SPENT_READING = 0.2;
 const ERASED = 'All data has been deleted since this import began.';
 
 async function readRows(kind, first, last) {
 	const suffixes = (await listSuffixes(kind)).filter((suffix) => suffix >= first && suffix <= last);
-	const buckets = [];
-	for await (const { rows } of walkBuckets(kind, suffixes)) buckets.push(rows);
-	return buckets.flat();
+	const all = [];
+	for await (const { rows } of walkBuckets(kind, suffixes)) for (const row of rows) all.push(row);
+	return all;
 }
 
 // The margin takes in other zones' days, and sleeps and attacks that reach into the range.
@@ -93,10 +93,9 @@ export async function openImport(file) {
 			[ENTRIES, entries, toEntry],
 		]) {
 			await inSlices(all, ROWS_PER_WRITE, async (slice) => {
-				written.push({
-					kind,
-					rows: await editRows(edit, kind, slice.map(toRow), addMissing(kind)),
-				});
+				const rows = [];
+				await forEachPaced(slice, (values) => rows.push(toRow(values)));
+				written.push({ kind, rows: await editRows(edit, kind, rows, addMissing(kind)) });
 				doneCount += slice.length;
 				const done = doneCount / (entries.length + steps.length);
 				onProgress(SHARE_SPENT_READING + done * (1 - SHARE_SPENT_READING));

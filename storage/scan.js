@@ -3,7 +3,7 @@ import { yieldToScreen } from '@/lib/slices';
 import { listSuffixes, readBuckets } from './buckets';
 
 const FIRST_SLICE = 6;
-const LARGEST_SLICE = 48;
+const LARGEST_SLICE = 96;
 
 /**
  * Gives `{ slice, progress }` over `stops`, and lets the screen draw in between. Slices start small,

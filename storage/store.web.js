@@ -1,5 +1,6 @@
 // The key-value port in a browser. store.js states the contract.
 import { deleteDB, openDB } from 'idb';
+import { groupBy } from '@/lib/collections';
 
 const NAME = 'symptom-trigger-log';
 const TABLE = 'values';
@@ -45,28 +46,38 @@ async function inTransaction(mode, work) {
 		if (!transaction.error) transaction.abort();
 		throw error;
 	});
-	const [worked, committed] = await Promise.allSettled([attempt, transaction.done]);
+	const settling = Promise.allSettled([attempt, transaction.done]);
+	// A read has nothing to commit, so waiting for its end would only cost another round trip.
+	if (mode === 'readonly') return attempt;
+	const [worked, committed] = await settling;
 	const failure = [worked, committed].find(({ status }) => status === 'rejected');
 	if (failure) throw failure.reason;
 	return worked.value;
 }
 
-/** The `[key, value]` pairs that one request of their number finds for a sorted run of keys. */
-async function getRun(table, run) {
+/** Asks once for a sorted run of keys, and makes the function that gives the value of each. */
+function runReader(table, run) {
 	const query = [IDBKeyRange.bound(run[0], run.at(-1)), run.length];
-	const [keys, values] = await Promise.all([table.getAllKeys(...query), table.getAll(...query)]);
-	const reached = keys.length < run.length ? run : run.filter((key) => key <= keys.at(-1));
-	return reached.map((key) => [key, values[keys.indexOf(key)]]);
+	const finding = Promise.all([table.getAllKeys(...query), table.getAll(...query)]);
+	return async (key) => {
+		const [keys, values] = await finding;
+		const isReached = keys.length < run.length || key <= keys.at(-1);
+		return isReached ? values[keys.indexOf(key)] : table.get(key);
+	};
 }
 
 // A request costs more than the value that it brings, and a long read is mostly of adjacent days.
 async function getEach(table, keys) {
-	const sorted = [...keys].sort();
-	const runs = [];
-	while (sorted.length >= SHORTEST_RUN) runs.push(getRun(table, sorted.splice(0, LONGEST_RUN)));
-	const known = new Map((await Promise.all(runs)).flat());
+	const readers = new Map();
+	for (const sorted of groupBy([...keys].sort(), (key) => key[0]).values()) {
+		while (sorted.length >= SHORTEST_RUN) {
+			const run = sorted.splice(0, LONGEST_RUN);
+			const reader = runReader(table, run);
+			for (const key of run) readers.set(key, reader);
+		}
+	}
 	const get = async (key) =>
-		(known.has(key) ? known.get(key) : await table.get(key)) ?? unstored[key] ?? null;
+		(await (readers.get(key)?.(key) ?? table.get(key))) ?? unstored[key] ?? null;
 	return Promise.all(keys.map(get));
 }
 

@@ -4,15 +4,14 @@ import { CATEGORY_KEYS, hasField } from '../../constants/categories.js';
 import { LIMITS } from '../../constants/limits.js';
 import { HOUR } from '../../constants/time.js';
 
-const TEXTS = ['name', 'amount', 'bodyArea', 'note'];
-const TIMES = ['occurredAt', 'createdAt', 'updatedAt'];
-const LEAST = { intensity: 0, durationMin: 0, sleepQuality: 1 };
-const NUMBERS = Object.keys(LEAST);
-
 const instantOf = (value) => (typeof value === 'string' ? Date.parse(value) : NaN);
 
-const isInRange = (value, field) =>
-	Number.isInteger(value) && value >= LEAST[field] && value <= LIMITS[field];
+const isTime = (value) => !isNaN(instantOf(value));
+
+const isTextOrNull = (value) => value === null || typeof value === 'string';
+
+const isInRangeOrNull = (value, least, most) =>
+	value === null || (Number.isInteger(value) && value >= least && value <= most);
 
 function hasSleepSpan({ sleepStart, sleepEnd }) {
 	const span = instantOf(sleepEnd) - instantOf(sleepStart);
@@ -22,8 +21,15 @@ function hasSleepSpan({ sleepStart, sleepEnd }) {
 export const isReadableEntry = (row) =>
 	typeof row.id === 'string' &&
 	CATEGORY_KEYS.includes(row.category) &&
-	TIMES.every((field) => !isNaN(instantOf(row[field]))) &&
-	TEXTS.every((field) => row[field] === null || typeof row[field] === 'string') &&
-	NUMBERS.every((field) => row[field] === null || isInRange(row[field], field)) &&
-	(!hasField(row.category, 'name') || Boolean(row.name)) &&
+	isTime(row.occurredAt) &&
+	isTime(row.createdAt) &&
+	(row.updatedAt === row.createdAt || isTime(row.updatedAt)) &&
+	isTextOrNull(row.name) &&
+	isTextOrNull(row.amount) &&
+	isTextOrNull(row.bodyArea) &&
+	isTextOrNull(row.note) &&
+	isInRangeOrNull(row.intensity, 0, LIMITS.intensity) &&
+	isInRangeOrNull(row.durationMin, 0, LIMITS.durationMin) &&
+	isInRangeOrNull(row.sleepQuality, 1, LIMITS.sleepQuality) &&
+	(Boolean(row.name) || !hasField(row.category, 'name')) &&
 	(row.category !== 'sleep' || hasSleepSpan(row));

@@ -27,8 +27,13 @@ const isTooLarge = (text) =>
 	new TextEncoder().encode(text).length > LARGEST_BYTES;
 
 /** The file for `{ entries, dailySteps, analyses, choices }`. */
-export function backupFile(content, now) {
-	const text = JSON.stringify({ app: APP, version: VERSION, exportedAt: toIso(now), ...content });
+export async function backupFile({ entries, ...others }, now) {
+	// One call for all the entries would hold up the screen.
+	const inside = (value) => JSON.stringify(value).slice(1, -1);
+	const slices = [];
+	await inSlices(entries, ROWS_PER_SLICE, (slice) => slices.push(inside(slice)));
+	const header = inside({ app: APP, version: VERSION, exportedAt: toIso(now) });
+	const text = `{${header},"entries":[${slices.join()}],${inside(others)}}`;
 	if (isTooLarge(text)) {
 		throw new DiaryError(
 			`A backup holds at most ${LIMITS.backupMegabytes} MB, and this diary is larger. Export it as CSV instead.`,

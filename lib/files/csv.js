@@ -1,13 +1,14 @@
 import Papa from 'papaparse';
 import { STEPS } from '../../constants/categories.js';
 import { clockOf } from '../days.js';
-import { sleepHours } from '../diary/sleep.js';
+import { isSleep, sleepHours } from '../diary/sleep.js';
 
 const BYTE_ORDER_MARK = '\ufeff';
 const NEWLINE = '\r\n';
 const HEADER =
 	'date,time,category,name,amount,intensity,duration_min,body_area,sleep_hours,sleep_quality,note';
 const COLUMNS = HEADER.split(',');
+const IS_TYPED = COLUMNS.map((column) => ['name', 'amount', 'body_area', 'note'].includes(column));
 // papaparse's own pattern misses a cell that holds a line break.
 const FORMULA_START = /^[=+\-@\t\r]/;
 // Some spreadsheets split on these as well as on commas.
@@ -26,7 +27,7 @@ const entryRow = (date, entry) => ({
 	intensity: entry.intensity,
 	duration_min: entry.durationMin,
 	body_area: entry.bodyArea,
-	sleep_hours: sleepHours([entry])?.toFixed(1),
+	sleep_hours: isSleep(entry) ? sleepHours([entry]).toFixed(1) : null,
 	sleep_quality: entry.sleepQuality,
 	note: entry.note,
 });
@@ -38,14 +39,20 @@ export function csvRows({ day, overhang = [], entries, steps }, categories) {
 	return [...stepRows, ...entryRows].filter((row) => categories.includes(row.category));
 }
 
-export const csvLines = (rows) =>
-	Papa.unparse(rows, {
-		columns: COLUMNS,
-		header: false,
-		newline: NEWLINE,
-		escapeFormulae: FORMULA_START,
-		quotes: (cell) => OTHER_SEPARATOR.test(cell) || withoutFormulaGuard(cell) !== cell,
-	});
+const QUOTING = {
+	escapeFormulae: FORMULA_START,
+	quotes: (cell) => OTHER_SEPARATOR.test(cell) || withoutFormulaGuard(cell) !== cell,
+};
+
+export function csvLines(rows) {
+	// Quoting is most of the work. Only typed text can need it, and most of that repeats.
+	const cells = new Map();
+	const quoted = (text) =>
+		cells.get(text) ?? cells.set(text, Papa.unparse([[text]], QUOTING)).get(text);
+	const lineOf = (row) =>
+		COLUMNS.map((column, at) => (IS_TYPED[at] ? quoted(row[column]) : row[column])).join(',');
+	return rows.map(lineOf).join(NEWLINE);
+}
 
 /** The file made of chunks from `csvLines`, named for the range that it covers. */
 export const csvFile = (chunks, from, to) => ({

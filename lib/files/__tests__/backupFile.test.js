@@ -6,18 +6,23 @@ const SLEEP = stored(sleepFields('2027-01-04T23:00Z', '2027-01-05T06:30Z'));
 const STEPS = { date: '2027-01-05', count: 0, source: 'manual', syncedAt: null };
 const TABLES = { entries: [TEA, SLEEP], dailySteps: [STEPS], analyses: [] };
 
-const { text: TEXT } = backupFile(TABLES, Date.parse('2027-01-06T10:00Z'));
+const TEXT = JSON.stringify({
+	app: 'symptom-trigger-log',
+	version: 1,
+	exportedAt: '2027-01-06T10:00:00.000Z',
+	...TABLES,
+});
 const read = (text) => readBackupFile({ size: text.length, bytes: async () => Buffer.from(text) });
 const changed = (changes) => JSON.stringify({ ...JSON.parse(TEXT), ...changes });
 
-test('a backup is the documented JSON and nothing more', () => {
-	expect(JSON.parse(TEXT)).toEqual({
-		app: 'symptom-trigger-log',
-		version: 1,
-		exportedAt: '2027-01-06T10:00:00.000Z',
-		...TABLES,
-	});
-});
+test.each([0, 2, 2001])(
+	'a backup of %i entries is the documented JSON and nothing more',
+	async (count) => {
+		const entries = Array(count).fill(TEA);
+		const { text } = await backupFile({ ...TABLES, entries }, Date.parse('2027-01-06T10:00Z'));
+		expect(text).toBe(changed({ entries }));
+	},
+);
 
 const reversedKeys = (_key, value) =>
 	value?.constructor === Object ? Object.fromEntries(Object.entries(value).reverse()) : value;

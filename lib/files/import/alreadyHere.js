@@ -3,31 +3,43 @@ import { DAY } from '../../../constants/time.js';
 import { addToGroup, groupBy } from '../../collections.js';
 import { timeSpanOf } from '../../diary/episodes.js';
 import { isSleep, spanOf } from '../../diary/sleep.js';
-import { forEachPaced } from '../../slices.js';
+import { forEachPaced, yieldToScreen } from '../../slices.js';
 import { isAlike, isIdentical, minuteOf, MOST_COMPARED } from './likeness.js';
 import { originOf } from './origins.js';
 import { zoneShifts } from './zoneShifts.js';
 
 /**
  * One way to tell that an entry of the file is a stored one: they have the same key and they `match`.
- * @typedef {{ keyOf: Function, storedKeyOf?: Function, match: Function }} Pairing
+ * Those that only have the same key are given to the `fallbacks`.
+ * @typedef {{ keyOf: Function, storedKeyOf?: Function, match: Function, fallbacks?: Pairing[] }} Pairing
  */
+
+// A Map is several times faster with small integers as its keys.
+const shortened = (origin) => (origin % 2 ** 30) | 0;
+const ORIGIN_KEYS = {
+	keyOf: (entry) => shortened(entry.origin),
+	storedKeyOf: (stored) => shortened(originOf(stored)),
+};
+const isFromSameRow = (stored, entry) => originOf(stored) === entry.origin;
+
+const BY_ORIGIN = {
+	...ORIGIN_KEYS,
+	match: (stored, entry) => stored.occurredAt === entry.occurredAt && isFromSameRow(stored, entry),
+	fallbacks: [{ ...ORIGIN_KEYS, match: isFromSameRow }],
+};
 
 const fullKey = (entry) =>
 	`${entry.occurredAt}|${entry.category}|${entry.name}|${entry.amount}|${entry.intensity}|${entry.durationMin}|${entry.bodyArea}|${entry.note}`;
 
-const BY_ORIGIN = [(a, b) => a.occurredAt === b.occurredAt, () => true].map((match) => ({
-	keyOf: ({ origin }) => origin,
-	storedKeyOf: originOf,
-	match,
-}));
-
-// The closest likeness comes first. A full key is slow to make, so it is only for crowded instants.
-const BY_LIKENESS = [
-	{ keyOf: minuteOf, match: isIdentical },
-	{ keyOf: fullKey, match: isIdentical },
-	{ keyOf: minuteOf, match: isAlike },
-];
+// The closest likeness comes first. A full key finds it in a crowded minute too.
+const BY_LIKENESS = {
+	keyOf: minuteOf,
+	match: isIdentical,
+	fallbacks: [
+		{ keyOf: fullKey, match: isIdentical },
+		{ keyOf: minuteOf, match: isAlike },
+	],
+};
 
 const byShift = (minutes) => ({
 	keyOf: (entry) => minuteOf(entry) + minutes,
@@ -36,7 +48,7 @@ const byShift = (minutes) => ({
 });
 
 /** Takes out of `rivals` one that matches an entry, and says whether there was one. */
-function takeMatch(rivals = [], entry, match) {
+function takeMatch(rivals, entry, match) {
 	for (let at = 0; at < Math.min(rivals.length, MOST_COMPARED); at++) {
 		if (!match(rivals[at], entry)) continue;
 		rivals.splice(at, 1);
@@ -51,16 +63,23 @@ function takeMatch(rivals = [], entry, match) {
  */
 async function unpaired({ entries, stored }, [pairing, ...others]) {
 	if (!pairing || entries.length === 0 || stored.length === 0) return { entries, stored };
-	const { keyOf, storedKeyOf = keyOf, match } = pairing;
+	const { keyOf, storedKeyOf = keyOf, match, fallbacks = [] } = pairing;
 	const groups = new Map();
-	const left = { entries: [], stored: [] };
 	await forEachPaced(stored, (entry) => addToGroup(groups, storedKeyOf(entry), entry));
+
+	const [unrivalled, rivalled, theirGroups] = [[], [], []];
 	await forEachPaced(entries, (entry) => {
-		if (!takeMatch(groups.get(keyOf(entry)), entry, match)) left.entries.push(entry);
+		const rivals = groups.get(keyOf(entry));
+		if (!rivals) unrivalled.push(entry);
+		else if (!takeMatch(rivals, entry, match)) {
+			rivalled.push(entry);
+			theirGroups.push(rivals);
+		}
 	});
-	if (left.entries.length === entries.length) return unpaired({ entries, stored }, others);
-	for (const group of groups.values()) for (const entry of group) left.stored.push(entry);
-	return unpaired(left, others);
+	const rivals = theirGroups.flatMap((group) => group.splice(0));
+	const left = await unpaired({ entries: rivalled, stored: rivals }, fallbacks);
+	await forEachPaced(groups.values(), (group) => group.forEach((entry) => left.stored.push(entry)));
+	return unpaired({ entries: unrivalled.concat(left.entries), stored: left.stored }, others);
 }
 
 /** A sleep that lies mostly inside a stored one is the same night, typed or from another app. */
@@ -90,10 +109,11 @@ function sparePieceTest(stored) {
 
 /** @returns {Promise<Set>} Those of an app's `entries` that are not among the `stored` ones. */
 export async function notYetHere(entries, stored, app) {
-	const unknown = await unpaired({ entries, stored }, BY_ORIGIN);
+	const unknown = await unpaired({ entries, stored }, [BY_ORIGIN]);
 	const shifts = app.isExact ? await zoneShifts(unknown.entries, unknown.stored) : [];
-	const left = await unpaired(unknown, [...shifts.map(byShift), ...BY_LIKENESS]);
+	const left = await unpaired(unknown, [...shifts.map(byShift), BY_LIKENESS]);
 
+	await yieldToScreen();
 	const [isCoveredSleep, isSparePiece] = [coveredSleepTest(stored), sparePieceTest(stored)];
 	const missing = new Set();
 	await forEachPaced(left.entries, (entry) => {

@@ -6,7 +6,7 @@ import { excerpt } from './excerpt.js';
 
 const LONGEST_VALUE = 100;
 
-const BLANK = /^([-–—.?]+|#?n\/?a|nan|null)$/i;
+const BLANK = /^([-–—.?]+|#?n\/?a|#(div\/0|value|ref|num)!|nan|null)$/i;
 const NONE =
 	/^(none|nothing|nil|nichts|nenhuma?|keine?|aucune?|rien|ningun[oa]|nada|nessun[oa]?|geen)\.?$/i;
 const NO =
@@ -52,6 +52,8 @@ export const isAbsent = (text) => isNo(text) || decimalIn(text) === 0;
 
 export const wholeNumberIn = numberReader(typedWholeNumber);
 
+export const isNumber = (text) => decimalIn(text) !== null || wholeNumberIn(text) !== null;
+
 export const minutesIn = numberReader((text) =>
 	typedDuration(
 		text
@@ -63,7 +65,7 @@ export const minutesIn = numberReader((text) =>
 
 /** A bare number with the unit that its column gives it. */
 export const withUnit = (text, unit) =>
-	unit && decimalIn(text) !== null ? `${asTyped(text)} ${unit}` : text;
+	unit && isNumber(text) ? `${asTyped(text)} ${unit}` : text;
 
 const WORD_RATINGS = [
 	[/^(mild|slight|a bit|a little|light|low|leicht|leger|legere|leve|lieve)$/, 3],

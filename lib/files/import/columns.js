@@ -7,6 +7,7 @@ import {
 	isBlank,
 	isNo,
 	isNone,
+	isNumber,
 	isYes,
 	minutesIn,
 	ratingIn,
@@ -44,7 +45,6 @@ const QUESTION = /[?:]?\s*(\(?\b(y\/n|yes\/no)\)?)?[?:]?$/i;
 const RATING_WORD = / (severity|intensity|level|score|rating)$/i;
 const KNOWN_UNIT = /^(mg|mcg|ug|g|ml|l|oz|iu|cups?|glass(es)?|units?|tablets?|pills?|puffs?)$/;
 
-export const isNumber = (text) => decimalIn(text) !== null || wholeNumberIn(text) !== null;
 export const isMark = (text) => isYes(text) || isNo(text);
 export const isRating = (text) => ratingIn(text) !== null;
 export const isLength = (text) => minutesIn(text) !== null || isNumber(text);
@@ -89,7 +89,9 @@ function timeUnitOf(heading, samples) {
 }
 
 function describeColumn({ headings, rows }, table, index) {
-	const heading = onOneLine((headings[index] ?? '').slice(0, LONGEST_HEADING));
+	const heading = onOneLine(
+		(headings[index] ?? '').slice(0, LONGEST_HEADING).replaceAll('（', '(').replaceAll('）', ')'),
+	);
 	const label = heading || `Column ${index + 1}`;
 	const top = SCALE.exec(heading)?.[1];
 	const [written, bracketed, bare] = UNIT.exec(heading) ?? [];

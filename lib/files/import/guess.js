@@ -2,8 +2,8 @@
 import { LIMITS } from '../../../constants/limits.js';
 import { sum, unique } from '../../collections.js';
 import { weekdayNumber } from './calendarWords.js';
-import { decimalIn, namesIn, ratingIn, wholeNumberIn, wordsOf } from './cells.js';
-import { isLength, isMark, isNumber, isRating, isValue, mostly } from './columns.js';
+import { decimalIn, isNumber, namesIn, ratingIn, wholeNumberIn, wordsOf } from './cells.js';
+import { isLength, isMark, isRating, isValue, mostly } from './columns.js';
 import { dateCell, momentIn, timeCell } from './moments.js';
 import { columnsNamedBy, namingColumns, timedColumn, timesIn } from './ownTimes.js';
 import { isSharedRole, NAMED_CATEGORIES, TIMED_ROLES } from './roles.js';

@@ -95,9 +95,11 @@ const RESPELLINGS = [
 
 function tidied(text) {
 	if (text.length > LONGEST_MOMENT) return '';
-	const respelt = /^[\d/:. -]*$/.test(text)
-		? text
-		: RESPELLINGS.reduce((plain, [from, to]) => plain.replace(from, to), unhedged(text));
+	if (/^[\d/:.-]+( [\d:.]+)?$/.test(text)) return text;
+	const respelt = RESPELLINGS.reduce(
+		(plain, [from, to]) => plain.replace(from, to),
+		unhedged(text),
+	);
 	return foldText(plainly(respelt)).replace(/\s+/g, ' ').trim();
 }
 

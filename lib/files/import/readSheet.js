@@ -35,8 +35,10 @@ function memory() {
 	const answers = new Map();
 	return (question, text) => {
 		const known = answers.get(question) ?? answers.set(question, new Map()).get(question);
-		if (!known.has(text)) known.set(text, question(text));
-		return known.get(text);
+		const answer = known.get(text);
+		return answer !== undefined || known.has(text)
+			? answer
+			: known.set(text, question(text)).get(text);
 	};
 }
 

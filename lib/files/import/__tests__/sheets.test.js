@@ -82,6 +82,7 @@ describe('a row for each event', () => {
 			['12:00 symptom | Gout', '12:00 medication | Zomig | 5 mg'],
 		],
 		['Date,Symptom\n2026-03-14,Water retention', ['12:00 symptom | Water retention']],
+		['Date,Advil （mg）,Coffee\n2026-03-14,1 000,#DIV/0!', ['12:00 medication | Advil | 1 000 mg']],
 		['Date,Pain\n2026-03-14,5-7', ['12:00 symptom | Pain | 6/10 | Severity: 5-7']],
 		['Date,Pain\n2026-03-14,~4', ['12:00 symptom | Pain | 4/10 | Severity: ~4']],
 		[
@@ -331,4 +332,12 @@ test.each([
 			rows: { added },
 		},
 	);
+});
+
+test('a long file with notes of several lines keeps every row and its line number', async () => {
+	const rows = Array.from({ length: 4100 }, (_, at) => `2026-03-14,5,"a\r\nb ""${at}"""`);
+	const file = ['Date,Severity,Notes', ...rows, '2026-03-14,15,'].join('\r\n');
+	const { entries, leftOut } = (await planOf(file)).additions;
+	expect(entries.map(({ note }) => note)).toEqual(rows.map((_, at) => `a\nb "${at}"`));
+	expect(leftOut).toMatchObject([{ line: 8202 }]);
 });
