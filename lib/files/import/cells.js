@@ -6,7 +6,7 @@ import { excerpt } from './excerpt.js';
 
 const LONGEST_VALUE = 100;
 
-const BLANK = /^([-–—.?]+|#?n\/?a|#(div\/0|value|ref|num)!|nan|null)$/i;
+const BLANK = /^([-–—.?]+|#?n\/?a|nan|null)$/i;
 const NONE =
 	/^(none|nothing|nil|nichts|nenhuma?|keine?|aucune?|rien|ningun[oa]|nada|nessun[oa]?|geen)\.?$/i;
 const NO =

@@ -1,7 +1,16 @@
 // Sorts each row's cells by their columns' roles, still as text.
 import { capitalised } from '../../words.js';
 import { monthNumber } from './calendarWords.js';
-import { decimalIn, isAbsent, isBlank, isNone, wholeNumberIn, withUnit, wordsOf } from './cells.js';
+import {
+	decimalIn,
+	isAbsent,
+	isBlank,
+	isNone,
+	refuse,
+	wholeNumberIn,
+	withUnit,
+	wordsOf,
+} from './cells.js';
 import { dateCell, timeCell } from './moments.js';
 import { timedColumn } from './ownTimes.js';
 import { NAMED_CATEGORIES, PAIRED_ROLES } from './roles.js';
@@ -22,6 +31,8 @@ const DATE_PARTS = ['date', 'year', 'month', 'day'];
 const READ_LAST = ['ownTime', 'note'];
 const DITTO = /^(|"|''|〃|ditto)$/i;
 const TAKES_NONE = ['severity', 'value', 'name', 'symptom'];
+const TAKES_ANY_TEXT = [...NAMED_CATEGORIES, 'name', 'amount', 'value'];
+const FORMULA_ERROR = /^#[A-Z/0]+[!?]$/;
 const INVISIBLE = /\x1b\[[\d;]*m|[\0-\x08\v\f\x0e-\x1f\x7f\u200b\ufeff]/g;
 const IN_WORDS = /^\D*$|\b(after|before|later|earlier)\b/i;
 const CLOCK = String.raw`(\d\d?[:.]\d\d(?: ?[ap]m)?|\d\d? ?[ap]m)`;
@@ -117,6 +128,9 @@ export function recordReader(columns, app) {
 			const written = cells[column.index];
 			if (!written) continue;
 			const text = app.isExact ? written : cleaned(written);
+			if (!app.isExact && FORMULA_ERROR.test(text) && TAKES_ANY_TEXT.includes(column.role)) {
+				refuse(text, "is a formula's error");
+			}
 			const isEmpty = isBlank(text) || (isNone(text) && !TAKES_NONE.includes(column.role));
 			if (app.isExact || !isEmpty) place(record, column, text);
 		}

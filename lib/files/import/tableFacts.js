@@ -3,7 +3,7 @@ import { LIMITS } from '../../../constants/limits.js';
 import { decimalIn, isAbsent, isBlank, wordsOf } from './cells.js';
 import { mostly } from './columns.js';
 import { dateCell } from './moments.js';
-import { ROLE_GROUPS } from './roles.js';
+import { NAMED_CATEGORIES, ROLE_GROUPS } from './roles.js';
 import { categoryOf, HEADINGS, PAIN_WORDS } from './vocabulary.js';
 
 const PERCENT = 100;
@@ -79,6 +79,7 @@ export function tableFacts({ columns, rows }) {
 	const isDose =
 		has('taken') || withRoles(columns, 'amount').some(({ words }) => words.startsWith('dos'));
 	const areNamesMeasured = has('amount', 'taken') && !has('severity', 'medication');
+	const nameHeading = withRoles(columns, 'name')[0]?.words ?? '';
 	const isBareMidnight = (moment) => !moment?.time && moment?.offset === undefined;
 	return {
 		// Each row of such a table is an attack, even one with nothing but its date.
@@ -94,7 +95,7 @@ export function tableFacts({ columns, rows }) {
 		severityIndex: withRoles(columns, 'severity')[0]?.index,
 		tickColumns: tickColumns(columns),
 		// A column of names that is headed "Symptom" holds nothing else, not even "Water retention".
-		headedCategory: categoryOf(withRoles(columns, 'name')[0]?.words ?? ''),
+		headedCategory: NAMED_CATEGORIES.find((category) => category === categoryOf(nameHeading)),
 		usualCategory: areNamesMeasured ? (isDose ? 'medication' : 'food') : 'symptom',
 	};
 }

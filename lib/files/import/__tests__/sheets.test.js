@@ -82,7 +82,7 @@ describe('a row for each event', () => {
 			['12:00 symptom | Gout', '12:00 medication | Zomig | 5 mg'],
 		],
 		['Date,Symptom\n2026-03-14,Water retention', ['12:00 symptom | Water retention']],
-		['Date,Advil （mg）,Coffee\n2026-03-14,1 000,#DIV/0!', ['12:00 medication | Advil | 1 000 mg']],
+		['Date,Advil （mg）\n2026-03-14,1 000', ['12:00 medication | Advil | 1 000 mg']],
 		['Date,Pain\n2026-03-14,5-7', ['12:00 symptom | Pain | 6/10 | Severity: 5-7']],
 		['Date,Pain\n2026-03-14,~4', ['12:00 symptom | Pain | 4/10 | Severity: ~4']],
 		[
@@ -340,4 +340,11 @@ test('a long file with notes of several lines keeps every row and its line numbe
 	const { entries, leftOut } = (await planOf(file)).additions;
 	expect(entries.map(({ note }) => note)).toEqual(rows.map((_, at) => `a\nb "${at}"`));
 	expect(leftOut).toMatchObject([{ line: 8202 }]);
+});
+
+test("a formula's error is not an amount", async () => {
+	expect(await resultOf('Date,Coffee\n2026-03-14,2\n2026-03-15,#DIV/0!')).toEqual([
+		'2026-03-14 12:00 drink | Coffee | 2',
+		"line 3: “#DIV/0!” is a formula's error",
+	]);
 });
