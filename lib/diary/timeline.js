@@ -14,7 +14,8 @@ export function dayFilter(filter) {
 }
 
 // What cannot be read might have matched, so a damaged day is never hidden.
-export const isListed = (day, filter) => !isFiltered(filter) || day.shown.length > 0 || day.damaged;
+export const isListed = (day, filter) =>
+	day.shown.length > 0 || day.damaged || (day.steps !== null && !isFiltered(filter));
 
 export const olderThan = ({ from }) =>
 	from === EARLIEST_DAY ? null : { from: EARLIEST_DAY, to: shiftDay(from, -1) };

@@ -145,6 +145,10 @@ describe('a filter', () => {
 	test('of only spaces is none, so a day with only steps appears', () => {
 		expect(isListedBy({ categories: [], search: ' ' }, { steps: { count: 0 } })).toBe(true);
 	});
+
+	test("never lists a day that holds only an attack's last minutes", () => {
+		expect(isListedBy({ categories: [], search: '' }, { overhang: [pain(7)] })).toBe(false);
+	});
 });
 
 test('pages after one that is unread, or now ends early, are not shown', () => {
