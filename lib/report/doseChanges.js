@@ -40,8 +40,6 @@ function takesOver(current, ahead, behind) {
 	if (isPartOf(next, current)) return daysOn(next) === DAYS_TO_SETTLE;
 	// Near the end, a dose that was also taken last week may just have come round again.
 	if (ahead.length < DAYS_TO_SETTLE && behind.some((other) => isSame(other, next))) return false;
-	// The latest day has nothing after it to bear it out, so only a wholly new strength counts.
-	if (ahead.length === 1) return next.every(({ key }) => timesIn(current, key) === 0);
 	return daysOn(next) > Math.max(1, 2 * daysOn(current));
 }
 

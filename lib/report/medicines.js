@@ -64,10 +64,14 @@ function asNeededFacts(taken, history, { keys }) {
 	return { followed, amounts: commonestFirst.map((own) => own.at(-1)) };
 }
 
-/** The doses outside a regimen that keep being taken too, as when two strengths alternate. */
+/** The doses outside a regimen that keep being taken, or were on the last day and may be a change. */
 function amountsBeside(regimen, taken) {
+	const latest = amountsOn(taken.slice(-1));
 	return [...amountsOn(taken.slice(-LATEST_DAYS))]
-		.filter(([key, own]) => own.length > 1 && !regimen?.some((dose) => dose.key === key))
+		.filter(
+			([key, own]) =>
+				(own.length > 1 || latest.has(key)) && !regimen?.some((dose) => dose.key === key),
+		)
 		.map(([, own]) => own.at(-1));
 }
 

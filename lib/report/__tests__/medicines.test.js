@@ -56,7 +56,8 @@ describe('a daily medicine', () => {
 			['Started 20 mg on 4 Mar 2026', 'Changed to 10 mg on 5 Mar 2026'],
 		],
 		['starts with no dose typed', '...??????', ['Started on 4 Mar 2026']],
-		['changed yesterday', 'aaaaaaab', ['Changed to 20 mg on 8 Mar 2026']],
+		['differed only yesterday', 'aaaaaaab', []],
+		['changed two days ago', 'aaaaaaabb', ['Changed to 20 mg on 8 Mar 2026']],
 		['gains a second dose', 'aaaaaaa2a22a222', ['Changed to 10 mg twice a day on 8 Mar 2026']],
 		['drops a dose for good', '+++++++aaaaaaa', ['Changed to 10 mg on 8 Mar 2026']],
 		[
@@ -73,7 +74,8 @@ describe('a daily medicine', () => {
 		expect(medicineOf(signs).changes.map(changeText)).toEqual(changes);
 	});
 
-	test('names a second strength that keeps coming round', () => {
+	test('names a second strength that keeps coming round, or was the last', () => {
+		expect(doseText(medicineOf('aaaaaaab'))).toBe('10 mg, some days 20 mg');
 		expect(doseText(medicineOf('aaaaabbaaaaabbaaaaabb'))).toBe('10 mg, some days 20 mg');
 	});
 
