@@ -1,5 +1,7 @@
+import { LIMITS } from '@/constants/limits';
 import { unique } from '@/lib/collections';
 import { isDay, toIso } from '@/lib/days';
+import { isInRange } from '@/lib/diary/readableEntry';
 import { dailyStepsSchema } from '@/schemas/dailySteps';
 import { editBuckets } from './buckets';
 import { SETTINGS_BUCKET, settingsOn } from './settings';
@@ -12,7 +14,7 @@ export const DAILY_STEPS = {
 	name: 'steps',
 	suffixOf: (row) => row.date.slice(0, 7),
 	idOf: (row) => row.date,
-	isRow: (row) => isDay(row.date) && dailyStepsSchema.shape.count.safeParse(row.count).success,
+	isRow: (row) => isDay(row.date) && isInRange(row.count, 0, LIMITS.steps),
 	// A sync can land at any moment, and must not make an edit or its Undo stale.
 	isSame: (a, b) => manualCount(a) === manualCount(b),
 };

@@ -10,8 +10,10 @@ const isTime = (value) => !isNaN(instantOf(value));
 
 const isTextOrNull = (value) => value === null || typeof value === 'string';
 
-const isInRangeOrNull = (value, least, most) =>
-	value === null || (Number.isInteger(value) && value >= least && value <= most);
+export const isInRange = (value, least, most) =>
+	Number.isInteger(value) && value >= least && value <= most;
+
+const isInRangeOrNull = (value, least, most) => value === null || isInRange(value, least, most);
 
 function hasSleepSpan({ sleepStart, sleepEnd }) {
 	const span = instantOf(sleepEnd) - instantOf(sleepStart);
