@@ -4,7 +4,8 @@ import { walkBuckets } from './scan';
 
 /**
  * Counts the entries saved or edited after the ISO time `since`, or all of them if it is null.
- * Resolves to `{ count, firstSavedAt, hasDamage }`, as soon as that `isEnough` to know.
+ * Resolves to `{ count, firstSavedAt, hasDamage }`, as soon as that `isEnough` to know, which is also
+ * told how many logged days in a row have held no such entry.
  */
 export async function countEntriesSince(since, { isEnough, signal }) {
 	const now = new Date().toISOString();
@@ -12,13 +13,16 @@ export async function countEntriesSince(since, { isEnough, signal }) {
 	const isNewer = ({ updatedAt }) => since === null || (updatedAt > since && updatedAt <= now);
 	const found = { count: 0, firstSavedAt: now, hasDamage: false };
 	const newestFirst = (await listSuffixes(ENTRIES)).reverse();
+	let unchangedDays = 0;
 	for await (const { rows, unreadable } of walkBuckets(ENTRIES, newestFirst, { signal })) {
+		unchangedDays += 1;
 		for (const { createdAt } of rows.filter(isNewer)) {
+			unchangedDays = 0;
 			found.count += 1;
 			if (createdAt < found.firstSavedAt) found.firstSavedAt = createdAt;
 		}
 		found.hasDamage ||= unreadable.length > 0;
-		if (isEnough?.(found)) break;
+		if (isEnough?.(found, unchangedDays)) break;
 	}
 	return found;
 }

@@ -9,6 +9,8 @@ import { ENTRIES } from '@/storage/entries';
 import { useSettings } from './useSettings';
 
 const OFFER_DELAY_MS = 1000;
+// Looking any further back would read the whole diary at each launch.
+const MOST_UNCHANGED_DAYS = 30;
 
 /** `lastBackupAt`, and once they are counted the `{ count, hasDamage }` of the entries since. */
 export function useBackupStatus() {
@@ -25,8 +27,9 @@ export function useBackupStatus() {
 }
 
 async function checkOffer(answeredAt, signal) {
-	const isEnough = (found) => isOfferDue(found, answeredAt, Date.now());
-	return isEnough(await countEntriesSince(answeredAt, { isEnough, signal }));
+	const isDue = (found) => isOfferDue(found, answeredAt, Date.now());
+	const isEnough = (found, unchangedDays) => isDue(found) || unchangedDays >= MOST_UNCHANGED_DAYS;
+	return isDue(await countEntriesSince(answeredAt, { isEnough, signal }));
 }
 
 /** Whether to offer a backup. It is worked out after launch and on a new day, never after a save. */

@@ -194,6 +194,9 @@ test('entries are newer than a backup by when they were saved, whatever their ow
 		],
 	});
 	expect(await countEntriesSince('2020-03-02T00:00:00.000Z', {})).toMatchObject({ count: 2 });
+	const isEnough = jest.fn();
+	await countEntriesSince('2020-03-02T00:00:00.000Z', { isEnough });
+	expect(isEnough.mock.calls.map(([, unchangedDays]) => unchangedDays)).toEqual([1, 0, 1, 0]);
 	expect(await countEntriesSince(null, {})).toEqual({
 		count: 4,
 		firstSavedAt: '2020-03-01T00:00:00.000Z',
