@@ -5,6 +5,7 @@ import { dayOf, dayRange, dayStart, isDay, monthEnd, shiftDay, utcDayOf } from '
 import { daysFrom } from '@/lib/diary/day';
 import { LONGEST_EPISODE_DAYS } from '@/lib/diary/episodes';
 import { suffixesIn, listBucketKeys, readBuckets, bucketKey, isBucketOf } from './buckets';
+import { onStoreChange } from './changes';
 import { ENTRIES } from './entries';
 import { walk } from './scan';
 import { DAILY_STEPS } from './steps';
@@ -41,6 +42,16 @@ const listStored = async () => {
 		months: suffixesIn(keys, DAILY_STEPS).filter(isMonth),
 	};
 };
+
+let listed = null;
+onStoreChange(() => (listed = null));
+
+/** The same list, kept until the next write, for a screen that starts many short walks. */
+export function keptListOfStored() {
+	listed ??= listStored();
+	listed.catch(() => (listed = null));
+	return listed;
+}
 
 const utcBounds = (from, to) => [utcDayOf(dayStart(from)), utcDayOf(dayStart(shiftDay(to, 1)) - 1)];
 
@@ -95,9 +106,10 @@ export async function* walkDays({
 	from = EARLIEST_DAY,
 	to = LATEST_DAY,
 	oldestFirst = false,
+	list = listStored,
 	signal,
 } = {}) {
-	const stored = await listStored();
+	const stored = await list();
 	const stops = between(
 		unique([...stored.utcDays, ...stored.months.map((month) => `${month}-15`)]).sort(),
 		from,

@@ -27,6 +27,8 @@ const TALLEST_PINNED = 130;
 const ROOM_FOR_A_TOAST = 72;
 // The least that the bars around the list and one day of a single row take up.
 const BARS_AND_ONE_DAY = 280;
+// Left alone, FlashList draws and measures its first screenful two lines at a time.
+const FIRST_DRAWING = { initialDrawBatchSize: 16 };
 
 const renderLine = ({ item }) => LINES[item.type](item);
 const keyOf = (line) => line.key;
@@ -97,6 +99,7 @@ export function DayList({ shown, loadOlder, loadNewer, onTopDay }) {
 					getItemType={typeOf}
 					CellRendererComponent={ListCell}
 					drawDistance={500}
+					overrideProps={FIRST_DRAWING}
 					onLoad={() => setIsDrawn(true)}
 					onScroll={followScroll}
 					onCommitLayoutEffect={followLayout}

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { dayFilter } from '@/lib/diary/timeline';
 import { isBucketOf } from '@/storage/buckets';
-import { walkDays } from '@/storage/days';
+import { keptListOfStored, walkDays } from '@/storage/days';
 import { ENTRIES } from '@/storage/entries';
 
 async function countMatches(filter, signal) {
@@ -10,7 +10,7 @@ async function countMatches(filter, signal) {
 	// An episode has a row on each of its days, and counts once.
 	const ids = new Set();
 	let dayCount = 0;
-	for await (const { days } of walkDays({ signal })) {
+	for await (const { days } of walkDays({ list: keptListOfStored, signal })) {
 		for (const { shown } of days.map(show)) {
 			shown.forEach(({ id }) => ids.add(id));
 			if (shown.length > 0) dayCount += 1;

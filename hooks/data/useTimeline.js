@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { queryClient } from '@/actions/queryClient';
 import { EARLIEST_DAY } from '@/constants/time';
 import { dayFilter, isListed, joinedPages, newerThan, olderThan } from '@/lib/diary/timeline';
-import { canChangeDays, walkDays } from '@/storage/days';
+import { canChangeDays, keptListOfStored, walkDays } from '@/storage/days';
 
 /**
  * What the Timeline was asked to show.
@@ -21,7 +21,7 @@ const MOST_DAYS_ON_A_PAGE = 100;
 async function readPage({ from, to, oldestFirst }, enough, { filter, picked }, signal) {
 	const show = dayFilter(filter);
 	const page = { from, to, oldestFirst, days: [] };
-	for await (const slice of walkDays({ from, to, oldestFirst, signal })) {
+	for await (const slice of walkDays({ from, to, oldestFirst, list: keptListOfStored, signal })) {
 		Object.assign(page, oldestFirst ? { to: slice.to } : { from: slice.from });
 		page.days.push(
 			...slice.days.map(show).filter((day) => isListed(day, filter) || day.day === picked),

@@ -3,9 +3,9 @@ import { dayOf, dayRange, shiftDay, utcDayOf } from '@/lib/days';
 import { summariseDay } from '@/lib/diary/day';
 import { piecesOf } from '@/lib/diary/pieces';
 import { fieldsAt, manualSteps, stored } from '@/testing/entries';
-import { emptyStore, putRaw, restoreRows } from '@/testing/storedDiary';
+import { emptyStore, putRaw, restoreRows, saveEntries } from '@/testing/storedDiary';
 import { setZone, UNUSUAL_ZONES } from '@/testing/zone';
-import { canChangeDays, readDays, readEpisodeOf, walkDays } from '../days';
+import { canChangeDays, keptListOfStored, readDays, readEpisodeOf, walkDays } from '../days';
 
 const note = (time) => stored(fieldsAt(time, 'note'));
 // Seven hours apart, so that every hour of the day and both March and April clock changes are met.
@@ -110,4 +110,14 @@ describe.each(['Pacific/Kiritimati', 'Pacific/Pago_Pago'])('in %s', (zone) => {
 		}
 		expect((await readEpisodeOf(pieces[9])).entries).toEqual(pieces);
 	});
+});
+
+test('the kept list of stored days lasts until the next write', async () => {
+	const saveOn = (day) => saveEntries([fieldsAt(`${day}T12:00`, 'note')]);
+	await saveOn('2026-03-01');
+	expect(await keptListOfStored()).toBe(await keptListOfStored());
+
+	await saveOn('2020-03-01');
+	const days = daysOf(await walk({ list: keptListOfStored }));
+	expect(days.map(({ day }) => day)).toEqual(['2026-03-01', '2020-03-01']);
 });
