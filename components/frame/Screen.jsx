@@ -6,13 +6,13 @@ import { useAppState } from '@/hooks/useAppState';
 import { useZone } from '@/hooks/useClock';
 import { classNames } from '@/lib/classNames';
 
-/** A browser leaves a covered screen in the page. Hiding it this way keeps its scroll position. */
+/** A browser leaves a covered screen in the page, where the keyboard could still reach it. */
 export function HiddenWhenCovered({ className, ...props }) {
 	const isFocused = useIsFocused();
 	useShieldedLayer(isFocused);
 	return (
 		<View
-			className={classNames('flex-1 bg-page', !isFocused && 'web:invisible', className)}
+			className={classNames('flex-1 bg-page', !isFocused && 'web:covered', className)}
 			{...props}
 		/>
 	);

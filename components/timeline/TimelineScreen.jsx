@@ -52,10 +52,7 @@ function Timeline() {
 				}
 			/>
 			<View className="flex-1">
-				<View
-					aria-hidden={isPicking}
-					className={classNames('flex-1', isPicking && 'web:invisible')}
-				>
+				<View aria-hidden={isPicking} className={classNames('flex-1', isPicking && 'web:covered')}>
 					<TimelineFilter filter={view.filter} onChange={changeFilter} />
 					<TimelineResults
 						view={listedView}
