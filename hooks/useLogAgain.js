@@ -1,17 +1,16 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { MINUTE } from '@/constants/time';
-import { useRecentEntries } from '@/hooks/data/useHistory';
+import { useSettledHistory } from '@/hooks/data/useHistory';
 import { faceOf, plainFaceOf } from '@/lib/logAgain/faces';
 import { dockPages } from '@/lib/logAgain/pages';
 import { suggest } from '@/lib/logAgain/suggestions';
 import { useNow, useUses24Hours } from './useClock';
-import { useMedicines } from './useMedicines';
+import { useMedicineLearning } from './useMedicineLearning';
 
 const HOLD = 2 * MINUTE;
 const WIDEST_APP = 480;
-const NO_HISTORY = [];
 
 /**
  * The dock's `pages` of chips, and the `faceOf` each. `hold()` keeps the chips where they are while
@@ -21,8 +20,9 @@ export function useLogAgain(isToday) {
 	const now = useNow();
 	const uses24Hours = useUses24Hours();
 	const { width, fontScale } = useWindowDimensions();
-	const history = useRecentEntries().data ?? NO_HISTORY;
-	const medicines = useMedicines();
+	const history = useSettledHistory();
+	const learnMedicines = useMedicineLearning();
+	const medicines = useMemo(() => learnMedicines(), [learnMedicines]);
 	const [held, setHeld] = useState(null);
 	useFocusEffect(useCallback(() => () => setHeld(null), []));
 

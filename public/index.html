@@ -27,5 +27,9 @@
 	<body>
 		<noscript>This diary needs JavaScript.</noscript>
 		<div id="root"></div>
+		<script>
+			// The first use of Intl takes a tenth of the launch, so it is made while the app downloads.
+			setTimeout(() => new Intl.DateTimeFormat([], { hour: 'numeric' }));
+		</script>
 	</body>
 </html>

@@ -3,8 +3,9 @@ import { toIso } from '@/lib/days';
 import { inTimeOrder, revised } from '@/lib/diary/entries';
 import { isReadableEntry } from '@/lib/diary/readableEntry';
 import { entrySchema } from '@/schemas/entry';
-import { suffixesIn, lastSuffixes, listBucketKeys, readBuckets } from './buckets';
+import { lastSuffixes, listSuffixes, readBuckets } from './buckets';
 import { newId } from './ids';
+import { walkBuckets } from './scan';
 import { swapRows } from './undoable';
 
 // One bucket per UTC day, so a change of time zone rewrites nothing.
@@ -53,5 +54,16 @@ export async function readLatestEntries(dayCount) {
 	return buckets.flatMap(({ rows }) => rows).sort(inTimeOrder);
 }
 
+/** The latest entry of each name before a UTC day, oldest first. */
+export async function readNamesBefore(utcDay, signal) {
+	const suffixes = (await listSuffixes(ENTRIES)).filter((suffix) => suffix < utcDay);
+	const latest = new Map();
+	for await (const { rows } of walkBuckets(ENTRIES, suffixes, { signal })) {
+		for (const entry of rows.sort(inTimeOrder))
+			latest.set(`${entry.category} ${entry.name}`, entry);
+	}
+	return [...latest.values()].sort(inTimeOrder);
+}
+
 export const readLoggedYears = async () =>
-	unique(suffixesIn(await listBucketKeys(), ENTRIES).map((suffix) => Number(suffix.slice(0, 4))));
+	unique((await listSuffixes(ENTRIES)).map((suffix) => Number(suffix.slice(0, 4))));

@@ -7,7 +7,7 @@ import { DurationField } from './DurationField';
 import { MedicineNameField, NameField } from './NameField';
 import { detailTitle, OtherItems } from './OtherItems';
 import { Intensities, LaterRatings } from './Ratings';
-import { SleepFields } from './SleepFields';
+import { NapChips, SleepQuality, SleepTimes } from './SleepFields';
 import { WhenField } from './WhenField';
 
 function AmountField({ draft, errors, onChange }) {
@@ -47,7 +47,7 @@ const FORMS = {
 	drink: WITH_AMOUNT,
 	medication: { ...WITH_AMOUNT, lead: [MedicineNameField] },
 	activity: { lead: [NameField], rest: [WhenField, DurationField, OtherItems, NoteField] },
-	sleep: { lead: [SleepFields], rest: [NoteField] },
+	sleep: { lead: [SleepTimes], rest: [SleepQuality, NapChips, NoteField] },
 	note: { lead: [NoteField], rest: [WhenField] },
 };
 

@@ -2,8 +2,8 @@ import { useRef, useState } from 'react';
 import { Chip, ChipStrip, ChipWrap } from '@/components/ui/Chip';
 import { TextField } from '@/components/ui/Field';
 import { CATEGORIES } from '@/constants/categories';
-import { useEveryName, useRecentEntries } from '@/hooks/data/useHistory';
-import { useMedicines } from '@/hooks/useMedicines';
+import { useOlderNames, useRecentEntries } from '@/hooks/data/useHistory';
+import { useMedicineLearning } from '@/hooks/useMedicineLearning';
 import { isolated } from '@/lib/direction';
 import { isPicked, makeRoom, takeName, toggleName, typeName } from '@/lib/drafts/itemDraft';
 import { nameChoices } from '@/lib/drafts/nameChoices';
@@ -18,9 +18,9 @@ const asLogged = (entry) => entry;
 export function NameField({ draft, errors, existing, asUsual = asLogged, onChange }) {
 	const input = useRef(null);
 	const [search, setSearch] = useState('');
-	const recent = useRecentEntries();
-	const everyName = useEveryName(search !== '').data;
-	const known = (search && everyName) || recent.data || [];
+	const { data: recent = [], isPending } = useRecentEntries();
+	const { data: older = [] } = useOlderNames(recent, search !== '');
+	const known = search ? [...older, ...recent] : recent;
 	// An entry's own name brings back its own dose, not a later one.
 	const choices = nameChoices(existing ? [...known, existing] : known, draft.category, search);
 	const hasName = ![CATEGORIES[draft.category].defaultName, ''].includes(draft.name.trim());
@@ -46,7 +46,7 @@ export function NameField({ draft, errors, existing, asUsual = asLogged, onChang
 	// One line of chips keeps the slider in view, and leaves a correction's form short.
 	const Chips = draft.category === 'symptom' || existing ? ChipStrip : ChipWrap;
 	const canAdd = !existing && hasName;
-	const chips = !recent.isPending && (choices.length > 0 || canAdd) && (
+	const chips = !isPending && (choices.length > 0 || canAdd) && (
 		<Chips label="Recent names">
 			{choices.map((entry) => (
 				<Chip
@@ -76,8 +76,8 @@ export function NameField({ draft, errors, existing, asUsual = asLogged, onChang
 
 /** A medicine's chip lends the dose for the entry's time of day, which may not be the latest. */
 export function MedicineNameField(props) {
-	const medicines = useMedicines();
+	const learnMedicines = useMedicineLearning();
 	const { instant } = props.draft.when;
-	const asUsual = (entry) => ({ ...entry, amount: usualDoseAt(medicines, entry, instant) });
+	const asUsual = (entry) => ({ ...entry, amount: usualDoseAt(learnMedicines(), entry, instant) });
 	return <NameField {...props} asUsual={asUsual} />;
 }

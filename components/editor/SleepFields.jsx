@@ -22,11 +22,8 @@ import { SleepLength } from './SleepLength';
 const NAP_MINUTES = [20, 30, 45, 60, 90, 120];
 const LONG_READINGS = { bed: 'Bedtime was the day before', wake: 'Woke up the day after' };
 
-export function SleepFields({ draft, errors, existing, onChange }) {
+export function SleepTimes({ draft, errors, existing, onChange }) {
 	const { sleep } = draft;
-	const today = useToday();
-	// An editor that is open as midnight passes is still for today.
-	const [isForToday] = useState(dayOf(draft.when.instant) === today);
 	const reading = longReading(sleep);
 	const set = (next) => onChange({ sleep: next });
 
@@ -60,28 +57,40 @@ export function SleepFields({ draft, errors, existing, onChange }) {
 				onClock={(clock) => set(withWakeClock(sleep, clock, Date.now()))}
 				onNudge={(minutes) => set(nudged(sleep, 'wake', minutes))}
 			/>
-			<QualityField
-				value={draft.sleepQuality}
-				onChange={(sleepQuality) => onChange({ sleepQuality })}
-			/>
-			{!existing && isForToday && (
-				<Field label="Or a nap that just ended">
-					<ChipStrip label="Nap that just ended">
-						{NAP_MINUTES.map((minutes) => (
-							<Chip
-								key={minutes}
-								label={formatMinutes(minutes)}
-								aria-label={`Nap of ${formatMinutes(minutes)}`}
-								selected={
-									sleep.wake.instant >= wholeMinute(draft.when.instant) &&
-									sleep.wake.instant - sleep.bed.instant === minutes * MINUTE
-								}
-								onPress={() => set(napDraft(Date.now(), minutes))}
-							/>
-						))}
-					</ChipStrip>
-				</Field>
-			)}
 		</>
+	);
+}
+
+export function SleepQuality({ draft, onChange }) {
+	return (
+		<QualityField
+			value={draft.sleepQuality}
+			onChange={(sleepQuality) => onChange({ sleepQuality })}
+		/>
+	);
+}
+
+export function NapChips({ draft: { sleep, when }, existing, onChange }) {
+	const today = useToday();
+	// An editor that is open as midnight passes is still for today.
+	const [isForToday] = useState(dayOf(when.instant) === today);
+	if (existing || !isForToday) return null;
+	return (
+		<Field label="Or a nap that just ended">
+			<ChipStrip label="Nap that just ended">
+				{NAP_MINUTES.map((minutes) => (
+					<Chip
+						key={minutes}
+						label={formatMinutes(minutes)}
+						aria-label={`Nap of ${formatMinutes(minutes)}`}
+						selected={
+							sleep.wake.instant >= wholeMinute(when.instant) &&
+							sleep.wake.instant - sleep.bed.instant === minutes * MINUTE
+						}
+						onPress={() => onChange({ sleep: napDraft(Date.now(), minutes) })}
+					/>
+				))}
+			</ChipStrip>
+		</Field>
 	);
 }

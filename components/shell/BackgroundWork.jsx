@@ -3,7 +3,7 @@ import { useReminderUpkeep } from '@/hooks/useReminder';
 import { useSafekeeping } from '@/hooks/useSafekeeping';
 import { useStepSyncUpkeep } from '@/hooks/useStepImport';
 import { useZoneChange } from '@/hooks/useZoneChange';
-import { FetchLaterCode } from './FetchLaterCode';
+import { PrepareNextTaps } from './PrepareNextTaps';
 
 /** What the app keeps up by itself while it is open. */
 export function BackgroundWork() {
@@ -12,5 +12,5 @@ export function BackgroundWork() {
 	useStepSyncUpkeep();
 	useReminderUpkeep();
 	useSafekeeping();
-	return <FetchLaterCode />;
+	return <PrepareNextTaps />;
 }

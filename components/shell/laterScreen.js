@@ -1,6 +1,6 @@
 import { lazyComponent } from '@/components/ui/lazyComponent';
 
-const loadScreens = () => import('./screens');
+export const loadScreens = () => import('./screens');
 
 /** A screen that launch does not wait for. Its modules run only when it is opened. */
 export const laterScreen = (name) => lazyComponent(loadScreens, name);

@@ -1,5 +1,6 @@
 // Every screen but Today. They are one script because Expo loads at launch whatever two scripts share.
 export { EntryEditor } from '@/components/editor/EntryEditor';
+export { REHEARSALS } from '@/components/editor/rehearsals';
 export { RenameEditor } from '@/components/editor/RenameEditor';
 export { StepsEditor } from '@/components/editor/StepsEditor';
 export { InsightsScreen } from '@/components/insights/InsightsScreen';

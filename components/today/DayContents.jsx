@@ -1,4 +1,5 @@
 import { RefreshControl, ScrollView, View } from 'react-native';
+import { withWeekBefore } from '@/actions/launchReads';
 import { BackupOffer } from '@/components/diary/BackupOffer';
 import { DamageNotice } from '@/components/diary/DamageNotice';
 import { EntryRow } from '@/components/diary/EntryRow';
@@ -12,7 +13,7 @@ import { useToday } from '@/hooks/useClock';
 import { useOngoing } from '@/hooks/useOngoing';
 import { TOAST_ROOM, useRevealSaved } from '@/hooks/useRevealSaved';
 import { usePullToSync } from '@/hooks/useStepImport';
-import { dayRange, shiftDay } from '@/lib/days';
+import { dayRange } from '@/lib/days';
 import { emptyDay } from '@/lib/diary/day';
 import { rowsOfDay } from '@/lib/diary/rows';
 import { SleepAndSteps } from './SleepAndSteps';
@@ -21,14 +22,14 @@ import { SymptomStatus } from './SymptomStatus';
 /** Everything that one day holds: how the person is, their steps and sleep, and its entries. */
 export function DayContents({ day }) {
 	const isToday = day === useToday();
-	const weekAgo = shiftDay(day, -7);
-	const query = useDays(weekAgo, day);
+	const [from, to] = withWeekBefore(day);
+	const query = useDays(from, to);
 	const ongoing = useOngoing();
 
 	if (query.isError) return <ReadError query={query} />;
 	if (!query.data || !ongoing) return <View className="flex-1" />;
 
-	const days = dayRange(weekAgo, day).map(
+	const days = dayRange(from, to).map(
 		(date) => query.data.find((found) => found.day === date) ?? emptyDay(date),
 	);
 	return <LoadedDay days={days} ongoing={isToday ? ongoing : []} isToday={isToday} />;

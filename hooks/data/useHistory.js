@@ -1,36 +1,27 @@
-import { usePrefetchQuery, useQuery } from '@tanstack/react-query';
-import { groupBy } from '@/lib/collections';
-import { inTimeOrder } from '@/lib/diary/entries';
-import { latestByText } from '@/lib/diary/names';
-import { RECENT_LOGGED_DAYS } from '@/lib/logAgain/suggestions';
-import { isBucketOf } from '@/storage/buckets';
-import { walkDays } from '@/storage/days';
-import { ENTRIES, readLatestEntries, readLoggedYears } from '@/storage/entries';
-
-const meta = { dependsOn: isBucketOf(ENTRIES) };
-
-const RECENT = { queryKey: ['recent'], queryFn: () => readLatestEntries(RECENT_LOGGED_DAYS), meta };
+import { useQuery } from '@tanstack/react-query';
+import { useDeferredValue } from 'react';
+import { recentQuery } from '@/actions/launchReads';
+import { suffixesIn } from '@/storage/buckets';
+import { ENTRIES, readLoggedYears, readNamesBefore } from '@/storage/entries';
 
 /** The latest entries, oldest first, from which suggestions and defaults are learnt. */
-export const useRecentEntries = () => useQuery(RECENT);
+export const useRecentEntries = () => useQuery(recentQuery);
 
-/** Starts that read without waiting for it. */
-export const usePrefetchRecentEntries = () => usePrefetchQuery(RECENT);
+const NO_HISTORY = [];
 
-async function readEveryName({ signal }) {
-	const found = [];
-	for await (const { days } of walkDays({ oldestFirst: true, signal })) {
-		const entries = days.flatMap((day) => day.entries);
-		for (const own of groupBy(entries, (entry) => entry.category).values()) {
-			found.push(...latestByText(own, 'name'));
-		}
-	}
-	return found.sort(inTimeOrder);
+/** The same for slow learning, which after a save waits until the new row is drawn. */
+export const useSettledHistory = () => useDeferredValue(useRecentEntries().data ?? NO_HISTORY);
+
+/** The last use of each name before the `recent` entries. A save among those leaves it standing. */
+export function useOlderNames(recent, isWanted) {
+	const utcDay = recent.length > 0 ? ENTRIES.suffixOf(recent[0]) : '';
+	return useQuery({
+		queryKey: ['names before', utcDay],
+		queryFn: ({ signal }) => readNamesBefore(utcDay, signal),
+		meta: { dependsOn: (key) => suffixesIn([key], ENTRIES)[0] < utcDay },
+		enabled: isWanted,
+	});
 }
 
-/** Entries from the whole diary, oldest first, among them the latest use of every name. */
-export const useEveryName = (enabled) =>
-	useQuery({ queryKey: ['names'], queryFn: readEveryName, enabled, meta });
-
 export const useLoggedYears = () =>
-	useQuery({ queryKey: ['years'], queryFn: readLoggedYears, meta });
+	useQuery({ queryKey: ['years'], queryFn: readLoggedYears, meta: recentQuery.meta });

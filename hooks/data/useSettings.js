@@ -1,10 +1,4 @@
 import { useQuery } from '@tanstack/react-query';
-import { isBucketOf } from '@/storage/buckets';
-import { readSettings, SETTINGS } from '@/storage/settings';
+import { settingsQuery } from '@/actions/launchReads';
 
-export const useSettings = () =>
-	useQuery({
-		queryKey: ['settings'],
-		queryFn: readSettings,
-		meta: { dependsOn: isBucketOf(SETTINGS) },
-	});
+export const useSettings = () => useQuery(settingsQuery);

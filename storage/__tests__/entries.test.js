@@ -3,7 +3,7 @@ import { fieldsAt, sleepFields, stored } from '@/testing/entries';
 import { deleteEntry, emptyStore, putRaw, saveEntries } from '@/testing/storedDiary';
 import { setZone } from '@/testing/zone';
 import { readDays, walkDays } from '../days';
-import { findEntry, readLatestEntries } from '../entries';
+import { findEntry, readLatestEntries, readNamesBefore } from '../entries';
 import { eraseDiary } from '../erase';
 import * as store from '../store';
 
@@ -158,4 +158,15 @@ describe('a store that is not as we left it', () => {
 		await expect(eraseDiary()).rejects.toThrow('newer version');
 		expect(await store.read(['meta', 'entries:2027-01-05'])).toEqual(['{"version":2}', null]);
 	});
+});
+
+test('older names are the last use of each before a day, by category', async () => {
+	await saveEntries([
+		coffee('2026-03-01T15:00', { amount: 'Large' }),
+		coffee('2026-03-01T08:00', { amount: 'Small' }),
+		fieldsAt('2026-02-01T08:00', 'food', { name: 'Coffee', amount: 'Cake' }),
+		coffee('2026-03-02T08:00', { amount: 'Too recent' }),
+	]);
+	const found = await readNamesBefore('2026-03-02');
+	expect(found.map(({ amount }) => amount)).toEqual(['Cake', 'Large']);
 });
