@@ -1,4 +1,4 @@
-import { AxeBuilder } from '@axe-core/playwright';
+import axe from 'axe-core';
 import { expect, test } from './surroundings.js';
 import { testEveryScreen } from './tours.js';
 
@@ -13,13 +13,12 @@ test.beforeEach(({ app }) => {
 		});
 });
 
-async function expectNoViolation(axe, name) {
-	// The app has no frames, so axe needs no second page to gather its results in.
-	const { violations } = await axe.setLegacyMode().analyze();
-	const found = violations.flatMap(({ id, nodes }) =>
+/** Runs in the page: what axe objects to, under all its rules or only those named. */
+async function violations(runOnly) {
+	const results = await globalThis.axe.run({ runOnly, resultTypes: ['violations'] });
+	return results.violations.flatMap(({ id, nodes }) =>
 		nodes.map(({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`),
 	);
-	expect.soft(found, name).toEqual([]);
 }
 
 async function switchDevice(page, colorScheme) {
@@ -34,8 +33,10 @@ async function switchDevice(page, colorScheme) {
 }
 
 testEveryScreen('axe finds nothing', async (page, name) => {
-	await expectNoViolation(new AxeBuilder({ page }), name);
+	// Loading axe costs more than running it, so a page keeps its copy.
+	if (await page.evaluate(() => !globalThis.axe)) await page.evaluate(axe.source);
+	expect.soft(await page.evaluate(violations), name).toEqual([]);
 	await switchDevice(page, 'light');
-	await expectNoViolation(new AxeBuilder({ page }).withRules('color-contrast'), `${name}, light`);
+	expect.soft(await page.evaluate(violations, ['color-contrast']), `${name}, light`).toEqual([]);
 	await switchDevice(page, 'dark');
 });
