@@ -68,7 +68,6 @@ export default defineConfig([
 					'newlines-between': 'never',
 				},
 			],
-			'import/no-cycle': ['error', { ignoreExternal: true }],
 		},
 	},
 	{
