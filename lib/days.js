@@ -12,6 +12,9 @@ const timeOf = (instant) => (typeof instant === 'number' ? instant : new Date(in
 // These run for every entry of a search, an import or an export, where `toISOString` and date-fns'
 // `format` are too slow.
 const dayTexts = new Map();
+const isoEndings = Array(DAY / MINUTE);
+
+const isoEnding = (minute) => (isoEndings[minute] ??= `T${clockOfMinute(minute)}:00.000Z`);
 
 export function utcDayOf(instant) {
 	const number = Math.floor(timeOf(instant) / DAY);
@@ -30,7 +33,7 @@ export function toIso(instant) {
 	const time = timeOf(instant);
 	const isWholeMinute = time >= 0 && time % MINUTE === 0;
 	return isWholeMinute
-		? `${utcDayOf(time)}T${clockOfMinute((time % DAY) / MINUTE)}:00.000Z`
+		? utcDayOf(time) + isoEnding((time % DAY) / MINUTE)
 		: new Date(time).toISOString();
 }
 

@@ -1,5 +1,5 @@
-// Well under the 50 ms at which a tap feels held up, also on a slower device.
-const LONGEST_TURN_MS = 16;
+// Half of the 50 ms at which a tap feels held up.
+const LONGEST_TURN_MS = 25;
 const ITEMS_PER_LOOK = 64;
 
 let turnBegan = 0;

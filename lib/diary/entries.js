@@ -1,4 +1,4 @@
-import { CATEGORY_FIELDS, hasField } from '../../constants/categories.js';
+import { CATEGORIES } from '../../constants/categories.js';
 import { LIMITS } from '../../constants/limits.js';
 import { HOUR } from '../../constants/time.js';
 import { toIso } from '../days.js';
@@ -26,11 +26,21 @@ import { toIso } from '../days.js';
 /** An entry's own fields, taken from `values`. Those foreign to the category are null. */
 export function entryFields(values) {
 	const { category } = values;
-	const fields = { category, occurredAt: toIso(values.occurredAt) };
-	for (const field of CATEGORY_FIELDS) {
-		fields[field] = hasField(category, field) ? (values[field] ?? null) : null;
-	}
-	fields.note = values.note ?? null;
+	// Written out, as an object that grows a field at a time is slower to make and to read.
+	const fields = {
+		category,
+		occurredAt: toIso(values.occurredAt),
+		name: null,
+		amount: null,
+		intensity: null,
+		durationMin: null,
+		bodyArea: null,
+		sleepStart: null,
+		sleepEnd: null,
+		sleepQuality: null,
+		note: values.note ?? null,
+	};
+	for (const field of CATEGORIES[category].fields) fields[field] = values[field] ?? null;
 	return fields;
 }
 

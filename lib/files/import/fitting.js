@@ -44,7 +44,8 @@ export function fittedEntries(values) {
 		fields[field] = start;
 		lines.push(rest);
 	}
-	fields.note = lines.concat(values.notes).filter(Boolean).join('\n') || null;
+	for (const line of values.notes) if (line) lines.push(line);
+	fields.note = lines.length ? lines.join('\n') : null;
 
 	const more = [];
 	for (let last = fields; last.note?.length > LIMITS.noteLength; last = more.at(-1)) {
@@ -53,5 +54,5 @@ export function fittedEntries(values) {
 		last.note = note;
 		more.push(entryFields({ category: 'note', occurredAt: values.occurredAt, note: rest }));
 	}
-	return piecesOf(fields).concat(more);
+	return more.length ? piecesOf(fields).concat(more) : piecesOf(fields);
 }

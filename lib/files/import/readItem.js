@@ -28,17 +28,15 @@ function minutesOf({ duration }) {
 // "All day" or "2-3 hours" is worth keeping, though it is no one number of minutes.
 const isVagueLength = (text) => /[a-z]/.test(text) && minutesIn(text) === null;
 
-/** Takes from an item the details that its entry has no field for, and gives them as note lines. */
-function takeMisfits(item) {
-	const lines = [];
+/** Moves the details that an item's entry has no field for to its `notes`. */
+function moveMisfits(item, notes) {
 	for (const { detail, field, label } of DETAILS) {
 		const text = item[detail];
 		if (text === undefined) continue;
 		if (hasField(item.category, field) && !(detail === 'duration' && isVagueLength(text))) continue;
-		lines.push(`${label}: ${text}`);
+		notes.push(`${label}: ${text}`);
 		item[detail] = undefined;
 	}
-	return lines;
 }
 
 /**
@@ -56,14 +54,14 @@ export function readItem(item, occurredAt, context) {
 		if (item[detail]) notes.push(text);
 		else item[detail] = text;
 	}
-	notes.push(...takeMisfits(item));
+	moveMisfits(item, notes);
 	const isRough = item.severity && context.remembered(ratingIn, item.severity)?.isRough;
 	notes.push(isRough && `Severity: ${item.severity}`, item.note);
 	if (category === 'note') return { category, occurredAt, notes: [name, ...notes] };
 
 	const [intensity, durationMin] = [intensityOf(item, context), minutesOf(item)];
 	const { amount, bodyArea } = item;
-	const isZero = (intensity === 0 && !durationMin) || /^0( |$)/.test(amount);
+	const isZero = (intensity === 0 && !durationMin) || (amount && /^0( |$)/.test(amount));
 	if (isZero && !context.app.keepsZeros) return null;
 	return { category, occurredAt, notes, name, amount, intensity, durationMin, bodyArea };
 }

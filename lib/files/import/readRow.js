@@ -125,7 +125,7 @@ export function readRow(written, start, context) {
 		made.push({ category: 'note', occurredAt: start.instant, notes });
 	}
 
-	const entries = [];
+	let entries = [];
 	const steps = readSteps(record, context);
 	const loneQuality = sleep ? null : readQuality(record, context);
 	if (isFine || steps !== undefined || loneQuality) refuseFuture(start.instant, start, context);
@@ -133,7 +133,8 @@ export function readRow(written, start, context) {
 		// The later pieces of a long attack are entries too.
 		const reach = values.durationMin > LIMITS.durationMin ? values.durationMin * MINUTE : 0;
 		refuseFuture(values.occurredAt + reach, values.start ?? start, context);
-		entries.push(...fittedEntries(values));
+		const fitted = fittedEntries(values);
+		entries = entries.length ? entries.concat(fitted) : fitted;
 	}
 	const { day, instant, isTimed } = start;
 	return { day, instant, isTimed, entries, steps, isFine, loneQuality };

@@ -88,9 +88,9 @@ function applying(choices, app, columns) {
 /** Makes the function that reads a table's rows, in order. */
 function rowReader(table, shared) {
 	const { columns } = table;
-	if (columns.every(({ role }) => role === 'unused')) return (source) => ({ source, entries: [] });
+	if (columns.every(({ role }) => role === 'unused')) return () => ({ entries: [] });
 	const context = { ...shared, ...tableFacts(table), table, previousInstant: undefined };
-	const recordOf = recordReader(columns, shared.app);
+	const recordOf = recordReader(columns, shared);
 
 	return (source) => {
 		let start;
@@ -103,10 +103,11 @@ function rowReader(table, shared) {
 			const record = recordOf(source.cells);
 			start = readStart(record, context);
 			context.previousInstant = start.isTimed ? start.instant : undefined;
-			return Object.assign(readRow(record, start, context), { source, ignored: record.ignored });
+			if (record.ignored) shared.ignored.add(record.ignored);
+			return readRow(record, start, context);
 		} catch (error) {
 			if (!(error instanceof DiaryError)) throw error;
-			return { source, day: start?.day, entries: [], problem: error.message };
+			return { day: start?.day, entries: [], problem: error.message };
 		}
 	};
 }
@@ -130,12 +131,12 @@ export async function readSheet({ app, tables: found }, choices, now, onProgress
 	const rowCount = sum(tables.map(({ rows }) => rows.length));
 	const ignored = new Set();
 	for (const [index, table] of tables.entries()) {
-		const read = rowReader(table, { ...applied, app, order, now, today: dayOf(now) });
+		const read = rowReader(table, { ...applied, app, order, ignored, now, today: dayOf(now) });
 		const checksumOf = rowChecksummer(found[index].columns, app);
 		await forEachPaced(table.rows, (row) => {
 			const reading = read(row);
+			reading.source = row;
 			reading.checksum = checksumOf(row.cells);
-			if (reading.ignored) ignored.add(reading.ignored);
 			if (readings.push(reading) % ROWS_PER_REPORT === 0) onProgress?.(readings.length / rowCount);
 		});
 	}

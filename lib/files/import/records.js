@@ -47,6 +47,17 @@ const cleaned = (text) =>
 				.trim()
 		: text;
 
+function aboutCell(written) {
+	const text = cleaned(written);
+	return { text, isBlank: isBlank(text), isNone: isNone(text), isError: FORMULA_ERROR.test(text) };
+}
+
+/** A cell's text, or null where it says nothing in that column. */
+function textUnder({ role }, cell) {
+	if (cell.isError && TAKES_ANY_TEXT.includes(role)) refuse(cell.text, "is a formula's error");
+	return cell.isBlank || (cell.isNone && !TAKES_NONE.includes(role)) ? null : cell.text;
+}
+
 // "On waking" or "20 min later" is worth keeping, and no reason to lose the row.
 const isTimeInWords = (role, text) =>
 	['time', 'ownTime', 'end'].includes(role) && IN_WORDS.test(text) && !timeCell(text);
@@ -106,7 +117,7 @@ function wholeDate({ date, year, month, day }) {
  * type, a blank date or part of one means "as above".
  * @returns {(cells: string[]) => Record}
  */
-export function recordReader(columns, app) {
+export function recordReader(columns, { app, remembered }) {
 	const dateColumns = columns.filter(({ role }) => DATE_PARTS.includes(role));
 	const others = withOwners(columns)
 		.filter(({ role }) => role !== 'unused' && !DATE_PARTS.includes(role))
@@ -126,17 +137,16 @@ export function recordReader(columns, app) {
 		const record = { lists: [], notes: [] };
 		for (const column of others) {
 			const written = cells[column.index];
-			if (!written) continue;
-			const text = app.isExact ? written : cleaned(written);
-			if (!app.isExact && FORMULA_ERROR.test(text) && TAKES_ANY_TEXT.includes(column.role)) {
-				refuse(text, "is a formula's error");
-			}
-			const isEmpty = isBlank(text) || (isNone(text) && !TAKES_NONE.includes(column.role));
-			if (app.isExact || !isEmpty) place(record, column, text);
+			const text =
+				written && !app.isExact ? textUnder(column, remembered(aboutCell, written)) : written;
+			if (text) place(record, column, text);
 		}
 		const started = record.ownTime ?? record.time;
-		const [, time = started, end = record.end] = TIME_RANGE.exec(started) ?? [];
+		const range = started && TIME_RANGE.exec(started);
 		const recast = app.recast ? { lists: [], notes: [], ...app.recast(record) } : record;
-		return Object.assign(recast, { date: total || wholeDate(above), time, end });
+		recast.date = total || wholeDate(above);
+		recast.time = range?.[1] ?? started;
+		recast.end = range?.[2] ?? record.end;
+		return recast;
 	};
 }
