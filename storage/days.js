@@ -118,12 +118,12 @@ export async function* walkDays({
 	if (!oldestFirst) stops.reverse();
 
 	let edge = oldestFirst ? from : to;
-	for await (const { slice, progress } of walk(stops, signal)) {
+	async function read({ slice, progress }) {
 		const stop = progress < 1 ? slice.at(-1) : oldestFirst ? to : from;
 		const range = oldestFirst ? { from: edge, to: stop } : { from: stop, to: edge };
-		const days = await readFrom(stored, range.from, range.to);
-		if (!oldestFirst) days.reverse();
-		yield { ...range, days, progress };
 		edge = shiftDay(stop, oldestFirst ? 1 : -1);
+		const days = await readFrom(stored, range.from, range.to);
+		return { ...range, days: oldestFirst ? days : days.reverse(), progress };
 	}
+	yield* walk(stops, read, signal);
 }

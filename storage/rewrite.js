@@ -16,23 +16,14 @@ export async function rewriteKeys(listKeys, prepare, { conflict, generation }) {
 	const touched = [];
 	const stopWatching = onStoreChange((keys) => touched.push(keys));
 	const prepared = new Map();
-	async function prepareSlice(slice) {
-		(await readTexts(slice)).forEach((text, index) => {
-			const change = prepare(slice[index], text);
-			if (change) prepared.set(slice[index], { text, change });
-		});
-	}
+	const read = async ({ slice }) => ({ slice, texts: await readTexts(slice) });
 	try {
-		// The store reads one slice while the one before is prepared.
-		let previous;
-		for await (const { slice } of walk(await listKeys())) {
-			const current = prepareSlice(slice);
-			// A failure is thrown when its turn comes.
-			current.catch(() => {});
-			await previous;
-			previous = current;
+		for await (const { slice, texts } of walk(await listKeys(), read)) {
+			texts.forEach((text, index) => {
+				const change = prepare(slice[index], text);
+				if (change) prepared.set(slice[index], { text, change });
+			});
 		}
-		await previous;
 	} finally {
 		stopWatching();
 	}

@@ -4,7 +4,7 @@ import { addToGroup, groupBy } from '../../collections.js';
 import { timeSpanOf } from '../../diary/episodes.js';
 import { isSleep, spanOf } from '../../diary/sleep.js';
 import { forEachPaced, yieldToScreen } from '../../slices.js';
-import { isAlike, isIdentical, minuteOf, MOST_COMPARED } from './likeness.js';
+import { isAlike, isIdentical, wallMinuteOf, MOST_COMPARED, utcMinuteOf } from './likeness.js';
 import { originOf } from './origins.js';
 import { zoneShifts } from './zoneShifts.js';
 
@@ -32,18 +32,18 @@ const fullKey = (entry) =>
 	`${entry.occurredAt}|${entry.category}|${entry.name}|${entry.amount}|${entry.intensity}|${entry.durationMin}|${entry.bodyArea}|${entry.note}`;
 
 // The closest likeness comes first. A full key finds it in a crowded minute too.
-const BY_LIKENESS = {
-	keyOf: minuteOf,
+const byLikeness = (keyOf) => ({
+	keyOf,
 	match: isIdentical,
 	fallbacks: [
 		{ keyOf: fullKey, match: isIdentical },
-		{ keyOf: minuteOf, match: isAlike },
+		{ keyOf, match: isAlike },
 	],
-};
+});
 
 const byShift = (minutes) => ({
-	keyOf: (entry) => minuteOf(entry) + minutes,
-	storedKeyOf: minuteOf,
+	keyOf: (entry) => wallMinuteOf(entry) + minutes,
+	storedKeyOf: wallMinuteOf,
 	match: isIdentical,
 });
 
@@ -110,8 +110,13 @@ function sparePieceTest(stored) {
 /** @returns {Promise<Set>} Those of an app's `entries` that are not among the `stored` ones. */
 export async function notYetHere(entries, stored, app) {
 	const unknown = await unpaired({ entries, stored }, [BY_ORIGIN]);
-	const shifts = app.isExact ? await zoneShifts(unknown.entries, unknown.stored) : [];
-	const left = await unpaired(unknown, [...shifts.map(byShift), BY_LIKENESS]);
+	const pairings = app.isExact
+		? [
+				...(await zoneShifts(unknown.entries, unknown.stored)).map(byShift),
+				byLikeness(wallMinuteOf),
+			]
+		: [byLikeness(utcMinuteOf)];
+	const left = await unpaired(unknown, pairings);
 
 	await yieldToScreen();
 	const [isCoveredSleep, isSparePiece] = [coveredSleepTest(stored), sparePieceTest(stored)];

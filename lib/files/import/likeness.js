@@ -8,8 +8,10 @@ import { withoutFormulaGuard } from '../csv.js';
 /** A file of nothing but one minute must not take quadratic time. */
 export const MOST_COMPARED = 100;
 
-/** By the wall clock and to the minute, which is all that our own file says. */
-export const minuteOf = (entry) => Math.floor(wallTime(entry.occurredAt) / MINUTE);
+export const utcMinuteOf = (entry) => Math.floor(Date.parse(entry.occurredAt) / MINUTE);
+
+/** By the wall clock, which is all that our own file says. */
+export const wallMinuteOf = (entry) => Math.floor(wallTime(entry.occurredAt) / MINUTE);
 
 const folded = (text) => nameKey(withoutFormulaGuard(text ?? ''));
 const isSameText = (a, b) => a === b || folded(a) === folded(b);

@@ -1,7 +1,7 @@
 // Works out when a row's events and its sleep took place.
 import { LIMITS } from '../../../constants/limits.js';
 import { DAY, EARLIEST_DAY, HOUR, MINUTE } from '../../../constants/time.js';
-import { atClock, clockOf, dayOf, dayStart, shiftDay, wallTime } from '../../days.js';
+import { atClock, clockOf, clockShift, dayOf, offsetAt, shiftDay } from '../../days.js';
 import { isTooFarAhead } from '../../diary/entries.js';
 import { minutesSince } from '../../diary/episodes.js';
 import { DiaryError } from '../../errors.js';
@@ -83,11 +83,15 @@ export function refuseFuture(instant, start, { now, today }) {
 	if (!isOurChoice) throw new DiaryError('It is in the future');
 }
 
+/** Counting from midnight is much quicker. Gives null near a change of the clocks, where it is wrong. */
+function startOfPlainDay(day) {
+	const wall = Date.parse(day);
+	return clockShift(wall - DAY, wall + 2 * DAY) ? null : wall - offsetAt(wall);
+}
+
 function rowInstant(day, clock, { app, remembered, previousInstant }) {
-	// Counting from midnight is much quicker, and right unless the clocks changed.
-	const counted = remembered(dayStart, day) + clock.time;
-	const isRight = clock.offset === undefined && wallTime(counted) % DAY === clock.time;
-	const instant = isRight ? counted : instantOn(day, clock);
+	const midnight = clock.offset === undefined ? remembered(startOfPlainDay, day) : null;
+	const instant = midnight === null ? instantOn(day, clock) : midnight + clock.time;
 	if (!(app.isExact && instant < previousInstant)) return instant;
 
 	// Our own rows are in time order, which tells the two passes of a repeated hour apart.

@@ -4,7 +4,7 @@ import { DAY, MINUTE } from '../../../constants/time.js';
 import { addToGroup, unique } from '../../collections.js';
 import { minuteOfDay, shiftDay } from '../../days.js';
 import { forEachPaced } from '../../slices.js';
-import { isIdentical, minuteOf, MOST_COMPARED } from './likeness.js';
+import { isIdentical, wallMinuteOf, MOST_COMPARED } from './likeness.js';
 
 const SAMPLE_SIZE = 300;
 // Morning pills also look like evening pills moved, so a likeness must be more varied than that.
@@ -32,7 +32,7 @@ async function explanations(entries, stored) {
 					storedByDay.get(shiftDay(utcDayOfEntry(entry), days))?.slice(0, MOST_COMPARED) ?? [],
 			)
 			.filter((other) => isIdentical(other, entry))
-			.map((twin) => minuteOf(twin) - minuteOf(entry));
+			.map((twin) => wallMinuteOf(twin) - wallMinuteOf(entry));
 		for (const shift of unique(shifts).filter(isBetweenZones)) addToGroup(byShift, shift, entry);
 	});
 	return [...byShift].sort(([, a], [, b]) => b.length - a.length);
