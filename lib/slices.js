@@ -11,6 +11,10 @@ export async function yieldToScreen() {
 	turnBegan = performance.now();
 }
 
+const isTurnOver = () => performance.now() - turnBegan > LONGEST_TURN_MS;
+
+export const yieldIfDue = async () => isTurnOver() && yieldToScreen();
+
 /** Calls `visit(item, index)` over an iterable, and yields whenever it has had a long enough turn. */
 export async function forEachPaced(items, visit) {
 	const iterator = items[Symbol.iterator]();
@@ -18,8 +22,7 @@ export async function forEachPaced(items, visit) {
 	function takeTurn() {
 		for (let next = iterator.next(); !next.done; next = iterator.next()) {
 			visit(next.value, index++);
-			if (index % ITEMS_PER_LOOK === 0 && performance.now() - turnBegan > LONGEST_TURN_MS)
-				return true;
+			if (index % ITEMS_PER_LOOK === 0 && isTurnOver()) return true;
 		}
 		return false;
 	}

@@ -1,4 +1,5 @@
 import { useFocusEffect } from 'expo-router';
+import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { chooseCsv, runImport } from '@/actions/csvImport';
 import { holdRestart } from '@/actions/restart';
@@ -58,6 +59,8 @@ function Footer({ additions }) {
 export function Preview({ file, plan }) {
 	const { appName, dateQuestion, additions } = plan;
 	useFocusEffect(holdRestart);
+	// What is below the fold is drawn after the first frame, in steps that let a tap in.
+	const isWhole = useDeferredValue(true, false);
 	return (
 		<>
 			<FormScroll>
@@ -87,8 +90,8 @@ export function Preview({ file, plan }) {
 						{plan.hasUndatedSleep && <NightChoice />}
 						<FirstEntries days={additions.firstDays} />
 						<LeftOutRows rows={additions.leftOut} />
-						<NameChoices names={plan.names} />
-						<ColumnChoices columns={plan.columns} />
+						{isWhole && <NameChoices names={plan.names} />}
+						{isWhole && <ColumnChoices columns={plan.columns} />}
 					</>
 				)}
 			</FormScroll>

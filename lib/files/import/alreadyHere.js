@@ -3,7 +3,7 @@ import { DAY } from '../../../constants/time.js';
 import { addToGroup, groupBy } from '../../collections.js';
 import { timeSpanOf } from '../../diary/episodes.js';
 import { isSleep, spanOf } from '../../diary/sleep.js';
-import { forEachPaced, yieldToScreen } from '../../slices.js';
+import { forEachPaced, yieldIfDue } from '../../slices.js';
 import { isAlike, isIdentical, wallMinuteOf, MOST_COMPARED, utcMinuteOf } from './likeness.js';
 import { originOf } from './origins.js';
 import { zoneShifts } from './zoneShifts.js';
@@ -118,7 +118,7 @@ export async function notYetHere(entries, stored, app) {
 		: [byLikeness(utcMinuteOf)];
 	const left = await unpaired(unknown, pairings);
 
-	await yieldToScreen();
+	await yieldIfDue();
 	const [isCoveredSleep, isSparePiece] = [coveredSleepTest(stored), sparePieceTest(stored)];
 	const missing = new Set();
 	await forEachPaced(left.entries, (entry) => {

@@ -1,4 +1,5 @@
 // Whether a file's dates such as 3/4/26 have the day or the month first.
+import { forEachPaced } from '../../slices.js';
 import { momentIn } from './moments.js';
 import { TIMED_ROLES } from './roles.js';
 
@@ -10,18 +11,18 @@ const DECISIVE_RATIO = 10;
  * Gives the `order` that the whole file settles, or else a `question`: one of its dates as `text`,
  * with the day that it is under each order, `dayFirst` and `monthFirst`.
  */
-export function settleDateOrder(tables) {
+export async function settleDateOrder(tables) {
 	const only = { dayFirst: 0, monthFirst: 0 };
 	let question;
 	for (const { columns, rows } of tables) {
 		for (const { index } of columns.filter(({ role }) => DATED_ROLES.includes(role))) {
-			for (const text of new Set(rows.map(({ cells }) => cells[index] ?? ''))) {
+			await forEachPaced(new Set(rows.map(({ cells }) => cells[index] ?? '')), (text) => {
 				// A year or a clock at the start leaves no doubt, and most cells have one.
 				const date = /^(\d{4}|\d\d?:)/.test(text) ? null : momentIn(text)?.date;
-				if (!date || date.dayFirst === date.monthFirst) continue;
+				if (!date || date.dayFirst === date.monthFirst) return;
 				if (date.dayFirst && date.monthFirst) question ??= { text, ...date };
 				else only[date.dayFirst ? 'dayFirst' : 'monthFirst']++;
-			}
+			});
 		}
 	}
 	if (only.dayFirst > only.monthFirst * DECISIVE_RATIO) return { order: 'dayFirst' };

@@ -1,6 +1,7 @@
 // Guesses each column's role: by its heading where that is known, and then by its values.
 import { LIMITS } from '../../../constants/limits.js';
 import { sum, unique } from '../../collections.js';
+import { yieldIfDue } from '../../slices.js';
 import { weekdayNumber } from './calendarWords.js';
 import { decimalIn, isNumber, namesIn, ratingIn, wholeNumberIn, wordsOf } from './cells.js';
 import { isLength, isMark, isRating, isValue, mostly } from './columns.js';
@@ -237,17 +238,18 @@ const ROLE_NEEDS = [
 
 const unfitRoles = ({ samples, role }) =>
 	ROLE_NEEDS.flatMap(([roles, fits]) =>
-		roles.includes(role) || samples.some((text) => fits(text)) ? [] : roles,
+		roles.includes(role) || unique(samples).some((text) => fits(text)) ? [] : roles,
 	);
 
 /** The columns of one table, each with its likeliest `role`. */
-export function withGuessedRoles(described) {
+export async function withGuessedRoles(described) {
 	const columns = described.map((column) => ({ ...column }));
 	const cast = casting(columns);
 
 	// Where two want one role, "Date" beats "Created at", and "Symptom" beats "Name".
 	const isPlainer = ({ words }) => HEADINGS.day.test(words) || CATEGORY_WORDS.symptom.test(words);
 	for (const column of unique([...columns.filter(isPlainer), ...columns])) {
+		await yieldIfDue();
 		cast.give(column, momentRole(column) ?? roleByHeading(column));
 		if (!column.role && CATEGORY_WORDS.symptom.test(column.words)) cast.give(column, 'symptom');
 	}
@@ -257,9 +259,9 @@ export function withGuessedRoles(described) {
 	dropSpareSeverities(columns, cast);
 	guessContentByValue(columns, cast);
 	if (cast.has('bedtime') && cast.has('wake')) cast.give(cast.holderOf('sleepLength'), 'unused');
-	return columns.map((column) => ({
-		...column,
-		role: column.role ?? 'unused',
-		unfitRoles: unfitRoles(column),
-	}));
+	for (const column of columns) {
+		await yieldIfDue();
+		Object.assign(column, { role: column.role ?? 'unused', unfitRoles: unfitRoles(column) });
+	}
+	return columns;
 }

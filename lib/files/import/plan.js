@@ -4,7 +4,7 @@ import { addToGroup } from '../../collections.js';
 import { dayOf } from '../../days.js';
 import { daysFrom } from '../../diary/day.js';
 import { isFineDayMark } from '../../diary/symptoms.js';
-import { forEachPaced, yieldToScreen } from '../../slices.js';
+import { forEachPaced, yieldIfDue } from '../../slices.js';
 import { notYetHere } from './alreadyHere.js';
 import { readSheet } from './readSheet.js';
 import { symptomDays } from './wholeDays.js';
@@ -123,6 +123,6 @@ export async function planImport({ sheet, choices, now, readDiary, onProgress })
 	const diary = range ? await readDiary(range) : { entries: [], dailySteps: [] };
 	const missing = await notYetHere(entries, diary.entries, sheet.app);
 	const additions = await additionsOf(readings, missing, diary);
-	await yieldToScreen();
+	await yieldIfDue();
 	return { ...findings, additions: { ...additions, ...summaryOf(additions) } };
 }

@@ -5,7 +5,7 @@ import { sum } from '../../collections.js';
 import { dayOf } from '../../days.js';
 import { nameKey } from '../../diary/names.js';
 import { DiaryError } from '../../errors.js';
-import { forEachPaced, yieldToScreen } from '../../slices.js';
+import { forEachPaced } from '../../slices.js';
 import { formatCount } from '../../words.js';
 import { ratingIn } from './cells.js';
 import { settleDateOrder } from './dateOrder.js';
@@ -122,8 +122,7 @@ export async function readSheet({ app, tables: found }, choices, now, onProgress
 	const chosen = (column) => ({ ...column, role: choices.roles?.[column.id] ?? column.role });
 	const tables = found.map(({ rows, columns }) => ({ rows, columns: columns.map(chosen) }));
 	const columns = tables.flatMap((table) => table.columns);
-	await yieldToScreen();
-	const { order = choices.dateOrder, question: dateQuestion } = settleDateOrder(tables);
+	const { order = choices.dateOrder, question: dateQuestion } = await settleDateOrder(tables);
 	if (dateQuestion && !order) return { columns, dateQuestion, readings: null };
 
 	const { seen, ...applied } = applying(choices, app, columns);

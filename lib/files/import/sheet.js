@@ -1,6 +1,6 @@
 // Opens a picked file as tables whose columns have roles, or says why it cannot.
 import { DiaryError } from '../../errors.js';
-import { yieldToScreen } from '../../slices.js';
+import { yieldIfDue } from '../../slices.js';
 import { decodeText } from '../decodeText.js';
 import { castBy, recogniseApp } from './apps.js';
 import { columnsOf } from './columns.js';
@@ -65,9 +65,10 @@ const isOnItsSide = ({ columns }) =>
  */
 export async function openSheet(file) {
 	const found = await findTables(await textOf(file));
-	await yieldToScreen();
+	await yieldIfDue();
 	let columnCount = 0;
-	const tables = found.map((table, index) => {
+	const tables = [];
+	for (const [index, table] of found.entries()) {
 		const width = table.rows.reduce(
 			(widest, { cells }) => Math.max(widest, cells.findLastIndex(Boolean) + 1),
 			table.headings.findLastIndex(Boolean) + 1,
@@ -78,8 +79,9 @@ export async function openSheet(file) {
 				'This file has more than 1,000 columns. Save it as one table, with a row for each day or event.',
 			);
 		}
-		return { rows: table.rows, columns: withGuessedRoles(columnsOf(table, index, width)) };
-	});
+		const columns = await withGuessedRoles(columnsOf(table, index, width));
+		tables.push({ rows: table.rows, columns });
+	}
 	if (!tables.some(({ columns }) => columns.some(mayHoldDates))) {
 		throw new DiaryError(
 			'No dates were found in this file. Give it a row for each day or event and a column of dates with their year, such as 2026-03-14, then save it as CSV again.',

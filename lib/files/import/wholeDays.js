@@ -6,7 +6,7 @@ import { entryFields } from '../../diary/entries.js';
 import { daysReached, timeSpanOf } from '../../diary/episodes.js';
 import { isSleep } from '../../diary/sleep.js';
 import { isSymptom, NO_SYMPTOMS } from '../../diary/symptoms.js';
-import { forEachPaced, yieldToScreen } from '../../slices.js';
+import { forEachPaced, yieldIfDue } from '../../slices.js';
 import { formatCount } from '../../words.js';
 
 // A total so far falls only by a slip, while the hours of a day fall about as often as they rise.
@@ -99,7 +99,7 @@ async function settleSteps(readings) {
  */
 export async function settleDays(readings) {
 	for (const settle of [markFineDays, joinQualities, settleSteps]) {
-		await yieldToScreen();
+		await yieldIfDue();
 		await settle(readings);
 	}
 }
