@@ -108,6 +108,7 @@ function readItems(record, start, context) {
 
 /** @returns {Reading} */
 export function readRow(written, start, context) {
+	if (written.formulaError) refuse(written.formulaError, "is a formula's error");
 	const record = underCategory(written, context);
 	if ((record.end || record.endDate) && !record.duration) {
 		const minutes = minutesToEnd(record, start, context);

@@ -1,16 +1,7 @@
 // Sorts each row's cells by their columns' roles, still as text.
 import { capitalised } from '../../words.js';
 import { monthNumber } from './calendarWords.js';
-import {
-	decimalIn,
-	isAbsent,
-	isBlank,
-	isNone,
-	refuse,
-	wholeNumberIn,
-	withUnit,
-	wordsOf,
-} from './cells.js';
+import { decimalIn, isAbsent, isBlank, isNone, wholeNumberIn, withUnit, wordsOf } from './cells.js';
 import { dateCell, timeCell } from './moments.js';
 import { timedColumn } from './ownTimes.js';
 import { NAMED_CATEGORIES, PAIRED_ROLES } from './roles.js';
@@ -23,6 +14,7 @@ import { TOTALS } from './vocabulary.js';
  *   Each may have a `severity`, an `amount` and an `ownTime`.
  * @property {string[]} notes
  * @property {string[]} [names] In place of `name`, where an app gives several
+ * @property {string} [formulaError] Such as #REF!, where it would pass for a name or an amount
  * @property {string} [ignored] The name of a measurement that the diary has no place for
  */
 
@@ -52,11 +44,7 @@ function aboutCell(written) {
 	return { text, isBlank: isBlank(text), isNone: isNone(text), isError: FORMULA_ERROR.test(text) };
 }
 
-/** A cell's text, or null where it says nothing in that column. */
-function textUnder({ role }, cell) {
-	if (cell.isError && TAKES_ANY_TEXT.includes(role)) refuse(cell.text, "is a formula's error");
-	return cell.isBlank || (cell.isNone && !TAKES_NONE.includes(role)) ? null : cell.text;
-}
+const saysNothing = (cell, role) => cell.isBlank || (cell.isNone && !TAKES_NONE.includes(role));
 
 // "On waking" or "20 min later" is worth keeping, and no reason to lose the row.
 const isTimeInWords = (role, text) =>
@@ -137,13 +125,16 @@ export function recordReader(columns, { app, remembered }) {
 		const record = { lists: [], notes: [] };
 		for (const column of others) {
 			const written = cells[column.index];
-			const text =
-				written && !app.isExact ? textUnder(column, remembered(aboutCell, written)) : written;
-			if (text) place(record, column, text);
+			if (!written) continue;
+			const cell = app.isExact ? { text: written } : remembered(aboutCell, written);
+			if (cell.isError && TAKES_ANY_TEXT.includes(column.role)) record.formulaError = cell.text;
+			if (!saysNothing(cell, column.role)) place(record, column, cell.text);
 		}
 		const started = record.ownTime ?? record.time;
 		const range = started && TIME_RANGE.exec(started);
-		const recast = app.recast ? { lists: [], notes: [], ...app.recast(record) } : record;
+		const recast = app.recast
+			? { lists: [], notes: [], formulaError: record.formulaError, ...app.recast(record) }
+			: record;
 		recast.date = total || wholeDate(above);
 		recast.time = range?.[1] ?? started;
 		recast.end = range?.[2] ?? record.end;

@@ -342,9 +342,8 @@ test('a long file with notes of several lines keeps every row and its line numbe
 	expect(leftOut).toMatchObject([{ line: 8202 }]);
 });
 
-test("a formula's error is not an amount", async () => {
-	expect(await resultOf('Date,Coffee\n2026-03-14,2\n2026-03-15,#DIV/0!')).toEqual([
-		'2026-03-14 12:00 drink | Coffee | 2',
-		"line 3: “#DIV/0!” is a formula's error",
-	]);
+test("a formula's error is not an amount, and its day is not one with no symptoms", async () => {
+	expect(
+		await resultOf('Date,Coffee,Pain\n2026-03-14,2,\n2026-03-15,#DIV/0!,5\n2026-03-15,,0'),
+	).toEqual(['2026-03-14 12:00 drink | Coffee | 2', "line 3: “#DIV/0!” is a formula's error"]);
 });
