@@ -1,6 +1,6 @@
 import { lastDays, loggedDays, manualSteps } from './diaries.js';
 import { entry, sleep, TODAY } from './samples.js';
-import { expect, test } from './surroundings.js';
+import { expect, setOffline, test } from './surroundings.js';
 
 const openInsights = (app, diary) => app.open({ path: '/insights', diary });
 const chart = (page) => page.getByRole('img', { name: /^Highest pain and sleep/ });
@@ -67,7 +67,7 @@ test('analysis needs seven days with entries, and steps do not count', async ({ 
 	await expect(app.button('Analyse with AI')).toBeEnabled();
 });
 
-test('offline, analysis is disabled and the rest works', async ({ app, page, context }) => {
+test('offline, analysis is disabled and the rest works', async ({ app, page }) => {
 	const laterScripts = ['/screens-', '/CalendarGrid-'].map((name) =>
 		page.waitForEvent('requestfinished', (request) => request.url().includes(name)),
 	);
@@ -75,7 +75,7 @@ test('offline, analysis is disabled and the rest works', async ({ app, page, con
 	await expect(app.rows()).toHaveCount(4);
 	await page.evaluate(() => document.fonts.ready);
 	await Promise.all(laterScripts);
-	await context.setOffline(true);
+	await setOffline(page, true);
 	await app.tap(/^Log again: Coffee/);
 	await expect(app.rows()).toHaveCount(5);
 	await app.goToTab('Insights');
@@ -83,7 +83,7 @@ test('offline, analysis is disabled and the rest works', async ({ app, page, con
 	await expect(app.text('Needs an internet connection')).toBeVisible();
 	await expect(app.button('Analyse with AI')).toBeDisabled();
 
-	await context.setOffline(false);
+	await setOffline(page, false);
 	await expect(app.button('Analyse with AI')).toBeEnabled();
 });
 

@@ -8,6 +8,7 @@ import {
 	expect,
 	restore,
 	returnToForeground,
+	setOffline,
 	test,
 	typeSteps,
 } from './surroundings.js';
@@ -65,8 +66,8 @@ test('no request leaves the app except a consented analysis', async ({
 	await app.tap('Analyse with AI');
 	await app.tap('Agree and send');
 	await expect(app.text('No language model was used')).toBeVisible();
-	await context.setOffline(true);
-	await context.setOffline(false);
+	await setOffline(page, true);
+	await setOffline(page, false);
 	await returnToForeground(page);
 	await page.clock.fastForward('10:00');
 	await deleteAllData(app);

@@ -65,6 +65,13 @@ export { expect };
 export const returnToForeground = (page) =>
 	page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
 
+/** NetInfo waits for this event, which the full browser sends and the headless shell does not. */
+export async function setOffline(page, isOffline) {
+	await page.context().setOffline(isOffline);
+	await page.waitForFunction((expected) => navigator.onLine === expected, !isOffline);
+	await page.evaluate(() => navigator.connection.dispatchEvent(new Event('change')));
+}
+
 /** Makes every write fail as it does on a full disk. */
 export const fillDisk = (page) =>
 	page.evaluate(() => {

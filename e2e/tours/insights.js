@@ -1,4 +1,5 @@
 import { analysis, fullDiary, storedAnalyses } from '../diaries.js';
+import { setOffline } from '../surroundings.js';
 
 export default {
 	async Insights({ app, page, standIn, see }) {
@@ -15,7 +16,7 @@ export default {
 		await app.tap(app.button('Delete analysis').first());
 		await see('delete analysis question', 'Delete this analysis?');
 		await app.answer('Cancel');
-		await page.context().setOffline(true);
+		await setOffline(page, true);
 		await see('offline', 'Needs an internet connection');
 	},
 };
