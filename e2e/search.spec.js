@@ -15,13 +15,15 @@ test.beforeEach(async ({ app }) => {
 	await app.open({ path: '/timeline', diary: { entries } });
 });
 
-test('search covers names, notes, amounts and areas, whatever the case or accent', async ({
+test('search finds, marks and counts text in any field, whatever the case or accent', async ({
 	app,
 	page,
 }) => {
 	await app.field('Search').pressSequentially('cafe');
 	await expectList(page, ['6 Jan', 'Café au lait', '5 Jan', 'Soup', '2024', 'Cafe noir']);
 	await expect(app.field('Search')).toBeFocused();
+	await expect(app.text('3 entries on 3 days')).toBeVisible();
+	await expect(page.getByRole('mark')).toHaveText(['Café', 'CAFE', 'Cafe']);
 	await app.fill({ Search: 'MUG' });
 	await expectList(page, ['6 Jan', 'Café au lait']);
 	await app.fill({ Search: ' knée ' });
@@ -61,10 +63,4 @@ test('the filter and the search outlast a save and a delete', async ({ app, page
 	await expectList(page, ['2024', 'Cafe crème']);
 	await app.expectFields({ Search: 'cafe' });
 	await expect(filter(app, 'Drink')).toHaveAttribute('aria-pressed', 'true');
-});
-
-test('search marks its matches and counts them', async ({ app, page }) => {
-	await app.fill({ Search: 'cafe' });
-	await expect(app.text('3 entries on 3 days')).toBeVisible();
-	await expect(page.getByRole('mark')).toHaveText(['Café', 'CAFE', 'Cafe']);
 });

@@ -5,7 +5,7 @@ import { expect, stepsCard, test, typeSteps } from './surroundings.js';
 
 const withSteps = (...dailySteps) => ({ diary: { dailySteps } });
 
-test('a typed count is shown with its source, and replaces the day’s row', async ({
+test('a typed count is shown with its source, and replaces the row of the day on screen', async ({
 	app,
 	page,
 }) => {
@@ -17,14 +17,14 @@ test('a typed count is shown with its source, and replaces the day’s row', asy
 	await typeSteps({ app, page }, '0');
 	await expect(stepsCard(page)).toHaveText(/^\W*0 steps\s*Manual\W*$/);
 	expect(await readRows(page, 'steps')).toEqual([manualSteps(TODAY, 0)]);
-});
 
-test('a count goes to the day on screen', async ({ app, page }) => {
-	await app.open();
 	await app.tap('Previous day');
+	await expect(stepsCard(page)).toContainText('Add steps manually');
 	await typeSteps({ app, page }, '200000');
 	await expect(stepsCard(page)).toContainText('200,000 steps');
-	expect(await readRows(page, 'steps')).toEqual([manualSteps(YESTERDAY, 200_000)]);
+	expect(new Set(await readRows(page, 'steps'))).toEqual(
+		new Set([manualSteps(TODAY, 0), manualSteps(YESTERDAY, 200_000)]),
+	);
 });
 
 test('a bad count or a future date is an inline error and saves nothing', async ({ app, page }) => {
