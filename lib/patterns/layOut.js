@@ -7,7 +7,7 @@ import { daysBetween, shiftDay, utcDayOf, wallTime } from '../days.js';
 import { episodesOf } from '../diary/episodes.js';
 import { nameKey } from '../diary/names.js';
 import { coveredHours, isSleep, lengthOf, SHORTEST_NIGHT, spanOf } from '../diary/sleep.js';
-import { isFineDayMark, isSymptom } from '../diary/symptoms.js';
+import { dayVerdict, isFineDayMark, isSymptom } from '../diary/symptoms.js';
 import { remembering } from '../remembering.js';
 import { markKeptDays } from './keptDays.js';
 import { lastLoggedYear, LONGEST_BREAK } from './span.js';
@@ -24,6 +24,7 @@ import { markUntimed, NOON } from './untimed.js';
  * @property {boolean} isWeekend
  * @property {boolean} isLogged Whether it has an entry, or an episode reaches it
  * @property {boolean} isReported Whether it says anything about symptoms
+ * @property {boolean} isUnwell Whether a symptom dated on it is unrated or more than mild
  * @property {boolean} isKept Whether a food, drink or activity that it leaves out did not happen
  * @property {boolean} isWatched The same for a symptom
  * @property {boolean} isMarkedFine
@@ -92,6 +93,7 @@ function dayFrom(date, rows, steps) {
 		isWeekend: weekday >= 5,
 		isLogged: rows.length > 0,
 		isReported: symptoms.length > 0,
+		isUnwell: symptoms.some(({ intensity }) => dayVerdict(intensity) !== 'good'),
 		isKept: false,
 		isWatched: false,
 		isMarkedFine: symptoms.some(isFineDayMark),

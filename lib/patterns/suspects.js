@@ -160,7 +160,7 @@ const rankOf = ({ verdict, finding }) => VERDICT_ORDER.indexOf(verdict) - (findi
 
 /** @returns {Generator<void, Answer[]>} For one symptom or, with no key, for each. Links come first. */
 export function* checkSuspect(study, text, symptomKey) {
-	const { outcomes, medicines } = study.diary;
+	const { days, outcomes, medicines } = study.diary;
 	const name = text.trim().replace(/\s+/g, ' ').toLowerCase();
 	if (name === '') return [];
 	const subjects = subjectsNamed(name, study.diary);
@@ -170,12 +170,14 @@ export function* checkSuspect(study, text, symptomKey) {
 		const isSymptom = outcomes.some((outcome) => isNamed(outcome.name));
 		return [{ suspect: name, ...(isSymptom ? unsure('symptom') : unsure('entries', MIN_DAYS)) }];
 	}
+	const hasThinDays = days.filter((day) => day.isLogged && !day.isKept).length > MIN_DAYS;
 	const answers = [];
 	for (const subject of subjects) {
 		const suspect = { ...subject, ...daysOf(subject, study.diary) };
+		const needsFullDays = hasThinDays && !(subject.kind in MEASURED);
 		const lacking = firstLack([
 			unsure('with', MIN_DAYS - suspect.sides[0]),
-			unsure('without', MIN_DAYS - suspect.sides[1]),
+			unsure(needsFullDays ? 'fullDays' : 'without', MIN_DAYS - suspect.sides[1]),
 		]);
 		const before = answers.length;
 		for (const outcome of outcomes.filter(({ key }) => key === (symptomKey ?? key))) {

@@ -64,6 +64,13 @@ test.each([
 				: day.symptom('20:00', 'No symptoms', 0),
 	],
 	[
+		'without coffee, logged in full. When a day is fine',
+		(day, i) =>
+			isMarked(i)
+				? [coffee(day), day.food('13:00', isOther(i) ? 'Soup' : 'Salad'), attack(day, i)]
+				: day.symptom('20:00', 'No symptoms', 0),
+	],
+	[
 		'does not show that coffee comes first',
 		(day, i) => [day.meals, isMarked(i) && day.drink('18:20', 'Coffee'), attack(day, i)],
 	],
