@@ -66,16 +66,6 @@ function skipsFineDays(days, entries, loggedDays) {
 	return skipped >= FEWEST_SKIPPED_DAYS && skipped > MOST * fine.length;
 }
 
-function looksDaily(doses, days, entries, loggedDays) {
-	const regular = daysInFullWeeks(days).size;
-	if (regular === 0) return false;
-	const mayBeRelief = () =>
-		days.length <= LONGEST_BAD_SPELL_DAYS || skipsFineDays(days, entries, loggedDays);
-	if (!keepsAnHour(doses.slice(-DOSES_TIMED)) && mayBeRelief()) return false;
-	if (regular >= days.length / 2) return true;
-	return days.length >= during(days, loggedDays()).length * SHARE_OF_LOGGED_DAYS_IF_DAILY;
-}
-
 /**
  * Weekend and menstrual attacks keep a rhythm too, and so does what is taken for them. A symptom
  * that is there on most days precedes any dose, and says nothing.
@@ -89,6 +79,21 @@ function followsAttacks(doses, days, entries) {
 			(onset) => time - onset <= RELIEF_WINDOW.before && onset - time <= RELIEF_WINDOW.after,
 		);
 	return doses.map(timeOf).filter(isRelief).length > doses.length * MOST;
+}
+
+function looksDaily(doses, days, entries, loggedDays) {
+	const regular = daysInFullWeeks(days).size;
+	if (regular === 0) return false;
+	// A diary of bad days alone has no fine day to skip, and a painkiller on every logged one.
+	const answersAttacks = () => followsAttacks(doses, days, entries);
+	const mayBeRelief = () =>
+		days.length <= LONGEST_BAD_SPELL_DAYS ||
+		skipsFineDays(days, entries, loggedDays) ||
+		answersAttacks();
+	if (!keepsAnHour(doses.slice(-DOSES_TIMED)) && mayBeRelief()) return false;
+	if (regular >= days.length / 2) return true;
+	const fewestDays = during(days, loggedDays()).length * SHARE_OF_LOGGED_DAYS_IF_DAILY;
+	return days.length >= fewestDays && !answersAttacks();
 }
 
 /** Leaves out any daily spell, since many a course starts daily and then thins out. */

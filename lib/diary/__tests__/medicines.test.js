@@ -72,6 +72,17 @@ test.each([
 	expect(medicineKinds(entries).get('pill')).toBe(kind);
 });
 
+test.each([
+	['one bad week, at one hour', [...upTo(7), ...BAD_DAYS], () => '09:00'],
+	['week-long attacks, at any hour', YEAR.filter((day) => day % 28 < 6), anyHour],
+])('a painkiller in a diary of bad days alone is as needed: %s', (_, felt, clockOn) => {
+	const entries = [
+		...on(felt, 'symptom', 'Pain'),
+		...felt.flatMap((day) => on([day], 'medication', 'Pill', clockOn(day))),
+	];
+	expect(medicineKinds(entries).get('pill')).toBe('asNeeded');
+});
+
 test("the person's correction wins either way", () => {
 	expect(kindOf(YEAR, YEAR, { pill: 'asNeeded' })).toBe('asNeeded');
 	expect(kindOf([0], YEAR, { pill: 'daily' })).toBe('daily');
