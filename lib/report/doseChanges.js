@@ -1,7 +1,7 @@
 // Reads a daily medicine's story from its doses. People miss doses, log one twice and mistype, and
 // none of that is a change.
 import { LATEST_DAY } from '../../constants/time.js';
-import { groupBy } from '../collections.js';
+import { groupBy, unique } from '../collections.js';
 import { shiftDay } from '../days.js';
 import { amountKey } from '../diary/amounts.js';
 
@@ -33,6 +33,12 @@ const timesIn = (regimen, key) => regimen.find((dose) => dose.key === key)?.time
 const isPartOf = (part, whole) => part.every(({ key, times }) => times <= timesIn(whole, key));
 const isSame = (a, b) => isPartOf(a, b) && isPartOf(b, a);
 
+/** Whether three days running share no strength, as in a taper that steps down every day. */
+function areSteps(regimens) {
+	const keys = regimens.flat().map(({ key }) => key);
+	return regimens.length === 3 && unique(keys).length === keys.length;
+}
+
 /** Whether the first of the regimens `ahead` takes over from `current`, given those `behind`. */
 function takesOver(current, ahead, behind) {
 	const [next] = ahead;
@@ -40,7 +46,8 @@ function takesOver(current, ahead, behind) {
 	if (isPartOf(next, current)) return daysOn(next) === DAYS_TO_SETTLE;
 	// Near the end, a dose that was also taken last week may just have come round again.
 	if (ahead.length < DAYS_TO_SETTLE && behind.some((other) => isSame(other, next))) return false;
-	return daysOn(next) > Math.max(1, 2 * daysOn(current));
+	const isStep = areSteps([...behind.slice(-2), next]) || areSteps([current, ...ahead.slice(0, 2)]);
+	return daysOn(next) > Math.max(isStep ? 0 : 1, 2 * daysOn(current));
 }
 
 /** The regimens that held in an unbroken course, each as `{ day, regimen }`. */

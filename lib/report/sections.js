@@ -99,11 +99,12 @@ export function asNeededSection(medicines, history, scope) {
 	};
 }
 
-/** A medicine's changes in a scope, and the last few before it, which explain the present dose. */
-const changesToTell = ({ changes }, scope) => [
-	...changes.filter(({ day }) => day < scope.from).slice(-CHANGES_BEFORE_THE_RANGE),
-	...within(changes, scope),
-];
+/** A medicine's changes in a scope, with the start and last few before it, which explain the dose. */
+function changesToTell({ changes }, scope) {
+	const before = changes.filter(({ day }) => day < scope.from);
+	const start = before.findLast(({ type }) => type === 'started') ?? [];
+	return unique([start, before.slice(-CHANGES_BEFORE_THE_RANGE), within(changes, scope)].flat());
+}
 
 export const dailySection = (medicines, scope) => ({
 	title: medicines.some(({ schedule }) => schedule)
@@ -117,21 +118,28 @@ export const dailySection = (medicines, scope) => ({
 	]),
 });
 
+// The steps of a taper must not crowd out the start of a preventive.
+const COMPARED_FIRST = ['chosen', 'started', 'stopped', 'changed'];
+const byDate = (a, b) => a.day.localeCompare(b.day);
+const mainFirst = (a, b) =>
+	COMPARED_FIRST.indexOf(a.type) - COMPARED_FIRST.indexOf(b.type) || byDate(b, a);
+
 export function beforeAfterSection(medicines, comparedDay, history, scope) {
 	const changes = medicines.flatMap((medicine) =>
 		changesToTell(medicine, scope).map((change) => ({
-			day: change.day,
+			...change,
 			label: [isolated(medicine.name), words.changeText(change)],
 		})),
 	);
 	if (comparedDay) {
 		changes.push({
+			type: 'chosen',
 			day: comparedDay,
 			label: ['Date chosen by the patient', words.dateText(comparedDay)],
 		});
 	}
 	const room = Math.max(MOST_COMPARISONS, splitRange(scope, 'month').length);
-	const shown = changes.sort((a, b) => a.day.localeCompare(b.day)).slice(-room);
+	const shown = changes.sort(mainFirst).slice(0, room).sort(byDate);
 	const cellsOf = (side) => [
 		[words.rateText(side), words.ofLoggedDays(side.symptomDays, side.loggedDays)],
 		intensityText(side.usualIntensity),
@@ -146,7 +154,7 @@ export function beforeAfterSection(medicines, comparedDay, history, scope) {
 				? [label, words.tooEarlyText(comparison)]
 				: [label, ...cellsOf(comparison.before), ...cellsOf(comparison.after)];
 		}),
-		note: onlySome('latest', shown, changes) + words.CHANGE_CAVEAT,
+		note: onlySome('main', shown, changes) + words.CHANGE_CAVEAT,
 	};
 }
 

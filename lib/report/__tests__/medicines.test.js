@@ -17,6 +17,7 @@ describe('a daily medicine', () => {
 		A: ['0.01g'],
 		b: ['20 mg'],
 		c: ['30 mg'],
+		d: ['40 mg'],
 		2: ['10 mg', '10 mg'],
 		'+': ['10 mg', '20 mg'],
 		'?': [null],
@@ -65,6 +66,17 @@ describe('a daily medicine', () => {
 			'aaabbbccccc',
 			['Changed to 20 mg on 4 Mar 2026', 'Changed to 30 mg on 7 Mar 2026'],
 		],
+		[
+			'falls every day',
+			'dddcba',
+			[
+				'Changed to 30 mg on 4 Mar 2026',
+				'Changed to 20 mg on 5 Mar 2026',
+				'Changed to 10 mg on 6 Mar 2026',
+			],
+		],
+		['is mistyped two days running', 'aaaaabcaaaaa', []],
+		['goes round three doses', 'abcabcabcabcabc', []],
 		[
 			'stops and starts again',
 			'aaaaaaa.......bbbbb',

@@ -1,3 +1,4 @@
+import { dayRange } from '@/lib/days';
 import { findPatterns } from '@/lib/patterns/findPatterns';
 import { fieldsAt, manualSteps, sleepFields } from '@/testing/entries';
 import { doseAt, historyFrom, mealsOn, symptomAt } from '@/testing/history';
@@ -148,5 +149,26 @@ test('paper is Letter in the regions that use it, and A4 anywhere else', () => {
 		'letter',
 		'A4',
 		'A4',
+	]);
+});
+
+test("a preventive's start is compared, after its own rises and through another's taper", () => {
+	const course = (name, from, to, amountOn) =>
+		dayRange(from, to).map((day, index) => doseAt(`${day}T08:00`, name, `${amountOn(index)} mg`));
+	const history = historyFrom([
+		...mealsOn('2026-06-01', today),
+		...course(
+			'Topiramate',
+			'2026-08-20',
+			today,
+			(day) => 25 * Math.min(4, Math.ceil((day + 1) / 7)),
+		),
+		...course('Prednisone', '2026-12-01', '2026-12-07', (day) => 70 - 10 * day),
+	]);
+	const labels = rowsOf(reportOf(history), 'Before and after').map(([label]) => label.join(': '));
+	expect(labels).toHaveLength(6);
+	expect(labels.slice(0, 2)).toEqual([
+		'Topiramate: Started 25 mg on 20 Aug 2026',
+		'Prednisone: Started 70 mg on 1 Dec 2026',
 	]);
 });
