@@ -19,7 +19,8 @@ import { isOccasional, nearestFirst, slotStillInForce, STOPPED_AFTER } from './s
  * @property {boolean} isInDoubt Whether `next` is only a guess
  * @property {import('./slots.js').Dose[]} choices Its recent doses, the slot's own first
  * @property {boolean} isExpected Whether it is daily, usual on this day and slot, and was taken in
- *   that slot yesterday. A missed dose cannot be told from the end of a course.
+ *   that slot yesterday. A missed dose cannot be told from the end of a course, nor today's extra
+ *   dose from a new one that was taken late.
  * @property {boolean} isDue Whether it is coming due by elapsed time, which holds in any time zone
  */
 
@@ -68,13 +69,14 @@ export function standingOf(medicine, now) {
 	const isGuess = slot ? isSlotInDoubt(slot, { slots, extras }, moment) : isInDoubtAtAnyHour(doses);
 	const [before] = doses.slice(taken ? -2 : -1);
 	const wasLeftOut = daysSince(before.time, taken?.time ?? now) > 1;
+	const mayBeDone = isGuess && extras.some(({ time }) => daysSince(time, now) === 0);
 	return {
 		last,
 		doses,
 		taken,
 		...whatIsNext(doses, taken, isGuess),
 		choices: recentChoices(doses, medicine.doses),
-		isExpected: isOnCourse && !wasLeftOut && !(slot && isOccasional(slot, slots)),
+		isExpected: isOnCourse && !wasLeftOut && !mayBeDone && !(slot && isOccasional(slot, slots)),
 		isDue: isKeptUp && !taken && now - last.time >= DUE_AFTER,
 	};
 }

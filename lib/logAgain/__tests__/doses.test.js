@@ -70,6 +70,7 @@ cases("its status is that slot's", [
 	['one of a set taken early', () => [...three(), take(TODAY, '05:30', '1', 'A')], '08:00', 'B 1 and C 1. A taken 05:30'],
 	['one of two tablets taken early', () => [...tablets(), take(TODAY, '05:30', '100')], '07:00', 'M 25. 1 of 2 taken 05:30'],
 	['one of two equal tablets taken', () => [week('07:00', '5'), week('07:01', '5'), take(TODAY, '07:00', '5')], '09:00', 'M 5. 1 of 2 taken 07:00'],
+	['a new dose, logged very late', () => [week('08:00', '20'), take(TODAY, '21:50', '10')], '21:51', 'Asks: M 10 or 20. Last taken 21:50'],
 	['soon after a very late dose', () => [week('08:00', '5'), week('20:00', '5'), take(TODAY, '13:30', '5')], '14:45', 'Asks: M 5. Taken 13:30'],
 	['the evening after a very late dose', () => [week('08:00', '5'), week('20:00', '5'), take(TODAY, '13:30', '5')], '19:00', 'M 5. Not yet taken'],
 	['hours before the evening dose', () => [...twice(), take(TODAY, '08:00', '500')], '14:30', 'Asks: M 500. Taken 08:00'],
