@@ -1,11 +1,15 @@
 import { useIsFocused, usePathname } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
+import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Notices } from '@/components/frame/Notices';
 import { HiddenWhenCovered } from '@/components/frame/Screen';
 import { AfterFirstFrame } from '@/components/ui/AfterFirstFrame';
 import { useAppState } from '@/hooks/useAppState';
 import { TAB_BAR_HEIGHT, TabBar, TABS } from './TabBar';
+
+// 'history' keeps each tab once, so a return to one would overwrite the browser's last address.
+const BACK_BEHAVIOR = Platform.OS === 'web' ? 'fullHistory' : 'history';
 
 // The tab is called Today, so it must not reopen on whichever day was last looked at.
 const showToday = ({ navigation }) => ({
@@ -24,7 +28,7 @@ export function DiaryTabs() {
 	return (
 		<HiddenWhenCovered>
 			<Tabs
-				backBehavior="history"
+				backBehavior={BACK_BEHAVIOR}
 				screenOptions={{ headerShown: false }}
 				tabBar={(props) => <TabBar {...props} />}
 			>

@@ -1,5 +1,6 @@
 import { Platform, Pressable, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
+import { onSpaceBar } from '@/components/ui/onSpaceBar';
 import { Text } from '@/components/ui/Text';
 import { classNames } from '@/lib/classNames';
 
@@ -32,6 +33,7 @@ function Tab({ route, isShown, navigation }) {
 			accessibilityLargeContentTitle={title}
 			className="flex-1 items-center justify-center gap-0.5 active:opacity-60"
 			onPress={show}
+			onKeyDown={onSpaceBar(show)}
 		>
 			<Icon name={icon} tint={isShown ? 'accent' : 'muted'} size={24} />
 			<Text

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { classNames } from '@/lib/classNames';
 import { Icon } from './Icon';
+import { onSpaceBar } from './onSpaceBar';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -19,20 +20,15 @@ function Track({ isOn }) {
 
 /** A whole row that is a `role="switch"` or a `role="checkbox"`. */
 export function Toggle({ role = 'switch', label, value, onChange, className, ...props }) {
-	// The web's Pressable answers to the space bar only as a button.
-	function onKeyDown(event) {
-		if (event.key !== ' ') return;
-		event.preventDefault();
-		onChange(!value);
-	}
+	const toggle = () => onChange(!value);
 	return (
 		<Tappable
 			role={role}
 			aria-label={label}
 			aria-checked={value}
 			className={classNames('flex-row items-center gap-3', className)}
-			onPress={() => onChange(!value)}
-			onKeyDown={onKeyDown}
+			onPress={toggle}
+			onKeyDown={onSpaceBar(toggle)}
 			{...props}
 		>
 			{role === 'checkbox' && (
