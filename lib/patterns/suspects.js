@@ -160,7 +160,7 @@ const rankOf = ({ verdict, finding }) => VERDICT_ORDER.indexOf(verdict) - (findi
 
 /** @returns {Generator<void, Answer[]>} For one symptom or, with no key, for each. Links come first. */
 export function* checkSuspect(study, text, symptomKey) {
-	const { days, outcomes, medicines } = study.diary;
+	const { days, outcomes, medicines, hasOnlyBadDays } = study.diary;
 	const name = text.trim().replace(/\s+/g, ' ').toLowerCase();
 	if (name === '') return [];
 	const subjects = subjectsNamed(name, study.diary);
@@ -174,7 +174,7 @@ export function* checkSuspect(study, text, symptomKey) {
 	const answers = [];
 	for (const subject of subjects) {
 		const suspect = { ...subject, ...daysOf(subject, study.diary) };
-		const needsFullDays = hasThinDays && !(subject.kind in MEASURED);
+		const needsFullDays = (hasThinDays || hasOnlyBadDays) && !(subject.kind in MEASURED);
 		const lacking = firstLack([
 			unsure('with', MIN_DAYS - suspect.sides[0]),
 			unsure(needsFullDays ? 'fullDays' : 'without', MIN_DAYS - suspect.sides[1]),

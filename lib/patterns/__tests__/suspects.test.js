@@ -48,6 +48,7 @@ test.each([
 		'5 more days without pain',
 		(day, i) => isMarked(i) && [day.meals, isOther(i) && coffee(day), attack(day, i)],
 	],
+	['When a day is fine', (day, i) => isMarked(i) && [coffee(day), attack(day, i)]],
 	[
 		'cannot be told from the weekend',
 		(day, i) => [day.meals, day.weekday % 6 === 0 && coffee(day), attack(day, i)],
