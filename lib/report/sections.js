@@ -7,7 +7,7 @@ import { isolated } from '../direction.js';
 import { formatDayAs } from '../format.js';
 import { NOT_A_CAUSE, wordFinding } from '../patterns/wording.js';
 import { countOf, formatCount } from '../words.js';
-import { compareAround } from './beforeAfter.js';
+import { compareAround, FEWEST_LOGGED_DAYS } from './beforeAfter.js';
 import { countDays, lengthOf } from './counts.js';
 import { lastWholeMonths, splitRange, within } from './ranges.js';
 import { symptomsTogether } from './together.js';
@@ -121,8 +121,13 @@ export const dailySection = (medicines, scope) => ({
 // The steps of a taper must not crowd out the start of a preventive.
 const COMPARED_FIRST = ['chosen', 'started', 'stopped', 'changed'];
 const byDate = (a, b) => a.day.localeCompare(b.day);
-const mainFirst = (a, b) =>
-	COMPARED_FIRST.indexOf(a.type) - COMPARED_FIRST.indexOf(b.type) || byDate(b, a);
+
+function mainChanges(changes, room, { days }) {
+	const isTooRecent = ({ day }) => day > days.at(-FEWEST_LOGGED_DAYS)?.day;
+	const rankOf = (change) => 2 * COMPARED_FIRST.indexOf(change.type) + isTooRecent(change);
+	const mainFirst = [...changes].sort((a, b) => rankOf(a) - rankOf(b) || byDate(b, a));
+	return mainFirst.slice(0, room).sort(byDate);
+}
 
 export function beforeAfterSection(medicines, comparedDay, history, scope) {
 	const changes = medicines.flatMap((medicine) =>
@@ -139,7 +144,7 @@ export function beforeAfterSection(medicines, comparedDay, history, scope) {
 		});
 	}
 	const room = Math.max(MOST_COMPARISONS, splitRange(scope, 'month').length);
-	const shown = changes.sort(mainFirst).slice(0, room).sort(byDate);
+	const shown = mainChanges(changes, room, history);
 	const cellsOf = (side) => [
 		[words.rateText(side), words.ofLoggedDays(side.symptomDays, side.loggedDays)],
 		intensityText(side.usualIntensity),

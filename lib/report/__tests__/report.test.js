@@ -163,12 +163,14 @@ test("a preventive's start is compared, after its own rises and through another'
 			today,
 			(day) => 25 * Math.min(4, Math.ceil((day + 1) / 7)),
 		),
-		...course('Prednisone', '2026-12-01', '2026-12-07', (day) => 70 - 10 * day),
+		...course('Prednisone', '2026-12-30', '2027-01-05', (day) => 70 - 10 * day),
 	]);
 	const labels = rowsOf(reportOf(history), 'Before and after').map(([label]) => label.join(': '));
 	expect(labels).toHaveLength(6);
-	expect(labels.slice(0, 2)).toEqual([
+	expect(labels.slice(0, 4)).toEqual([
 		'Topiramate: Started 25 mg on 20 Aug 2026',
-		'Prednisone: Started 70 mg on 1 Dec 2026',
+		'Topiramate: Changed to 75 mg on 3 Sep 2026',
+		'Topiramate: Changed to 100 mg on 10 Sep 2026',
+		'Prednisone: Started 70 mg on 30 Dec 2026',
 	]);
 });
