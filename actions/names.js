@@ -1,5 +1,5 @@
 import { hapticSuccess } from '@/device/haptics';
-import { countUnlike, sameNameAs } from '@/lib/diary/renaming';
+import { renamePlan, sameNameAs } from '@/lib/diary/renaming';
 import { isFineDayMark } from '@/lib/diary/symptoms';
 import { isolated } from '@/lib/direction';
 import { countOf, formatCount } from '@/lib/words';
@@ -29,12 +29,14 @@ export async function offerToRenameAll(edited, after) {
 	const isRenamed = before.category === after.category && before.name !== after.name;
 	if (!isRenamed || !before.name || isFineDayMark(after)) return null;
 
-	const others = (await attempt(readNames)).result?.find(sameNameAs(before));
-	const count = others ? countUnlike(others, after.name) : 0;
+	const { result: names } = await attempt(readNames);
+	const others = names?.find(sameNameAs(before));
+	if (!others) return null;
+	const { to, count } = renamePlan(names, others, after.name);
 	if (count === 0) return null;
 	return {
 		text: `${isolated(before.name)} is in ${countOf(count, 'more entry', 'more entries')}`,
 		label: `Change all ${formatCount(count + edited.length)}`,
-		run: () => changeAll(before, after.name),
+		run: () => changeAll(before, to),
 	};
 }

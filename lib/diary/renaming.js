@@ -58,7 +58,7 @@ export function matchingNames(names, search) {
 }
 
 /** How many of a Name's entries are not spelt exactly so. */
-export const countUnlike = ({ spellings }, spelling) =>
+const countUnlike = ({ spellings }, spelling) =>
 	sum(spellings.filter(({ name }) => name !== spelling).map(({ count }) => count));
 
 /** What renaming `from` would do. A merge takes the spelling of the name that it `joins`. */
