@@ -89,7 +89,7 @@ export function DayList({ shown, loadOlder, loadNewer, onTopDay }) {
 
 	// The header is pinned here because FlashList's own sticky headers can throw on a shrunken list.
 	return (
-		<View className="flex-1">
+		<View className="flex-1 web:follows-reading-order">
 			<OwningList value={list}>
 				<FlashList
 					ref={list}
