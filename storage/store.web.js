@@ -7,6 +7,7 @@ const TABLE = 'values';
 const PUTS_AT_ONCE = 100;
 const SHORTEST_RUN = 40;
 const LONGEST_RUN = 200;
+const RELEASE_ROUNDS = 4;
 const RETRIES_MS = [0, 3_000, 60_000];
 
 let opening;
@@ -113,11 +114,13 @@ export async function update(keys, decide) {
 }
 
 // Chromium is still reading a database's old files as it deletes it, and so leaves them on the disk
-// until it next deletes one.
+// until it deletes another after that reading has ended. The first such deletion often comes too soon.
 async function releaseOldFiles() {
 	const name = `${NAME}-scratch`;
-	(await openDB(name)).close();
-	await deleteDB(name);
+	for (let round = 0; round < RELEASE_ROUNDS; round++) {
+		(await openDB(name)).close();
+		await deleteDB(name);
+	}
 }
 
 // Emptying the table would need free space, and would leave the text in the browser's files.
