@@ -20,9 +20,12 @@ Object.defineProperties(require('react-native').NativeModules, {
 	RNCMaterialTimePicker: { value: {} },
 });
 
+// Babel would write this into expo-router, which runs here without it.
+Object.assign(process.env, { EXPO_OS: require('react-native').Platform.OS });
+
 // Metro compiles the stylesheet, and these need a UI thread or a layout pass.
 jest.mock('../global.css', () => ({}));
-jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+jest.mock('react-native-reanimated', () => ({}));
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 	...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
 	measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 700 }),

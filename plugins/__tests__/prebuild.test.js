@@ -10,6 +10,7 @@ const IOS = 'ios/SymptomTriggerLog';
 const HEALTH_KIT = 'node_modules/react-native-health/RCTAppleHealthKit/RCTAppleHealthKit.m';
 
 let root;
+let linked;
 const inScratch = (name) => path.resolve(root, name);
 const read = (name) => readFileSync(inScratch(name), 'utf8');
 const prebuild = (...options) => runIn(root, 'scripts/prebuild.js', ...options);
@@ -25,7 +26,8 @@ function linkedPackages(platform) {
 beforeAll(() => {
 	root = createScratchProject();
 	prebuild();
-}, 180_000);
+	linked = { ios: linkedPackages('ios'), android: linkedPackages('android') };
+}, 300_000);
 afterAll(() => rmSync(root, { recursive: true }));
 
 test('package.json gains no dependency', () => {
@@ -36,7 +38,7 @@ test.each([
 	['ios', 'react-native-health'],
 	['android', 'react-native-health-connect'],
 ])('%s links the native packages although they are devDependencies', (platform, health) => {
-	expect([...linkedPackages(platform).keys()]).toEqual(
+	expect([...linked[platform].keys()]).toEqual(
 		expect.arrayContaining([
 			health,
 			'@notifee/react-native',
@@ -69,7 +71,7 @@ describe('Android', () => {
 	}
 
 	test('with the libraries’ manifests merged in, only permissions that we use remain', () => {
-		const libraries = [...linkedPackages('android').values()]
+		const libraries = [...linked.android.values()]
 			.map((folder) => path.join(folder, 'android/src/main/AndroidManifest.xml'))
 			.filter(existsSync)
 			.map(read);

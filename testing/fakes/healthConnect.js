@@ -1,5 +1,6 @@
 // The native module of react-native-health-connect 4, after HealthConnectManager.kt.
-import { addDays, format } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { format } from 'date-fns/format';
 import { aggregate, healthStore, recordsBetween } from './healthStore';
 
 const SDK_STATUS = { unavailable: 1, 'needs-install': 2, ready: 3 };

@@ -1,5 +1,5 @@
 // The native module of react-native-health 1.19, after RCTAppleHealthKit+Queries.m.
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { MINUTE } from '@/constants/time';
 import { aggregate, healthStore, recordsBetween } from './healthStore';
 
