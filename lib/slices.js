@@ -4,9 +4,9 @@ const ITEMS_PER_LOOK = 64;
 
 let turnBegan = 0;
 
-/** Lets input and drawing in between the slices of a long job. A browser's timer would idle for 4 ms. */
+/** Lets input and drawing go before the next slice of a long job. A browser's timer would idle for 4 ms. */
 export async function yieldToScreen() {
-	await (globalThis.scheduler?.postTask(() => {}) ??
+	await (globalThis.scheduler?.postTask(() => {}, { priority: 'background' }) ??
 		new Promise((resolve) => setTimeout(resolve, 0)));
 	turnBegan = performance.now();
 }
