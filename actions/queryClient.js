@@ -1,6 +1,9 @@
-import { QueryCache, QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryCache, QueryClient } from '@tanstack/react-query';
 import { logUnexpected } from '@/lib/errors';
 import { onStoreChange } from '@/storage/changes';
+
+// The default is a timer, which often puts a result off to the next frame.
+notifyManager.setScheduler(queueMicrotask);
 
 // Stored data is stale only when a write says so, and reading it never waits for a network.
 export const queryClient = new QueryClient({

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { CategoryIcon } from '@/components/diary/CategoryIcon';
+import { AfterFirstFrame } from '@/components/ui/AfterFirstFrame';
 import { Hint } from '@/components/ui/Hint';
 import { Text } from '@/components/ui/Text';
 import { MINUTE } from '@/constants/time';
@@ -56,7 +57,7 @@ export function SleepLength({ sleep, ownId }) {
 				</Hint>
 			)}
 			{hasLength && <ClockChange span={span} />}
-			{hasLength && <Overlap span={span} ownId={ownId} />}
+			<AfterFirstFrame>{hasLength && <Overlap span={span} ownId={ownId} />}</AfterFirstFrame>
 		</View>
 	);
 }

@@ -3,28 +3,30 @@ import { queryClient } from '@/actions/queryClient';
 import { SAVE_REHEARSALS } from '@/actions/saveRehearsals';
 import { drawUnseen } from '@/components/ui/drawUnseen';
 import { useDraftForm } from '@/hooks/editor/useDraftForm';
-import { newDraft } from '@/lib/drafts/entryDraft';
-import { momentAt } from '@/lib/drafts/momentDraft';
-import { napDraft } from '@/lib/drafts/sleepDefaults';
+import { useEditorStart } from '@/hooks/editor/useEditorStart';
 import { EditorFrame } from './EditorFrame';
 import { EntryFields } from './EntryFields';
 
-const blank = (category, sleep) => newDraft(category, momentAt(Date.now()), sleep);
-
-function BlankForm({ initial }) {
+function Fields({ initial }) {
 	const { draft, errors } = useDraftForm(initial);
-	return (
-		<QueryClientProvider client={queryClient}>
-			<EditorFrame guard={{}}>
-				<EntryFields draft={draft} formErrors={errors} />
-			</EditorFrame>
-		</QueryClientProvider>
-	);
+	return <EntryFields draft={draft} formErrors={errors} />;
 }
+
+function Editor({ category }) {
+	const { start } = useEditorStart({ category });
+	return <EditorFrame guard={{}}>{start && <Fields {...start} />}</EditorFrame>;
+}
+
+const openUnseen = (category) =>
+	drawUnseen(
+		<QueryClientProvider client={queryClient}>
+			<Editor category={category} />
+		</QueryClientProvider>,
+	);
 
 /** What is slow only the first time that an editor opens or saves. None of it is seen or stored. */
 export const REHEARSALS = [
-	() => drawUnseen(<BlankForm initial={blank('sleep', napDraft(Date.now(), 1))} />),
-	() => drawUnseen(<BlankForm initial={blank('symptom')} />),
+	() => openUnseen('sleep'),
+	() => openUnseen('symptom'),
 	...SAVE_REHEARSALS,
 ];

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { View } from 'react-native';
 import Toast from 'react-native-toast-message';
@@ -5,7 +6,8 @@ import { dismissNotice } from '@/actions/notices';
 import { NoticeBar } from '@/components/ui/NoticeBar';
 
 // Time spent under a sheet does not count, so Undo is still there on the way back.
-function TimedNotice({ shownMs, isCovered, ...notice }) {
+function TimedNotice({ shownMs, ...notice }) {
+	const isCovered = !useIsFocused();
 	useEffect(() => {
 		if (isCovered) return undefined;
 		const timer = setTimeout(dismissNotice, shownMs);
@@ -14,14 +16,14 @@ function TimedNotice({ shownMs, isCovered, ...notice }) {
 	return <NoticeBar className="w-full" {...notice} />;
 }
 
-const toasts = (isCovered) => ({
+const TOASTS = {
 	notice: ({ isVisible, text1, props: { id, ...notice } }) =>
-		isVisible && <TimedNotice key={id} text={text1} isCovered={isCovered} {...notice} />,
-});
+		isVisible && <TimedNotice key={id} text={text1} {...notice} />,
+};
 const APPEAR_AT_ONCE = { type: 'timing', duration: 0 };
 
 /** Where toasts appear: `bottom` points above the foot of its parent. */
-export function Notices({ bottom, isCovered }) {
+export function Notices({ bottom }) {
 	return (
 		<View
 			role="status"
@@ -30,7 +32,7 @@ export function Notices({ bottom, isCovered }) {
 			style={{ bottom }}
 		>
 			<Toast
-				config={toasts(isCovered)}
+				config={TOASTS}
 				type="notice"
 				position="bottom"
 				bottomOffset={8}

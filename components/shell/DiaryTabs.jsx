@@ -1,4 +1,4 @@
-import { useIsFocused, usePathname } from 'expo-router';
+import { usePathname } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -21,7 +21,7 @@ function NoticesAboveControls() {
 	const dockHeight = useAppState('dockHeight');
 	const tabBarHeight = TAB_BAR_HEIGHT + useSafeAreaInsets().bottom;
 	const bottom = tabBarHeight + (usePathname() === '/' ? dockHeight : 0);
-	return <Notices bottom={bottom} isCovered={!useIsFocused()} />;
+	return <Notices bottom={bottom} />;
 }
 
 export function DiaryTabs() {

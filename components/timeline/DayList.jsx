@@ -21,6 +21,8 @@ const LINES = {
 	),
 };
 const LINES_AHEAD = 60;
+// In points. Until the reader scrolls, rows out of sight would only delay the next filter or jump.
+const DRAWN_AHEAD = { still: 100, moving: 500 };
 const SHORTEST_LINE = 44;
 // With very large text a pinned header would leave no room for the rows.
 const TALLEST_PINNED = 130;
@@ -38,6 +40,7 @@ export function DayList({ shown, loadOlder, loadNewer, onTopDay }) {
 	const { day, picked } = shown.view;
 	const list = useRef(null);
 	const [isDrawn, setIsDrawn] = useState(false);
+	const [wasScrolled, setWasScrolled] = useState(false);
 	const [pinnedDay, setPinnedDay] = useState(null);
 	const [pinHeight, setPinHeight] = useState(SHORTEST_LINE);
 	const { height } = useWindowDimensions();
@@ -71,7 +74,10 @@ export function DayList({ shown, loadOlder, loadNewer, onTopDay }) {
 
 	function followScroll({ nativeEvent: { contentOffset } }) {
 		if (!isLive()) return;
-		if (place.noteScroll(contentOffset.y)) noteReadersScroll(contentOffset.y);
+		if (place.noteScroll(contentOffset.y)) {
+			noteReadersScroll(contentOffset.y);
+			setWasScrolled(true);
+		}
 		pinTopDay();
 		followPlace();
 	}
@@ -98,7 +104,7 @@ export function DayList({ shown, loadOlder, loadNewer, onTopDay }) {
 					keyExtractor={keyOf}
 					getItemType={typeOf}
 					CellRendererComponent={ListCell}
-					drawDistance={500}
+					drawDistance={wasScrolled ? DRAWN_AHEAD.moving : DRAWN_AHEAD.still}
 					overrideProps={FIRST_DRAWING}
 					onLoad={() => setIsDrawn(true)}
 					onScroll={followScroll}

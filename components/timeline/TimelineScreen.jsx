@@ -1,5 +1,5 @@
 import { useScrollToTop } from 'expo-router';
-import { useDeferredValue, useImperativeHandle, useRef, useState } from 'react';
+import { useImperativeHandle, useRef, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { DiaryCalendar } from '@/components/diary/DiaryCalendar';
 import { Screen } from '@/components/frame/Screen';
@@ -13,7 +13,6 @@ import { TimelineResults } from './TimelineResults';
 
 function Timeline() {
 	const { view, changeFilter, jumpTo, goToTop, topDay, noteTopDay } = useTimelineView();
-	const listedView = useDeferredValue(view);
 	const [calendarDay, setCalendarDay] = useState(null);
 	const isPicking = calendarDay !== null;
 	const closeCalendar = () => setCalendarDay(null);
@@ -55,7 +54,7 @@ function Timeline() {
 				<View aria-hidden={isPicking} className={classNames('flex-1', isPicking && 'web:covered')}>
 					<TimelineFilter filter={view.filter} onChange={changeFilter} />
 					<TimelineResults
-						view={listedView}
+						view={view}
 						onTopDay={noteTopDay}
 						onClearFilter={() => changeFilter(NO_FILTER)}
 					/>

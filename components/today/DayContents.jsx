@@ -5,6 +5,7 @@ import { DamageNotice } from '@/components/diary/DamageNotice';
 import { EntryRow } from '@/components/diary/EntryRow';
 import { ReadError } from '@/components/diary/ReadError';
 import { RecoveryNotice } from '@/components/diary/RecoveryNotice';
+import { AfterFirstFrame } from '@/components/ui/AfterFirstFrame';
 import { Card } from '@/components/ui/Card';
 import { useColors } from '@/components/ui/ColorScheme';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -80,7 +81,7 @@ function LoadedDay({ days, ongoing, isToday }) {
 			{rows.length === 0 && !day.damaged && (
 				<EmptyState title={emptyTitle(isToday, ongoing)} detail="Log with the buttons below." />
 			)}
-			{isToday && ongoing.length === 0 && <BackupOffer />}
+			<AfterFirstFrame>{isToday && ongoing.length === 0 && <BackupOffer />}</AfterFirstFrame>
 			<View style={{ height: rows.length > 0 ? TOAST_ROOM : 0 }} />
 		</ScrollView>
 	);
