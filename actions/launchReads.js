@@ -1,4 +1,5 @@
 // The queries that Today is drawn from.
+import { isInBackground } from '@/device/foreground';
 import { dayOf, shiftDay } from '@/lib/days';
 import { RECENT_LOGGED_DAYS } from '@/lib/logAgain/suggestions';
 import { isBucketOf } from '@/storage/buckets';
@@ -30,6 +31,8 @@ export const withWeekBefore = (day) => [shiftDay(day, -7), day];
 
 /** Has the store answer while the router is starting, so that Today's first frame is whole. */
 export function readAhead() {
+	// Android starts the app with no screen to deliver a reminder.
+	if (isInBackground()) return;
 	const days = daysQuery(...withWeekBefore(dayOf(Date.now())));
 	for (const query of [settingsQuery, recentQuery, days]) queryClient.prefetchQuery(query);
 }
