@@ -34,7 +34,8 @@ async function switchDevice(page, colorScheme) {
 
 testEveryScreen('axe finds nothing', async (page, name) => {
 	// The browser shows a tapped control as pressed, so dimmed, for a moment after the finger lifts.
-	await page.waitForFunction(() => !document.querySelector(':active'));
+	// The containers of a control that went away stay active, but they are not dimmed.
+	await page.waitForFunction(() => !document.querySelector('[class*="active:"]:active'));
 	// Loading axe costs more than running it, so a page keeps its copy.
 	if (await page.evaluate(() => !globalThis.axe)) await page.evaluate(axe.source);
 	expect.soft(await page.evaluate(violations), name).toEqual([]);

@@ -118,9 +118,11 @@ for (const [width, height, rows] of [
 		await expect(app.button('Ended')).toBeInViewport({ ratio: 1 });
 		await expect(app.rows().nth(rows - 1)).toBeInViewport({ ratio: 1 });
 
-		const boxes = await app
-			.button(/^Log again: /)
-			.evaluateAll((chips) => chips.map((chip) => chip.getBoundingClientRect().toJSON()));
+		const chips = app.button(/^Log again: /);
+		await expect(chips.first()).toBeVisible();
+		const boxes = await chips.evaluateAll((all) =>
+			all.map((chip) => chip.getBoundingClientRect().toJSON()),
+		);
 		expect(new Set(boxes.map(({ top }) => top)).size).toBe(2);
 		// Only the next page is cut by the edge, and it shows enough to invite a swipe.
 		const peeks = boxes.filter(({ left, right }) => left < width && right > width);
